@@ -14,7 +14,7 @@ export const NECKS: Record<Fretboard, Neck> = {
   guitar: { tuning: [40, 45, 50, 55, 59, 64], span: 3 },
   ukulele: { tuning: [67, 60, 64, 69], span: 4 },
   // Plectrum tuning: C G B D.
-  banjo: { tuning: [48, 55, 59, 62], span: 3 },
+  banjo: { tuning: [48, 55, 59, 62], span: 4 },
 };
 
 /** One entry a string. Null is not played; 0 is open. */
