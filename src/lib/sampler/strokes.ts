@@ -1,0 +1,40 @@
+import { type Drum, type DrumGroup, DRUMS } from '@/lib/band/drum-keys';
+
+/** How the mixer treats one key of a kit. */
+export interface Stroke {
+  group: DrumGroup;
+  /** Where it stands in the kit, seen from the audience's seat. */
+  side: 'left' | 'middle' | 'right';
+  chokedKey: number | null;
+  /** It lasts as long as its note, where every other stroke rings out. */
+  isHeld: boolean;
+  /** Successive strokes differ a little in pitch, since no drummer hits the same spot twice. */
+  isVaried: boolean;
+}
+
+const MIDDLE: Drum[] = ['kick', 'snare', 'sideStick', 'clap', 'stir', 'midTom', 'mutedSurdo', 'openSurdo'];
+const LEFT: Drum[] = [
+  'ride', 'rideBell', 'lowTom', 'mutedConga', 'highConga', 'lowConga', 'cowbell', 'highAgogo', 'lowAgogo',
+  'tambourine', 'shortGuiro', 'longGuiro',
+];
+const VARIED: Drum[] = ['ride', 'closedHat', 'snare', 'shaker', 'cabasa', 'maracas', 'tambourine'];
+const CHOKES: Partial<Record<Drum, Drum>> = {
+  closedHat: 'openHat',
+  pedalHat: 'openHat',
+  mutedTriangle: 'openTriangle',
+  mutedSurdo: 'openSurdo',
+  shortGuiro: 'longGuiro',
+};
+
+function strokeOf(drum: Drum): Stroke {
+  const choked = CHOKES[drum];
+  return {
+    group: DRUMS[drum][1],
+    side: MIDDLE.includes(drum) ? 'middle' : LEFT.includes(drum) ? 'left' : 'right',
+    chokedKey: choked ? DRUMS[choked][0] : null,
+    isHeld: drum === 'stir',
+    isVaried: VARIED.includes(drum),
+  };
+}
+
+export const STROKES = new Map<number, Stroke>((Object.keys(DRUMS) as Drum[]).map((drum) => [DRUMS[drum][0], strokeOf(drum)]));
