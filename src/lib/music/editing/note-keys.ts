@@ -1,0 +1,40 @@
+import { keySignature, transposeKey, transposeNote } from '../key';
+import type { Key } from '../key';
+import { mod12, pitchClassOf, spellPitch } from '../pitch';
+import type { NoteName, Spelling } from '../pitch';
+
+export interface NoteKey {
+  /** As written for the user's horn. */
+  shown: NoteName;
+  /** As the song stores it. */
+  concert: NoteName;
+  isInScale: boolean;
+}
+
+/** The twelve names along the line of fifths that suit a key: from ♭2 to ♯4 in major, and to the leading note in minor. */
+function spellingIn(key: Key, pitchClass: number): Spelling {
+  const fifthsAboveC = mod12(pitchClass * 7);
+  const sharpest = keySignature(key) + (key.mode === 'major' ? 6 : 8);
+  return fifthsAboveC <= sharpest ? 'sharps' : 'flats';
+}
+
+/** The other name of each black key. */
+const RESPELLED: Partial<Record<NoteName, NoteName>> = {
+  'C#': 'Db', 'D#': 'Eb', 'F#': 'Gb', 'G#': 'Ab', 'A#': 'Bb', Db: 'C#', Eb: 'D#', Gb: 'F#', Ab: 'G#', Bb: 'A#',
+};
+
+/**
+ * The keypad's twelve notes, from the shown C upwards. For a horn they are spelled as its transposed chart
+ * will show them, so there `isRespelled` changes nothing.
+ */
+export function noteKeys(key: Key, hornSemitones: number, isRespelled: boolean): NoteKey[] {
+  const shownKey = transposeKey(key, hornSemitones);
+  const majorTonic = pitchClassOf(key.root) + (key.mode === 'minor' ? 3 : 0);
+  return Array.from({ length: 12 }, (_, shownPitch) => {
+    const pitch = mod12(shownPitch - hornSemitones);
+    const usual = spellPitch(pitch, spellingIn(key, pitch));
+    const concert = isRespelled && hornSemitones === 0 ? (RESPELLED[usual] ?? usual) : usual;
+    const isInScale = [0, 2, 4, 5, 7, 9, 11].includes(mod12(pitch - majorTonic));
+    return { shown: transposeNote(concert, hornSemitones, shownKey), concert, isInScale };
+  });
+}
