@@ -1,0 +1,110 @@
+import { beatsInBar } from '@/lib/music/meter';
+import { closingBarline, drawBarline, drawMeter, openingBarline } from './barlines';
+import { descentOf, FIGURE_ASCENT, placeFigure } from './chord-figure';
+import type { Notation } from './chord-figure';
+import { lineUpChords, narrowestLine } from './chord-line';
+import type { LinedChord, Room } from './chord-line';
+import { joinDrawings, moveDrawing } from './drawing';
+import type { Drawing } from './drawing';
+import { advanceOf, setSign } from './lettering';
+import { MEASURES_PER_ROW } from './rows';
+import type { Cell, Row } from './rows';
+
+export interface SheetStyle extends Notation {
+  width: number;
+  /** The size of a chord's root; every other length follows from it. */
+  size: number;
+  /** The height of a row of plain chords, as a multiple of the size. */
+  staffHeight: number;
+}
+
+export interface PlacedMeasure {
+  cell: Cell;
+  x: number;
+  width: number;
+  /** Where its beats lie, clear of barlines and time signature. */
+  room: Room;
+  chords: LinedChord[];
+}
+
+/** The band between the barlines, with its top at 0. */
+export interface Staff extends Drawing {
+  height: number;
+  measures: PlacedMeasure[];
+}
+
+const LEFT_PADDING = 0.1;
+const RIGHT_PADDING = 0.05;
+/** Barlines stay in columns unless a measure's chords would shrink below this share of their size. */
+const SHRINK_BEFORE_WIDENING = 0.88;
+const WIDEST_IN_COLUMNS = 2.2;
+const SIMILES = { 1: '\ue500', 2: '\ue501' };
+const SIMILE_SIZE = 1.05;
+
+/** Crowded measures take width from the others, which stay equal. */
+function shareWidth(needs: number[], total: number, column: number): number[] {
+  const needed = needs.reduce((sum, need) => sum + need, 0);
+  if (needed >= total) return needs.map((need) => (need * total) / needed);
+  let level = column;
+  let left = total;
+  [...needs].sort((a, b) => b - a).forEach((need, rank) => {
+    if (need <= level) return;
+    left -= need;
+    level = Math.min(level, left / (needs.length - rank - 1));
+  });
+  return needs.map((need) => Math.max(need, level));
+}
+
+/** The two-bar sign straddles its barline where the row has both bars and the second is clear. */
+function drawSimile({ cell, x, width, room }: PlacedMeasure, straddles: boolean, middle: number): Drawing {
+  if (!cell.measure.repeatBar) return { runs: [], boxes: [] };
+  const sign = SIMILES[cell.measure.repeatBar];
+  const size = Math.min(SIMILE_SIZE * room.size, room.width / advanceOf(sign, 'signs'));
+  const centre = straddles ? x + width : room.x + room.width / 2;
+  const pen = { x: centre - (advanceOf(sign, 'signs') * size) / 2, y: middle, size, ink: 'chord' } as const;
+  return { runs: setSign(sign, pen).runs, boxes: [] };
+}
+
+export function layOutStaff({ cells, indent }: Row, style: SheetStyle): Staff {
+  const { size } = style;
+  const descent = descentOf(cells.flatMap(({ measure }) => measure.chords));
+  const height = Math.max(style.staffHeight, FIGURE_ASCENT + descent + (style.staffHeight - 1) / 3) * size;
+  const baseline = (height + (FIGURE_ASCENT - descent - 0.04) * size) / 2;
+
+  const frames = cells.map((cell, place) => {
+    const opening = openingBarline(cell, cells[place - 1]);
+    const closing = closingBarline(cell, cells[place + 1]);
+    const meter = drawMeter(cell, size);
+    const left = (opening.width + LEFT_PADDING) * size + meter.width;
+    return { opening, closing, meter, left, right: (closing.width + RIGHT_PADDING) * size };
+  });
+  const column = style.width / MEASURES_PER_ROW;
+  const needs = cells.map(({ measure }, place) => {
+    const chords = Math.max(0.9, narrowestLine(measure.chords, style) * SHRINK_BEFORE_WIDENING) * size;
+    return Math.min(WIDEST_IN_COLUMNS * column, frames[place].left + chords + frames[place].right);
+  });
+  const widths = shareWidth(needs, style.width - indent * column, column);
+
+  let x = indent * column;
+  const drawings: Drawing[] = [];
+  const measures = cells.map((cell, place) => {
+    const { opening, closing, meter, left, right } = frames[place];
+    const width = widths[place];
+    const room = { x: x + left, width: width - left - right, beats: beatsInBar(cell.meter), size };
+    const chords = lineUpChords(cell.measure.repeatBar ? [] : cell.measure.chords, room, style);
+    const placed = { cell, x, width, room, chords };
+    const next = cells[place + 1];
+    const straddles =
+      cell.measure.repeatBar === 2 && closing.strokes.length === 1 && next?.measure.chords.length === 0 && !next.showsMeter;
+    drawings.push(
+      drawBarline(opening, x, 1, height, size),
+      drawBarline(closing, x + width, -1, height, size),
+      moveDrawing(meter, x + (opening.width + LEFT_PADDING / 2) * size, height / 2),
+      drawSimile(placed, straddles, height / 2),
+      { runs: chords.flatMap((chord) => placeFigure(chord.figure, { ...chord, baseline, ink: 'chord' })), boxes: [] },
+    );
+    x += width;
+    return placed;
+  });
+  return { ...joinDrawings(drawings), height, measures };
+}
