@@ -1,0 +1,2 @@
+export { setAudioModeAsync } from './audio-mode';
+export { createAudioPlaylist } from './playlist';

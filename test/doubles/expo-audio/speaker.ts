@@ -1,0 +1,40 @@
+/** What the phone's speaker has played, and what the system can do to the players that feed it. */
+
+interface SystemControl {
+  interrupt(): void;
+  endInterruption(): void;
+}
+
+let pieces: Int16Array[] = [];
+
+export const speaker = {
+  /** Playlists that have not been released. */
+  playlists: new Set<SystemControl>(),
+  /** Things that a phone would have let pass with a glitch or a leak. */
+  faults: [] as string[],
+  /** How often a playlist has played its last entry: once for each performance, and once for each underrun. */
+  finishes: 0,
+  /** Replace this to measure a long performance without keeping it. */
+  receive(pcm: Int16Array): void {
+    pieces.push(pcm);
+  },
+  /** Interleaved stereo, with pauses left out. */
+  played(): Int16Array {
+    const pcm = new Int16Array(pieces.reduce((length, piece) => length + piece.length, 0));
+    pieces.reduce((offset, piece) => (pcm.set(piece, offset), offset + piece.length), 0);
+    return pcm;
+  },
+  /** A call comes in. */
+  interrupt(): void {
+    speaker.playlists.forEach((playlist) => playlist.interrupt());
+  },
+  /** The call ends: both platforms restart what they had paused. */
+  endInterruption(): void {
+    speaker.playlists.forEach((playlist) => playlist.endInterruption());
+  },
+  reset(): void {
+    pieces = [];
+    speaker.faults = [];
+    speaker.finishes = 0;
+  },
+};
