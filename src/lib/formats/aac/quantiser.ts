@@ -1,0 +1,82 @@
+import { BLOCK_SIZE, zeros } from './mdct';
+import { BAND_OFFSETS } from './tables';
+
+/** The bands up to 20 kHz. */
+export const BAND_COUNT = 48;
+/** The standard's offset for rounding a companded line. */
+export const ROUNDING = 0.4054;
+
+const LARGEST_VALUE = 8191;
+/** Finer steps than this would only code the rounding noise of 16-bit samples. */
+const FINEST_GAIN = 112;
+const COARSEST_GAIN = 255;
+
+/** One channel of a block. */
+export interface Spectrum {
+  lines: number[];
+  /** Each line's size to the power of ¾, which is what gets rounded. */
+  sizes: number[];
+  bandPeaks: number[];
+  bandMeans: number[];
+}
+
+export function createSpectrum(): Spectrum {
+  return { lines: zeros(BLOCK_SIZE), sizes: zeros(BLOCK_SIZE), bandPeaks: zeros(BAND_COUNT), bandMeans: zeros(BAND_COUNT) };
+}
+
+export function compand({ lines, sizes, bandPeaks, bandMeans }: Spectrum): void {
+  const { sqrt } = Math;
+  for (let band = 0; band < BAND_COUNT; band++) {
+    const start = BAND_OFFSETS[band];
+    const end = BAND_OFFSETS[band + 1];
+    let peak = 0;
+    let sum = 0;
+    for (let index = start; index < end; index++) {
+      const line = lines[index];
+      const magnitude = line < 0 ? -line : line;
+      const size = sqrt(magnitude * sqrt(magnitude));
+      sizes[index] = size;
+      sum += size;
+      if (size > peak) peak = size;
+    }
+    bandPeaks[band] = peak;
+    bandMeans[band] = sum / (end - start);
+  }
+}
+
+/** What a companded line is multiplied by before rounding. A gain is a step size in quarter octaves. */
+export function scaleAt(gain: number): number {
+  return 2 ** ((-3 / 16) * (gain - 100));
+}
+
+export function isSilent(bandPeak: number, scale: number): boolean {
+  return bandPeak * scale + ROUNDING < 1;
+}
+
+/** A fit to the code lengths of codebook 11, so that a block is coded once and not once for every gain tried. */
+function estimateBits(spectra: Spectrum[], scale: number): number {
+  const { log2 } = Math;
+  let bits = 0;
+  for (const { bandPeaks, bandMeans } of spectra) {
+    for (let band = 0; band < BAND_COUNT; band++) {
+      const peak = bandPeaks[band];
+      if (peak * scale >= LARGEST_VALUE) return Infinity;
+      if (isSilent(peak, scale)) continue;
+      bits += (BAND_OFFSETS[band + 1] - BAND_OFFSETS[band]) * (2 + 1.4 * log2(1 + bandMeans[band] * scale));
+    }
+  }
+  return bits;
+}
+
+/** The finest gain at which the block should fit the budget, sought from the gain of the block before. */
+export function chooseGain(spectra: Spectrum[], budgetBits: number, previousGain: number): number {
+  const fits = (gain: number): boolean => estimateBits(spectra, scaleAt(gain)) <= budgetBits;
+  let gain = Math.max(FINEST_GAIN, previousGain);
+  if (fits(gain)) {
+    while (gain > FINEST_GAIN && fits(gain - 1)) gain--;
+  } else {
+    do gain++;
+    while (gain < COARSEST_GAIN && !fits(gain));
+  }
+  return gain;
+}
