@@ -1,0 +1,65 @@
+import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
+
+import { clamp, curveThrough, framesIn, hann } from './signal';
+
+const WINDOW_PERIODS = 10;
+const MAX_CORRECTION = 0.02;
+
+interface Reading {
+  frame: number;
+  power: number;
+  /** The frequency's error as a share of itself, times the power. */
+  weightedError: number;
+}
+
+/** Reads how far the first partials lie from their places, by comparing a window with its own derivative. */
+function readPitch(signal: Float32Array, hertz: number, partials: number): Reading[] {
+  const size = Math.round((WINDOW_PERIODS * SAMPLE_RATE) / hertz);
+  const hop = Math.max(size >> 1, framesIn(0.02));
+  const readings: Reading[] = [];
+  for (let from = framesIn(0.02); from + size <= signal.length; from += hop) {
+    readings.push({ frame: from + size / 2, power: 0, weightedError: 0 });
+  }
+  for (let partial = 1; partial <= partials; partial++) {
+    const turn = (2 * Math.PI * hertz * partial) / SAMPLE_RATE;
+    const [cos, sin] = [Math.cos, Math.sin].map((wave) => Float64Array.from({ length: size }, (_, i) => wave(turn * i)));
+    const window = cos.map((_, i) => hann(i / size));
+    const slope = cos.map((_, i) => (Math.PI / size) * Math.sin((2 * Math.PI * i) / size));
+    for (const reading of readings) {
+      const from = reading.frame - size / 2;
+      let real = 0, imaginary = 0, slopeReal = 0, slopeImaginary = 0;
+      for (let i = 0; i < size; i++) {
+        const along = signal[from + i] * cos[i];
+        const across = -signal[from + i] * sin[i];
+        real += along * window[i];
+        imaginary += across * window[i];
+        slopeReal += along * slope[i];
+        slopeImaginary += across * slope[i];
+      }
+      // Higher partials of a stiff string run sharp, so they count for less.
+      reading.power += (real ** 2 + imaginary ** 2) / partial;
+      reading.weightedError += (slopeReal * imaginary - slopeImaginary * real) / turn / partial;
+    }
+  }
+  return readings;
+}
+
+/**
+ * The playing speed at each frame that puts a note in tune. It follows drift that is slower than `smoothingSeconds`,
+ * such as a sharp attack or a mistuned loop, and leaves vibrato alone.
+ */
+export function tuningSpeed(signal: Float32Array, hertz: number, partials: number, smoothingSeconds: number): (frame: number) => number {
+  const readings = readPitch(signal, hertz, partials);
+  const reach = framesIn(smoothingSeconds);
+  const speeds = readings.map(({ frame }) => {
+    let power = 1e-12;
+    let error = 0;
+    for (const other of readings) {
+      const weight = Math.max(0, 1 - Math.abs(other.frame - frame) / reach);
+      power += weight * other.power;
+      error += weight * other.weightedError;
+    }
+    return 1 / (1 + clamp(error / power, -MAX_CORRECTION, MAX_CORRECTION));
+  });
+  return curveThrough(readings.map(({ frame }) => frame), speeds);
+}
