@@ -1,0 +1,155 @@
+import { jumpMeasure } from '@/lib/music/play-order-signs';
+import type { Chart, Measure } from '@/lib/music/song';
+import { noChordSlot, readChord, slashSlot } from './chords';
+import { addAlternate, addBarline, addSymbol, createBuilder, warn } from './measure-builder';
+import type { MeasureBuilder } from './measure-builder';
+import { METERS_BY_TOKEN, SECTIONS_BY_TOKEN } from './tokens';
+
+export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
+  warnings: string[];
+}
+
+const CHORD_START = /[A-GW]/;
+const UNKNOWN_ROOT = /[H-Z][\dbmo^+#-]*(?:\/[A-G][b#]?)?/y;
+const LONGEST_ALTERNATE = 120;
+
+// Each reader takes the token at `start` and returns where the text goes on.
+
+function readCellChord(builder: MeasureBuilder, text: string, start: number): number {
+  const { slot, end, isKnown } = readChord(text, start);
+  if (!slot.root && !slot.bass && isKnown && builder.cells.length === 0) builder.opensInvisibly = true;
+  addSymbol(builder, slot);
+  if (!isKnown) warn(builder, `unknown chord "${text.slice(start, end)}" became N.C.`);
+  return end;
+}
+
+function readAlternates(builder: MeasureBuilder, text: string, start: number): number {
+  let cell = builder.cellCount - 1;
+  let at = start + 1;
+  const limit = Math.min(text.length, start + LONGEST_ALTERNATE);
+  while (at < limit && !')|[]{}<('.includes(text[at])) {
+    if (CHORD_START.test(text[at])) {
+      const { slot, end, isKnown } = readChord(text, at);
+      if (isKnown) addAlternate(builder, slot, cell++);
+      else warn(builder, `unknown alternate chord "${text.slice(at, end)}" was left out`);
+      at = end;
+    } else if (text[at++] === 'n') addAlternate(builder, noChordSlot(), cell++);
+  }
+  return text[at] === ')' ? at + 1 : at;
+}
+
+function readComment(builder: MeasureBuilder, text: string, start: number, lastClose: number): number {
+  if (start > lastClose) return readUnknown(builder, text, start);
+  const close = text.indexOf('>', start);
+  builder.comments.push(text.slice(start + 1, close).replace(/^\*\d\d/, '').trim());
+  return close + 1;
+}
+
+function readMeter(builder: MeasureBuilder, text: string, start: number): number {
+  const token = text.slice(start, start + 3);
+  const meter = METERS_BY_TOKEN.get(token);
+  if (meter) builder.meter = builder.measure.timeSigChange = meter;
+  else if (/T\d\d/.test(token)) warn(builder, `unknown time signature "${token}" was skipped`);
+  else return readUnknown(builder, text, start);
+  return start + 3;
+}
+
+function readSection(builder: MeasureBuilder, text: string, start: number): number {
+  const token = text.slice(start, start + 2);
+  const mark = SECTIONS_BY_TOKEN.get(token);
+  if (mark) builder.measure.sectionMark = mark;
+  else if (/\*[A-Y]/i.test(token)) warn(builder, `unknown section mark "${token}" was skipped`);
+  else return readUnknown(builder, text, start);
+  return start + 2;
+}
+
+function readEnding(builder: MeasureBuilder, text: string, start: number): number {
+  if (text.startsWith('N.C.', start)) {
+    addSymbol(builder, noChordSlot());
+    return start + 4;
+  }
+  if (!/\d/.test(text.charAt(start + 1))) return readUnknown(builder, text, start);
+  builder.measure.ending = Number(text[start + 1]);
+  return start + 2;
+}
+
+/** What looks like a chord keeps its place as N.C.; any other character is skipped. */
+function readUnknown(builder: MeasureBuilder, text: string, start: number): number {
+  UNKNOWN_ROOT.lastIndex = start;
+  const symbol = UNKNOWN_ROOT.exec(text)?.[0];
+  if (symbol && (symbol.length > 1 || symbol === 'H')) {
+    addSymbol(builder, noChordSlot());
+    warn(builder, `unknown chord "${symbol.slice(0, 20)}" became N.C.`);
+    return start + symbol.length;
+  }
+  const character = String.fromCodePoint(text.codePointAt(start) as number);
+  warn(builder, `unknown symbol "${character}" was skipped`);
+  return start + character.length;
+}
+
+function readTokens(builder: MeasureBuilder, text: string): void {
+  const lastClose = text.lastIndexOf('>');
+  for (let at = 0; at < text.length; ) {
+    const character = text[at];
+    let end = at + 1;
+    switch (character) {
+      case ' ': case '\u00a0': builder.cellCount++; break;
+      case '|': case '[': case ']': case '{': case '}': case 'Z': addBarline(builder, character); break;
+      case 'A': case 'B': case 'C': case 'D': case 'E': case 'F': case 'G': case 'W':
+        end = readCellChord(builder, text, at); break;
+      case ',': case 's': case 'l': case 'Y': case '\n': case '\r': case '\t': break;
+      case 'x': case 'r':
+        addSymbol(builder, slashSlot());
+        builder.measure.repeatBar = character === 'x' ? 1 : 2; break;
+      case 'p': addSymbol(builder, slashSlot()); break;
+      case 'n': addSymbol(builder, noChordSlot()); break;
+      case '*': end = readSection(builder, text, at); break;
+      case 'T': end = readMeter(builder, text, at); break;
+      case 'N': end = readEnding(builder, text, at); break;
+      case '(': end = readAlternates(builder, text, at); break;
+      case '<': end = readComment(builder, text, at, lastClose); break;
+      case 'S': builder.measure.segno = true; break;
+      case 'Q': builder.codaSigns.push(builder.measures.length); break;
+      case 'f': builder.measure.fermata = true; break;
+      case 'U': builder.measure.end = true; break;
+      default: end = readUnknown(builder, text, at);
+    }
+    at = end;
+  }
+  addBarline(builder, '');
+}
+
+/** The last coda sign starts the coda and earlier ones lead to it. So does a lone sign before its "al Coda". */
+function placeCodaSigns(measures: Measure[], signs: number[]): void {
+  const places = signs.filter((index) => index < measures.length);
+  const last = places.pop();
+  if (last === undefined) return;
+  const leadsToCoda =
+    places.length === 0 && measures.some(({ jump }, index) => jump?.to === 'coda' && jumpMeasure(measures, index) >= last);
+  for (const index of places) measures[index].toCoda = true;
+  measures[last][leadsToCoda ? 'toCoda' : 'coda'] = true;
+}
+
+/** Numbers blank brackets, and gives a repeat that never opens its start in the first measure. */
+function completeRepeats(measures: Measure[]): void {
+  let hasStart = false;
+  let ending = 0;
+  for (const measure of measures) {
+    if (measure.repeatStart) [hasStart, ending] = [true, 0];
+    if (measure.ending !== undefined) ending = measure.ending ||= ending + 1;
+    if (measure.repeatEnd && !hasStart) hasStart = measures[0].repeatStart = true;
+  }
+}
+
+/** Reads a plain chart. Throws where it is past a limit. */
+export function readMeasures(text: string): ReadMeasures {
+  const builder = createBuilder();
+  readTokens(builder, text);
+  const { measures, warnings } = builder;
+  placeCodaSigns(measures, builder.codaSigns);
+  completeRepeats(measures);
+  if (measures.length === 0) return { timeSig: '4/4', measures, warnings };
+  const { timeSigChange: timeSig = '4/4', ...first } = measures[0];
+  measures[0] = first;
+  return { timeSig, measures, warnings };
+}

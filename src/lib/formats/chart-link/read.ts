@@ -1,0 +1,120 @@
+import type { Key } from '@/lib/music/key';
+import { isNoteName, mod12 } from '@/lib/music/pitch';
+import { playOrder } from '@/lib/music/play-order';
+import { clampTempo, MAX_TITLE_LENGTH } from '@/lib/music/song';
+import type { Chart, Measure } from '@/lib/music/song';
+import { splitLink } from './fields';
+import type { BrokenSong, SongFields } from './fields';
+import { findLinks } from './find';
+import { keyNumber } from './link-song';
+import type { LinkSong } from './link-song';
+import { readMeasures } from './read-measures';
+import { unscramble } from './scramble';
+import { readStyle } from './style-fields';
+import { readPlain, readTitle, swapNames } from './text';
+
+export const MAX_IMPORT_BYTES = 16 * 2 ** 20;
+export const TOO_LARGE_TO_IMPORT = 'This is too large to import: the limit is 16 MB';
+const MAX_REPEATS = 99;
+
+export interface ReadSong extends LinkSong {
+  /** The position among all songs of the text, skipped ones included, from 0. */
+  index: number;
+  warnings: string[];
+}
+
+export interface SkippedSong extends BrokenSong {
+  index: number;
+}
+
+export interface ChartLinks {
+  songs: ReadSong[];
+  skipped: SkippedSong[];
+  /** Empty where no link has one. */
+  playlistName: string;
+}
+
+function shortened(text: string): string {
+  return text.length <= MAX_TITLE_LENGTH ? text : text.slice(0, MAX_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '').trim();
+}
+
+function titleOf(stored: string): string {
+  return shortened(readTitle(stored)) || 'Untitled';
+}
+
+function readKey(text: string): Key | undefined {
+  const root = text.replace(/[-m]$/, '');
+  return isNoteName(root) ? { root, mode: root === text ? 'major' : 'minor' } : undefined;
+}
+
+/** Only a written count or a jump can take 999 measures past the limit of a pass. */
+function checkPassLength(measures: Measure[]): void {
+  if (measures.length > 64 || measures.some((measure) => measure.repeatCount ?? measure.jump)) {
+    playOrder(measures, { isFirstPass: true, isLastPass: true });
+  }
+}
+
+function readSong(fields: SongFields, index: number): ReadSong {
+  const plainChart = unscramble(fields.chart);
+  const { timeSig, measures, warnings } = readMeasures(plainChart);
+  if (measures.length === 0) throw new Error('It has no measures');
+  checkPassLength(measures);
+  if (fields.isOpenEnded && !/[Z\]}]$/.test(plainChart.trimEnd())) {
+    warnings.push(`The chart stops in measure ${measures.length} with no final barline: the link may be cut short`);
+  }
+  const writtenKey = readKey(fields.key.trim());
+  if (!writtenKey) warnings.push(`Unknown key "${shortened(fields.key)}" became C`);
+  const key = writtenKey ?? { root: 'C', mode: 'major' };
+  const style = readStyle({ accompaniment: fields.accompaniment.trim(), label: fields.label.trim() }, timeSig);
+  const tempo = parseFloat(fields.tempo);
+  const targetKey = parseInt(fields.targetKey, 10);
+  const repeats = parseInt(fields.repeats, 10);
+  const chart: Chart = {
+    title: titleOf(fields.title),
+    composer: swapNames(fields.composer),
+    ...style,
+    keyRoot: key.root,
+    keyMode: key.mode,
+    tempo: tempo > 0 ? clampTempo(tempo) : style.tempo,
+    timeSig,
+    measures,
+  };
+  return {
+    index,
+    chart,
+    storedTitle: fields.title.trim(),
+    transposition: targetKey >= 0 && targetKey < 12 ? mod12(targetKey - keyNumber(key)) : 0,
+    repeats: repeats > 0 ? Math.min(repeats, MAX_REPEATS) : null,
+    warnings,
+  };
+}
+
+function addSong({ songs, skipped }: ChartLinks, fields: SongFields | BrokenSong): void {
+  const index = songs.length + skipped.length;
+  try {
+    if ('reason' in fields) skipped.push({ index, title: titleOf(fields.title), reason: fields.reason });
+    else songs.push(readSong(fields, index));
+  } catch (error) {
+    skipped.push({ index, title: titleOf(fields.title), reason: (error as Error).message });
+  }
+}
+
+/** Reads a song a step, yielding the share done, so that a screen can stay responsive meanwhile. */
+export function* readChartLinksInSteps(text: string): Generator<number, ChartLinks> {
+  if (text.length > MAX_IMPORT_BYTES) throw new Error(TOO_LARGE_TO_IMPORT);
+  const links = findLinks(text).map(splitLink);
+  const allFields = links.flatMap(({ songs }) => songs);
+  const name = links.find(({ playlistName }) => playlistName.trim())?.playlistName ?? '';
+  const found: ChartLinks = { songs: [], skipped: [], playlistName: readPlain(name).trim() };
+  for (let index = 0; index < allFields.length; index++) {
+    addSong(found, allFields[index]);
+    yield (index + 1) / allFields.length;
+  }
+  return found;
+}
+
+/** The songs of every chart link in a text or page. A bad song never stops the rest: it is listed with its reason. */
+export function readChartLinks(text: string): ChartLinks {
+  const steps = readChartLinksInSteps(text);
+  for (let step = steps.next(); ; step = steps.next()) if (step.done) return step.value;
+}

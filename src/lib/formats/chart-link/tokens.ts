@@ -1,0 +1,19 @@
+import { METERS } from '@/lib/music/meter';
+import type { Meter } from '@/lib/music/meter';
+import { SECTION_MARKS } from '@/lib/music/song';
+import type { SectionMark } from '@/lib/music/song';
+
+export function meterToken(meter: Meter): string {
+  return meter === '12/8' ? 'T12' : `T${meter.replace('/', '')}`;
+}
+
+export function sectionToken(mark: SectionMark): string {
+  return `*${mark[0]}`;
+}
+
+export const METERS_BY_TOKEN = new Map(METERS.map((meter) => [meterToken(meter), meter]));
+export const SECTIONS_BY_TOKEN = new Map<string, SectionMark>([
+  ...SECTION_MARKS.map((mark) => [sectionToken(mark), mark] as const),
+  ['*V', 'verse'],
+  ['*I', 'intro'],
+]);
