@@ -1,0 +1,46 @@
+import { Stack } from 'expo-router';
+import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
+import { useEffect, useState } from 'react';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/button';
+import { DialogLayer } from '@/components/ui/dialog';
+import { EmptyState } from '@/components/ui/notices';
+import { Screen, ScrollBody } from '@/components/ui/screen';
+import { ToastLayer, showError } from '@/components/ui/toast';
+import { writeFailure } from '@/lib/state/record-store';
+
+import { Providers } from './providers';
+import { startUp } from './start-up';
+
+void preventAutoHideAsync();
+
+export function AppShell(): ReactElement | null {
+  const [problems, setProblems] = useState<string[] | null>(null);
+  const load = (): void => void startUp().then(setProblems).then(hideAsync);
+  useEffect(load, []);
+  useEffect(() => writeFailure.subscribe(() => showError(writeFailure.get())), []);
+
+  if (problems === null) return null;
+  return (
+    <Providers>
+      {problems.length === 0 ? (
+        <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right', animationDuration: 300 }} />
+      ) : (
+        <Screen>
+          <ScrollBody>
+            <EmptyState
+              icon="warning-outline"
+              title="Part of your songbook could not be read"
+              detail={`${problems.join('\n')}\n\nNothing was changed, and what could not be read will not be overwritten.`}>
+              <Button label="Try again" look="primary" onPress={load} />
+              <Button label="Open the rest" onPress={() => setProblems([])} />
+            </EmptyState>
+          </ScrollBody>
+        </Screen>
+      )}
+      <DialogLayer />
+      <ToastLayer />
+    </Providers>
+  );
+}

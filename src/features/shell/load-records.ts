@@ -1,0 +1,10 @@
+import { packRecords } from '@/features/packs/store';
+import { preferenceRecords } from '@/features/preferences/store';
+import { stylePrefRecords } from '@/features/style-prefs/store';
+
+/** Everything that is read from storage before the first screen shows. */
+export const RECORD_LOADERS: (() => Promise<unknown>)[] = [
+  preferenceRecords.load,
+  stylePrefRecords.load,
+  packRecords.load,
+];
