@@ -52,6 +52,12 @@ function indexFrom(measures: readonly Measure[], from: number, isWanted: (measur
   return undefined;
 }
 
+/** The nearest segno before the jump, or else any, or else the first measure. */
+function segnoFor(measures: readonly Measure[], jumpAt: number): number {
+  const nearest = measures.findLastIndex(({ segno }, index) => segno && index <= jumpAt);
+  return nearest >= 0 ? nearest : (indexFrom(measures, jumpAt, ({ segno }) => segno) ?? 0);
+}
+
 function jumpsOf(measures: readonly Measure[]): Map<number, Jump> {
   const jumps = new Map<number, Jump>();
   measures.forEach(({ jump }, index) => jump && jumps.set(jumpMeasure(measures, index), jump));
@@ -90,7 +96,7 @@ function follow(walk: Walk, jumps: Map<number, Jump>, from: number, stop: number
       jump = nextJump;
       wantedEnding = typeof jump.to === 'number' ? jump.to : undefined;
       coda = indexFrom(measures, 0, (other) => other.coda) ?? index + 1;
-      index = jump.from === 'D.S.' ? (indexFrom(measures, 0, (other) => other.segno) ?? 0) : 0;
+      index = jump.from === 'D.S.' ? segnoFor(measures, index) : 0;
     } else index++;
   }
 }
@@ -105,9 +111,9 @@ function afterIntro(measures: readonly Measure[]): number {
   );
 }
 
-/** Drops whatever follows the final visit to the measure. */
-function stopAtFinalVisit(order: number[], index: number | undefined): void {
-  const position = index === undefined ? -1 : order.lastIndexOf(index);
+/** Drops whatever follows the final visit to a wanted measure. */
+function stopAtFinalVisit(order: number[], isWanted: (index: number) => unknown): void {
+  const position = order.findLastIndex(isWanted);
   if (position >= 0) order.length = position + 1;
 }
 
@@ -121,10 +127,11 @@ export function playOrder(measures: readonly Measure[], { isFirstPass, isLastPas
   follow(walk, jumps, start, closingCoda ?? measures.length);
   if (!isLastPass) return walk.order;
   if (closingCoda !== undefined) {
-    stopAtFinalVisit(walk.order, indexFrom(measures, 0, ({ toCoda }) => toCoda));
+    const exit = indexFrom(measures, 0, ({ toCoda }) => toCoda);
+    stopAtFinalVisit(walk.order, (index) => index === exit);
     follow(walk, jumps, closingCoda, measures.length);
   }
-  stopAtFinalVisit(walk.order, indexFrom(measures, 0, ({ end }) => end));
+  stopAtFinalVisit(walk.order, (index) => measures[index].end);
   return walk.order;
 }
 

@@ -17,6 +17,8 @@ export interface MeasureBuilder {
   measures: Measure[];
   warnings: string[];
   meter: Meter;
+  /** The latest chord with a root. */
+  lastChord: ChordSlot | null;
   /** The measure of each coda sign. */
   codaSigns: number[];
   /** Collects signs until a stretch turns out to be a bar. Its chords' beats are not yet set. */
@@ -26,7 +28,7 @@ export interface MeasureBuilder {
   /** The cell of each chord and alternate. */
   cells: number[];
   alternateCells: number[];
-  /** A bare `W` opens the bar: it takes a cell and shows nothing. */
+  /** The slash that opens the bar only holds its place. */
   opensInvisibly: boolean;
   /** The previous bar was `r`, and this stretch should be its blank second half. */
   owesSecondBar: boolean;
@@ -35,8 +37,8 @@ export interface MeasureBuilder {
 
 export function createBuilder(): MeasureBuilder {
   return {
-    measures: [], warnings: [], meter: '4/4', codaSigns: [], measure: { chords: [] }, comments: [], cellCount: 0,
-    cells: [], alternateCells: [], opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
+    measures: [], warnings: [], meter: '4/4', lastChord: null, codaSigns: [], measure: { chords: [] }, comments: [],
+    cellCount: 0, cells: [], alternateCells: [], opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
   };
 }
 

@@ -3,7 +3,7 @@ import type { Chart, Measure } from '@/lib/music/song';
 import { noChordSlot, readChord, slashSlot } from './chords';
 import { addAlternate, addBarline, addSymbol, createBuilder, warn } from './measure-builder';
 import type { MeasureBuilder } from './measure-builder';
-import { METERS_BY_TOKEN, SECTIONS_BY_TOKEN } from './tokens';
+import { METERS_BY_TOKEN, SECTIONS_BY_TOKEN, UNWRITTEN_SLASH } from './tokens';
 
 export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
   warnings: string[];
@@ -17,8 +17,9 @@ const LONGEST_ALTERNATE = 120;
 
 function readCellChord(builder: MeasureBuilder, text: string, start: number): number {
   const { slot, end, isKnown } = readChord(text, start);
-  if (!slot.root && !slot.bass && isKnown && builder.cells.length === 0) builder.opensInvisibly = true;
-  addSymbol(builder, slot);
+  if (slot.root) builder.lastChord = slot;
+  const isBareW = !slot.root && !slot.bass && isKnown;
+  addSymbol(builder, isBareW && builder.lastChord ? { ...builder.lastChord, beat: 1, bass: null } : slot);
   if (!isKnown) warn(builder, `unknown chord "${text.slice(start, end)}" became N.C.`);
   return end;
 }
@@ -101,7 +102,9 @@ function readTokens(builder: MeasureBuilder, text: string): void {
       case 'x': case 'r':
         addSymbol(builder, slashSlot());
         builder.measure.repeatBar = character === 'x' ? 1 : 2; break;
-      case 'p': addSymbol(builder, slashSlot()); break;
+      case 'p':
+        if (builder.cells.length === 0) builder.opensInvisibly = text.startsWith(UNWRITTEN_SLASH, at);
+        addSymbol(builder, slashSlot()); break;
       case 'n': addSymbol(builder, noChordSlot()); break;
       case '*': end = readSection(builder, text, at); break;
       case 'T': end = readMeter(builder, text, at); break;

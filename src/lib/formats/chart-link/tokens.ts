@@ -3,6 +3,12 @@ import type { Meter } from '@/lib/music/meter';
 import { SECTION_MARKS } from '@/lib/music/song';
 import type { SectionMark } from '@/lib/music/song';
 
+/**
+ * Stands where a bar has no symbol on its first beat, since a blank there would be padding. To other programs it is a
+ * slash, which sounds the same; the commas tell this reader not to show one.
+ */
+export const UNWRITTEN_SLASH = 'p,,';
+
 export function meterToken(meter: Meter): string {
   return meter === '12/8' ? 'T12' : `T${meter.replace('/', '')}`;
 }

@@ -7,7 +7,7 @@ import { writeChord } from './chords';
 import { instructionOf, jumpText } from './instructions';
 import { MAX_BAR_SYMBOLS } from './measure-builder';
 import { verbatim, writeChartText } from './text';
-import { meterToken, sectionToken } from './tokens';
+import { meterToken, sectionToken, UNWRITTEN_SLASH } from './tokens';
 
 const USUAL_CELLS = 4;
 const FINE_CELL_COUNTS = Array.from({ length: MAX_BAR_SYMBOLS * 2 }, (_, index) => index + 2);
@@ -33,10 +33,10 @@ function cellCountFor(beats: number[], alternates: readonly ChordSlot[], beatCou
   return [USUAL_CELLS, beatCount].find(fits) ?? FINE_CELL_COUNTS.find(fits) ?? Math.max(beatCount, beats.length);
 }
 
-/** The text of each cell. An invisible `W` stands where a bar has no symbol on its first beat. */
+/** The text of each cell. */
 function writeCells({ chords, alternates = [], repeatBar }: Measure, beatCount: number, isSecondBar: boolean): string[] {
   const symbols = repeatBar ? [] : chords.map((slot) => ({ beat: slot.beat, text: writeChord(slot) }));
-  if (!repeatBar && symbols[0]?.beat !== 1 && !(isSecondBar && symbols.length === 0)) symbols.unshift({ beat: 1, text: 'W' });
+  if (!repeatBar && symbols[0]?.beat !== 1 && !(isSecondBar && symbols.length === 0)) symbols.unshift({ beat: 1, text: UNWRITTEN_SLASH });
   const cellCount = cellCountFor(symbols.map(({ beat }) => beat), alternates, beatCount);
   const cells = new Array<string>(cellCount).fill(' ');
   let cell = -1;
