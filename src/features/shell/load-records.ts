@@ -1,5 +1,7 @@
 import { packRecords } from '@/features/packs/store';
+import { playlistRecords } from '@/features/playlists/store';
 import { preferenceRecords } from '@/features/preferences/store';
+import { loadSongs } from '@/features/songs/shelves';
 import { stylePrefRecords } from '@/features/style-prefs/store';
 
 /** Everything that is read from storage before the first screen shows. */
@@ -7,4 +9,6 @@ export const RECORD_LOADERS: (() => Promise<unknown>)[] = [
   preferenceRecords.load,
   stylePrefRecords.load,
   packRecords.load,
+  loadSongs,
+  playlistRecords.load,
 ];

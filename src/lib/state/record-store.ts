@@ -1,5 +1,6 @@
 import type * as v from 'valibot';
 
+import { messageOf } from './errors';
 import { createStore } from './store';
 import type { ReadableStore } from './store';
 import { createStoredValue } from './stored-value';
@@ -14,6 +15,8 @@ export interface RecordStore<T> extends ReadableStore<T> {
   schema: v.GenericSchema<unknown, T>;
   /** Rejects where the stored value cannot be read, which also bars all writes to it. */
   load: () => Promise<void>;
+  /** Why the last load failed. While it is set, an empty value does not mean that there are no records. */
+  readFailure: ReadableStore<string | null>;
   /** Writes, then shows the change. Rejects with a readable message and changes nothing on failure. */
   save: (change: Change<T>) => Promise<void>;
   /** Shows the change at once and writes soon after, for sliders and toggles. A failure goes to `writeFailure`. */
@@ -26,6 +29,7 @@ export const writeFailure = createStore<Error | null>(null);
 export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStore<T> {
   const value = createStoredValue(options);
   const state = createStore(options.empty);
+  const readFailure = createStore<string | null>(null);
   const inTurn = createTaskQueue();
   /** What is shown is `stored` with `unwritten` applied. */
   let stored = options.empty;
@@ -34,6 +38,7 @@ export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStor
 
   function show(records: T): void {
     stored = records;
+    readFailure.set(null);
     state.set(unwritten.reduce((current, change) => change(current), records));
   }
 
@@ -53,13 +58,20 @@ export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStor
     get: state.get,
     subscribe: state.subscribe,
     schema: options.schema,
+    readFailure,
     save,
     load() {
       clearTimeout(timer);
       timer = undefined;
       return inTurn(async () => {
         unwritten = [];
-        show(await value.read());
+        try {
+          show(await value.read());
+        } catch (error) {
+          show(options.empty);
+          readFailure.set(messageOf(error));
+          throw error;
+        }
       });
     },
     adjust(change) {
