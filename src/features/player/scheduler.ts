@@ -17,8 +17,9 @@ export interface Scheduler {
 
 export interface SchedulerEvents {
   /** Audio that has just been heard: every frame once, in order. `endFrame` is the band's position now. */
-  onHeard?(pcm: Int16Array, endFrame: number, arrangement: Arrangement): void;
-  onBar?(bar: PlayedBar): void;
+  onHeard?(pcm: Int16Array, endFrame: number): void;
+  /** A bar has begun, or a change to it has reached the ear. */
+  onBar?(bar: PlayedBar, arrangement: Arrangement): void;
   /** The system stopped the sound, and the scheduler has paused. */
   onInterrupted(): void;
   /** The last note has rung out, or playing failed. Either way the scheduler has closed. */
@@ -61,13 +62,13 @@ export function createScheduler(bank: Bank, opening: Arrangement, device: AudioD
     const to = heardFrame;
     const chunks = queue.queued.filter(({ startFrame, endFrame }) => startFrame < to && endFrame > from && from < to);
     queue.forgetHeard(to);
-    for (const { startFrame, endFrame, pcm, arrangement } of chunks) {
+    for (const { startFrame, endFrame, pcm, marks, arrangement } of chunks) {
       const end = Math.min(endFrame, to);
       const heard = pcm.subarray(Math.max(0, from - startFrame) * CHANNELS, (end - startFrame) * CHANNELS);
-      if (state !== 'closed') events.onHeard?.(heard, end, arrangement);
+      if (state !== 'closed') events.onHeard?.(heard, end);
+      const mark = marks.filter(({ frame }) => frame >= from && frame < to).pop();
+      if (mark && state !== 'closed') events.onBar?.(mark.bar, arrangement);
     }
-    const mark = chunks.flatMap(({ marks }) => marks).filter(({ frame }) => frame >= from && frame < to).pop();
-    if (mark && state !== 'closed') events.onBar?.(mark.bar);
   }
 
   /** A paused output would play its committed second or two of old audio, and an interrupted one may resume by itself. */
@@ -78,9 +79,9 @@ export function createScheduler(bank: Bank, opening: Arrangement, device: AudioD
   }
 
   function takeUpChange(): void {
+    if (state === 'waiting' && output && (queue.queued[0] ?? queue).arrangement !== wanted) dropOutput();
     if (wanted === queue.arrangement) return;
     if (state === 'playing' && output && (queue.isReplacing || performance.now() - changedAtMs < CHANGE_INTERVAL_MS)) return;
-    if (state === 'waiting' && output) dropOutput();
     changedAtMs = performance.now();
     queue.change(output, wanted);
   }

@@ -1,5 +1,6 @@
 import { packRecords } from '@/features/packs/store';
 import { playlistRecords } from '@/features/playlists/store';
+import { practiceRecords } from '@/features/practice/store';
 import { preferenceRecords } from '@/features/preferences/store';
 import { loadSongs } from '@/features/songs/shelves';
 import { stylePrefRecords } from '@/features/style-prefs/store';
@@ -9,6 +10,7 @@ export const RECORD_LOADERS: (() => Promise<unknown>)[] = [
   preferenceRecords.load,
   stylePrefRecords.load,
   packRecords.load,
+  practiceRecords.load,
   loadSongs,
   playlistRecords.load,
 ];

@@ -101,7 +101,8 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
       if (run) for (const entry of added) schedule(entry, run);
       else beginRun();
     },
-    heardFrame: () => streamFrame(-(context.baseLatency + context.outputLatency)),
+    // Safari before 18.4 has no `outputLatency`.
+    heardFrame: () => streamFrame(-(context.baseLatency + (context.outputLatency ?? 0))),
     committedFrame: () => streamFrame(context.baseLatency + 2 * MARGIN_SECONDS),
     play() {
       shouldPlay = true;

@@ -81,18 +81,25 @@ export function* playedBars(plan: PerformancePlan): Iterable<PlayedBar> {
 }
 
 /**
- * Brings a bar's progress into a changed plan. A newly chosen tempo or key replaces the stepped one,
+ * Brings a bar into a changed plan. A newly chosen tempo or key replaces the stepped one,
  * and a new loop counts its passes afresh.
  */
 export function carryOver(bar: PlayedBar, from: PerformancePlan, to: PerformancePlan): PlayedBar {
   const isSameLoop = from.loop?.start === to.loop?.start && from.loop?.end === to.loop?.end;
   const pass = isSameLoop ? bar.pass : 0;
+  const transposition = from.transposition === to.transposition ? bar.transposition : to.transposition;
+  const move = (pitch: number): number => mod12(pitch + transposition - bar.transposition);
   return {
     ...bar,
     pass,
     passCount: Math.max(to.repeats, pass + 1),
     tempo: from.tempo === to.tempo && from.tempoRevision === to.tempoRevision ? bar.tempo : to.tempo,
-    transposition: from.transposition === to.transposition ? bar.transposition : to.transposition,
+    transposition,
+    key: transposeKey(keyOf(to.chart), transposition),
+    chords: bar.chords.map(({ harmony, ...time }) => ({
+      ...time,
+      harmony: harmony && { ...harmony, root: move(harmony.root), bass: harmony.bass === null ? null : move(harmony.bass) },
+    })),
   };
 }
 

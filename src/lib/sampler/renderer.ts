@@ -19,7 +19,7 @@ export interface Arrangement {
   setup: BandSetup;
 }
 
-/** From this frame on, this bar is what sounds. A change of tempo marks the same bar again. */
+/** From this frame on, this bar is what sounds. A change marks the same bar again. */
 export interface BarMark {
   frame: number;
   bar: PlayedBar;
@@ -30,7 +30,7 @@ export interface Renderer {
   readonly frame: number;
   /** Fills `out` with interleaved stereo and returns the frames written: fewer, then 0, once the end has rung out. */
   render(out: Int16Array): number;
-  /** Plays on from the same place. Tempo, style, sounds and levels change now; key, loop and chords at the barline. */
+  /** Plays on from the same place. Tempo, key, style, sounds and levels change now; loop and chords at the barline. */
   change(arrangement: Arrangement): void;
   snapshot(): RendererSnapshot;
   restore(snapshot: RendererSnapshot): void;
@@ -61,7 +61,7 @@ interface Place {
 /** Silence is tested on a fixed grid, so that the length does not depend on how the stream is cut. */
 const TAIL_STEP_FRAMES = 2048;
 const LONGEST_TAIL_FRAMES = 6 * SAMPLE_RATE;
-const CHORD_PARTS = ['chords', 'layer'] as const;
+const PITCHED_PARTS = ['chords', 'layer', 'bass'] as const;
 
 const framesPerPulse = ({ progress }: BarInPlay): number => (SAMPLE_RATE * 60) / progress.tempo;
 const frameAt = (current: BarInPlay, pulse: number): number => current.startFrame + pulse * framesPerPulse(current);
@@ -82,9 +82,10 @@ export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (ma
   function arrange(current: BarInPlay, wanted: Arrangement): Note[] {
     const { bar, bandBefore, progress } = current;
     const next = nextBar(wanted.plan, progress);
-    const { notes, state } = arrangeBar({ bar, nextBar: next, style: wanted.style, setup: wanted.setup }, bandBefore);
+    const inKey = { ...bar, key: progress.key, transposition: progress.transposition, chords: progress.chords };
+    const { notes, state } = arrangeBar({ bar: inKey, nextBar: next, style: wanted.style, setup: wanted.setup }, bandBefore);
     place = { arrangement: wanted, current, next, band: state };
-    onBar?.({ frame: mixer.frame, bar: { ...bar, tempo: progress.tempo, pass: progress.pass, passCount: progress.passCount } });
+    onBar?.({ frame: mixer.frame, bar: progress });
     return notes;
   }
 
@@ -113,8 +114,9 @@ export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (ma
     const current = { ...before, progress: carryOver(before.progress, plan, wanted.plan) };
     if (current.progress.tempo !== before.progress.tempo) current.startFrame = mixer.frame - pulse * framesPerPulse(current);
 
-    // A held chord would hide a new sound for a bar or more, so the new player takes it over on the next beat.
-    const swapped = CHORD_PARTS.filter((part) => setup.parts[part].soundId !== wanted.setup.parts[part].soundId);
+    // A held note would hide a new sound or clash with a new key, so it is let go and struck anew on the next beat.
+    const isNewKey = current.progress.transposition !== before.progress.transposition;
+    const swapped = PITCHED_PARTS.filter((part) => isNewKey || setup.parts[part].soundId !== wanted.setup.parts[part].soundId);
     const nextBeat = Math.ceil(pulse);
     swapped.forEach((part) => mixer.releaseAll(part));
     mixer.unschedule();
