@@ -8,9 +8,9 @@ import type { ScaleName } from './scales';
 export interface ChordSpan {
   chord: Chord;
   scale: ScaleName;
-  /** Where it is struck. */
+  /** The measure in which it is struck, and the last one in which it sounds. */
   measureIndex: number;
-  beat: number;
+  lastMeasureIndex: number;
 }
 
 const isSameHarmony = (a: Chord, b: Chord): boolean => a.root === b.root && a.quality === b.quality;
@@ -20,9 +20,10 @@ export function chordSpansOf(chart: Chart): ChordSpan[] {
   const changes: Omit<ChordSpan, 'scale'>[] = [];
   let sounding: Chord | null = null;
   resolveHarmony(chart.measures).forEach((bar, measureIndex) => {
-    for (const { beat, chord } of bar) {
+    for (const { chord } of bar) {
       const isHeld = chord && sounding && isSameHarmony(chord, sounding) && chord.bass === sounding.bass;
-      if (chord && !isHeld) changes.push({ chord, measureIndex, beat });
+      if (isHeld) changes[changes.length - 1].lastMeasureIndex = measureIndex;
+      else if (chord) changes.push({ chord, measureIndex, lastMeasureIndex: measureIndex });
       sounding = chord;
     }
   });

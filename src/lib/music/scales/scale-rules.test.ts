@@ -32,9 +32,9 @@ test.each([
   expect(chordSpansOf(chartOf(key, bars)).map(({ scale }) => scale).join(', ')).toBe(scales);
 });
 
-test('a chord that lasts is listed once, where it is struck', () => {
+test('a chord that lasts is listed once, with the measures that it covers', () => {
   const spans = chordSpansOf(chartOf('C', 'C | % | C G7 | G7'));
-  expect(spans.map(({ chord, measureIndex, beat }) => [chord.root, measureIndex, beat])).toEqual([['C', 0, 1], ['G', 2, 3]]);
+  expect(spans.map((span) => [span.chord.root, span.measureIndex, span.lastMeasureIndex])).toEqual([['C', 0, 2], ['G', 2, 3]]);
 });
 
 test('a suggested scale holds its chord, whatever the key and the neighbours', () => {

@@ -30,15 +30,16 @@ export function scaleHolds(scale: ScaleName, intervals: readonly number[]): bool
   return intervals.every((interval) => steps.includes(mod12(interval)));
 }
 
-/** Each note takes the letter of its degree, unless that needs a double sharp or flat. */
+/** The note takes the letter of its degree, unless that needs a double sharp or flat. */
+export function spellDegree(root: NoteName, degree: string): NoteName {
+  const pitch = pitchClassOf(root) + degreeSemitones(degree);
+  const letter = LETTERS[(LETTERS.indexOf(letterOf(root)) + parseDegree(degree).step - 1) % 7];
+  const shift = mod12(pitch - pitchClassOf(letter));
+  if (shift === 0) return letter;
+  if (shift === 1 || shift === 11) return `${letter}${shift === 1 ? '#' : 'b'}`;
+  return spellPitch(pitch, shift < 6 ? 'sharps' : 'flats');
+}
+
 export function scaleNotes(root: NoteName, scale: ScaleName): NoteName[] {
-  const notes = DEGREES[scale].split(' ').map((degree): NoteName => {
-    const pitch = pitchClassOf(root) + degreeSemitones(degree);
-    const letter = LETTERS[(LETTERS.indexOf(letterOf(root)) + parseDegree(degree).step - 1) % 7];
-    const shift = mod12(pitch - pitchClassOf(letter));
-    if (shift === 0) return letter;
-    if (shift === 1 || shift === 11) return `${letter}${shift === 1 ? '#' : 'b'}`;
-    return spellPitch(pitch, shift < 6 ? 'sharps' : 'flats');
-  });
-  return [root, ...notes];
+  return [root, ...DEGREES[scale].split(' ').map((degree) => spellDegree(root, degree))];
 }
