@@ -23,13 +23,14 @@ function barline(strokes: Stroke[]): Barline {
 }
 
 /** Inside a row, a plain or double barline belongs to the measure before it. */
-export function openingBarline({ measure }: Cell, previous: Cell | undefined): Barline {
+export function openingBarline({ measure, isSpare }: Cell, previous: Cell | undefined): Barline {
   if (measure.repeatStart) return barline(previous?.measure.repeatEnd ? REPEAT.slice(1) : REPEAT);
-  if (previous) return barline([]);
+  if (previous || isSpare) return barline([]);
   return barline(measure.doubleBarStart || measure.sectionMark || measure.coda ? ['thin', 'thin'] : ['thin']);
 }
 
-export function closingBarline({ measure, isLast, endsSection }: Cell, next: Cell | undefined): Barline {
+export function closingBarline({ measure, isLast, endsSection, isSpare }: Cell, next: Cell | undefined): Barline {
+  if (isSpare) return barline([]);
   if (measure.repeatEnd) return barline(REPEAT);
   if (measure.endBarline === 'final' || (isLast && !measure.endBarline)) return barline(['thick', 'thin']);
   if (next?.measure.repeatStart) return barline([]);

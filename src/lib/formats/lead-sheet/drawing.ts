@@ -35,6 +35,12 @@ export interface Drawing {
   boxes: Box[];
 }
 
+/** A drawing whose bottom left corner is the origin. */
+export interface Block extends Drawing {
+  width: number;
+  height: number;
+}
+
 export function joinDrawings(drawings: readonly Drawing[]): Drawing {
   return { runs: drawings.flatMap(({ runs }) => runs), boxes: drawings.flatMap(({ boxes }) => boxes) };
 }

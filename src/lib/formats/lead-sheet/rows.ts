@@ -14,6 +14,8 @@ export interface Cell {
   /** The next measure opens a section, so a double barline comes between them. */
   endsSection: boolean;
   isUnderBracket: boolean;
+  /** The open bar after the last one, where typing lengthens the song. */
+  isSpare?: true;
 }
 
 export interface Row {
@@ -63,17 +65,24 @@ function cellsOf(chart: Pick<Chart, 'timeSig' | 'measures'>): Cell[] {
 }
 
 /** Sections shorter than a row run on, or a chart of many would be mostly gaps. */
-function startsRow(measures: readonly Measure[], index: number): boolean {
-  const { coda, sectionMark } = measures[index];
+function startsRow(measures: readonly Measure[], { index, measure }: Cell): boolean {
+  const { coda, sectionMark } = measure;
   return Boolean(coda || (sectionMark && sectionEnd(measures, index) - index + 1 >= MEASURES_PER_ROW));
 }
 
-export function planRows(chart: Pick<Chart, 'timeSig' | 'measures'>): Row[] {
+function spareCell(index: number, meter: Meter): Cell {
+  const look = { showsMeter: index === 0, isLast: false, endsSection: false, isUnderBracket: false };
+  return { ...look, index, measure: { chords: [] }, meter, isSpare: true };
+}
+
+export function planRows(chart: Pick<Chart, 'timeSig' | 'measures'>, hasSpare = false): Row[] {
+  const cells = cellsOf(chart);
+  if (hasSpare) cells.push(spareCell(cells.length, cells[cells.length - 1]?.meter ?? chart.timeSig));
   const rows: Row[] = [];
   let row: Row | undefined;
   let firstEndingColumn = 0;
-  for (const cell of cellsOf(chart)) {
-    if (!row || row.cells.length === MEASURES_PER_ROW || startsRow(chart.measures, cell.index)) {
+  for (const cell of cells) {
+    if (!row || row.cells.length === MEASURES_PER_ROW || startsRow(chart.measures, cell)) {
       rows.push((row = { indent: 0, cells: [] }));
     }
     if (cell.measure.ending === 1) firstEndingColumn = row.cells.length;

@@ -2,8 +2,9 @@ import type { SectionMark } from '@/lib/music/song';
 import { descentOf, FIGURE_ASCENT, placeFigure } from './chord-figure';
 import { lineUpChords } from './chord-line';
 import { joinDrawings, moveDrawing } from './drawing';
-import type { Box, Drawing, Rect } from './drawing';
-import { CAP_HEIGHT, setSign, setText } from './lettering';
+import type { Block, Box, Drawing, Rect } from './drawing';
+import { CAP_HEIGHT, setText } from './lettering';
+import { signBlock } from './sign-glyphs';
 import { sectionName } from './sign-names';
 import { createSkyline } from './skyline';
 import type { PlacedMeasure, SheetStyle } from './staff';
@@ -13,32 +14,12 @@ export interface PlacedSection extends Rect {
   measureIndex: number;
 }
 
-/** A drawing that stands on the origin. */
-interface Block extends Drawing {
-  width: number;
-  height: number;
-}
-
-/** Each glyph's size, and how far it reaches above and below its baseline at size 1. */
-const GLYPHS = {
-  segno: { text: '\ue047', size: 0.72, ascent: 0.87, descent: 0 },
-  coda: { text: '\ue048', size: 0.76, ascent: 0.74, descent: 0.12 },
-  fermata: { text: '\ue4c0', size: 0.95, ascent: 0.37, descent: 0 },
-};
-const GLYPH_OUTLINE = 0.02;
 const ALTERNATE_SIZE = 0.58;
 const LABEL_SIZE = 0.5;
 const SECTION_HEIGHT = 0.58;
 const BRACKET_WIDTH = 0.045;
 const CLEARANCE = 0.08;
 const SIGN_GAP = 0.12;
-
-function glyphBlock(name: keyof typeof GLYPHS, style: SheetStyle): Block {
-  const { text, ascent, descent } = GLYPHS[name];
-  const size = GLYPHS[name].size * style.size;
-  const { runs, end } = setSign(text, { x: 0, y: -descent * size, size, ink: 'sign' }, GLYPH_OUTLINE);
-  return { runs, boxes: [], width: end, height: (ascent + descent) * size };
-}
 
 function labelBlock(text: string, { font, size }: SheetStyle): Block {
   const { runs, end } = setText(text, font, { x: 0, y: 0, size: LABEL_SIZE * size, ink: 'sign' });
@@ -89,9 +70,9 @@ export function layOutSignsAbove(
       stack({ runs, boxes: [], width: chord.width, height: FIGURE_ASCENT * chord.size + descent }, chord.x);
     }
     if (ending !== undefined) stack(labelBlock(`${ending}.`, style), x + 1.5 * gap);
-    if (fermata) stack(glyphBlock('fermata', style), chords[chords.length - 1]?.x ?? room.x);
+    if (fermata) stack(signBlock('fermata', size), chords[chords.length - 1]?.x ?? room.x);
     let right = x + width;
-    for (const block of [toCoda && glyphBlock('coda', style), repeatCount && labelBlock(`${repeatCount}x`, style)]) {
+    for (const block of [toCoda && signBlock('coda', size), repeatCount && labelBlock(`${repeatCount}x`, style)]) {
       if (block) right = stack(block, right - gap - block.width).x;
     }
   }
@@ -117,7 +98,7 @@ export function layOutSignsAbove(
       sections.push({ ...rect, mark: sectionMark, measureIndex: cell.index });
       left += rect.width + gap;
     }
-    for (const block of [segno && glyphBlock('segno', style), coda && glyphBlock('coda', style)]) {
+    for (const block of [segno && signBlock('segno', size), coda && signBlock('coda', size)]) {
       if (block) left += stack(block, left).width + gap;
     }
   }

@@ -6,9 +6,9 @@ import { lineUpChords, narrowestLine } from './chord-line';
 import type { LinedChord, Room } from './chord-line';
 import { joinDrawings, moveDrawing } from './drawing';
 import type { Drawing } from './drawing';
-import { advanceOf, setSign } from './lettering';
 import { MEASURES_PER_ROW } from './rows';
 import type { Cell, Row } from './rows';
+import { signBlock } from './sign-glyphs';
 
 export interface SheetStyle extends Notation {
   width: number;
@@ -38,8 +38,6 @@ const RIGHT_PADDING = 0.05;
 /** Barlines stay in columns unless a measure's chords would shrink below this share of their size. */
 const SHRINK_BEFORE_WIDENING = 0.88;
 const WIDEST_IN_COLUMNS = 2.2;
-const SIMILES = { 1: '\ue500', 2: '\ue501' };
-const SIMILE_SIZE = 1.05;
 
 /** Crowded measures take width from the others, which stay equal. */
 function shareWidth(needs: number[], total: number, column: number): number[] {
@@ -58,11 +56,9 @@ function shareWidth(needs: number[], total: number, column: number): number[] {
 /** The two-bar sign straddles its barline where the row has both bars and the second is clear. */
 function drawSimile({ cell, x, width, room }: PlacedMeasure, straddles: boolean, middle: number): Drawing {
   if (!cell.measure.repeatBar) return { runs: [], boxes: [] };
-  const sign = SIMILES[cell.measure.repeatBar];
-  const size = Math.min(SIMILE_SIZE * room.size, room.width / advanceOf(sign, 'signs'));
+  const sign = signBlock(cell.measure.repeatBar === 1 ? 'simile' : 'doubleSimile', room.size, 'chord');
   const centre = straddles ? x + width : room.x + room.width / 2;
-  const pen = { x: centre - (advanceOf(sign, 'signs') * size) / 2, y: middle, size, ink: 'chord' } as const;
-  return { runs: setSign(sign, pen).runs, boxes: [] };
+  return moveDrawing(sign, centre - sign.width / 2, middle + sign.height / 2);
 }
 
 export function layOutStaff({ cells, indent }: Row, style: SheetStyle): Staff {

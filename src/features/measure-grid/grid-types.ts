@@ -1,0 +1,27 @@
+import type { ReadableStore } from '@/lib/state/store';
+
+/** Measures count from 0 and beats from 1. */
+export interface GridCursor {
+  measure: number;
+  beat: number;
+  isAlternate?: boolean;
+}
+
+/** Both ends belong to it. */
+export interface MeasureRange {
+  start: number;
+  end: number;
+}
+
+export interface GridHandlers {
+  onPressMeasure?: (measure: number) => void;
+  onPressBeat?: (measure: number, beat: number) => void;
+  onLongPressMeasure?: (measure: number) => void;
+  /** Makes each chord a button of its own; `place` counts the measure's chords from 0. */
+  onPressChord?: (measure: number, place: number) => void;
+  /** Makes each section mark a button. */
+  onPressSection?: (measure: number) => void;
+}
+
+/** The measure being played. Each measure listens for itself, so that a move redraws only two. */
+export type PlayingMeasure = ReadableStore<number | null>;

@@ -1,0 +1,132 @@
+import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/metrics';
+import { usePreference } from '@/features/preferences/store';
+import { useColors } from '@/hooks/use-colors';
+import { fitSheet } from '@/lib/formats/lead-sheet/row-layout';
+import { planRows } from '@/lib/formats/lead-sheet/rows';
+import type { Cell, Row } from '@/lib/formats/lead-sheet/rows';
+import type { Key } from '@/lib/music/key';
+import type { Chart } from '@/lib/music/song';
+import { createStore } from '@/lib/state/store';
+
+import type { GridCursor, GridHandlers, MeasureRange, PlayingMeasure } from './grid-types';
+import type { MeasureMarks } from './measure-cell';
+import { MeasureRow, ROW_MARGIN } from './measure-row';
+import { reveal, useFollow } from './use-follow';
+
+const NOTHING_PLAYING = createStore<number | null>(null);
+const READING_SIZES = { minSize: 26, maxSize: 68 };
+const EDITING_SIZES = { minSize: 26, maxSize: 40 };
+const PAPER_PADDING = { paddingTop: SPACE.xs, paddingBottom: SPACE.md };
+const NO_ANCHORING = { disabled: true };
+
+interface MeasureGridProps extends GridHandlers {
+  /** As it is to be shown: already transposed. */
+  chart: Pick<Chart, 'timeSig' | 'measures'>;
+  /** Shows numbers in this key in place of letters. */
+  numberKey?: Key;
+  /** Sizes the chords so that the whole chart shows in this height, where it can. Without it the size holds still. */
+  fitHeight?: number;
+  /** Adds an open bar after the last one. */
+  hasSpareMeasure?: boolean;
+  cursor?: GridCursor | null;
+  selection?: MeasureRange | null;
+  loop?: MeasureRange | null;
+  /** By measure. */
+  errors?: Readonly<Record<number, string | undefined>>;
+  playing?: PlayingMeasure;
+  measureInView?: number | null;
+  header?: ReactElement;
+  footer?: ReactElement;
+}
+
+function holds(range: MeasureRange | null | undefined, index: number): boolean {
+  return Boolean(range && range.start <= index && index <= range.end);
+}
+
+/** Handlers that never change and call the latest props, so that new callbacks redraw no row. */
+function useSteadyHandlers(handlers: GridHandlers): GridHandlers {
+  const latest = useRef(handlers);
+  useEffect(() => {
+    latest.current = handlers;
+  });
+  const [steady] = useState<GridHandlers>(() => ({
+    onPressMeasure: (measure) => latest.current.onPressMeasure?.(measure),
+    onPressBeat: (measure, beat) => latest.current.onPressBeat?.(measure, beat),
+    onLongPressMeasure: (measure) => latest.current.onLongPressMeasure?.(measure),
+    onPressChord: (measure, place) => latest.current.onPressChord?.(measure, place),
+    onPressSection: (measure) => latest.current.onPressSection?.(measure),
+  }));
+  return steady;
+}
+
+/** The chart on its sheet of paper, for reading and for editing. It fills its parent and scrolls. */
+export function MeasureGrid(props: MeasureGridProps): ReactElement {
+  const { chart, numberKey, fitHeight, hasSpareMeasure, cursor, selection, loop, errors, measureInView } = props;
+  const { playing = NOTHING_PLAYING } = props;
+  const chordFont = usePreference('chordFont');
+  const { card } = useColors();
+  const window = useWindowDimensions();
+  // Until it is measured, the grid takes itself to span the screen, which spares the Chart a second drawing.
+  const [width, setWidth] = useState(window.width - 2 * SPACE.sm);
+  const [viewHeight, setViewHeight] = useState(window.height);
+  const list = useRef<FlashListRef<Row>>(null);
+  const handlers = useSteadyHandlers(props);
+  const onScroll = useFollow(list, playing, viewHeight);
+
+  const rows = planRows(chart, hasSpareMeasure);
+  const room =
+    fitHeight === undefined
+      ? { ...EDITING_SIZES, height: null }
+      : { ...READING_SIZES, height: fitHeight - PAPER_PADDING.paddingTop - PAPER_PADDING.paddingBottom };
+  const sheet = fitSheet(rows, { ...room, width: width - 2 * ROW_MARGIN }, { font: chordFont, numberKey });
+
+  const keepInView = () => {
+    if (list.current && typeof measureInView === 'number') reveal(list.current, measureInView, viewHeight);
+  };
+  useEffect(keepInView, [measureInView, viewHeight, chart]);
+
+  const marksOf = ({ index }: Cell): MeasureMarks => ({
+    isSelected: holds(selection, index),
+    isLooped: holds(loop, index),
+    cursor: cursor?.measure === index ? cursor : undefined,
+    error: errors?.[index],
+  });
+  const buttons = { hasChordButtons: Boolean(props.onPressChord), hasSectionButtons: Boolean(props.onPressSection) };
+
+  return (
+    <View
+      testID="measure-grid"
+      style={[styles.paper, { backgroundColor: card }]}
+      onLayout={({ nativeEvent: { layout } }) => {
+        // A screen that is covered by another measures as nothing in a browser.
+        if (layout.width === 0) return;
+        setWidth(Math.floor(layout.width));
+        setViewHeight(Math.floor(layout.height));
+      }}>
+      <FlashList
+        ref={list}
+        data={rows}
+        renderItem={({ item: row }) => (
+          <MeasureRow {...{ row, sheet, playing, handlers }} {...buttons} marks={row.cells.map(marksOf)} />
+        )}
+        ListHeaderComponent={props.header}
+        ListFooterComponent={props.footer}
+        contentContainerStyle={PAPER_PADDING}
+        maintainVisibleContentPosition={NO_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        onLoad={keepInView}
+        onScroll={onScroll}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  paper: { flex: 1, borderRadius: RADIUS.input, overflow: 'hidden' },
+});

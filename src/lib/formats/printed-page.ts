@@ -1,0 +1,70 @@
+import { keyLabel } from '@/lib/music/key';
+import { keyOf } from '@/lib/music/song';
+import type { Chart } from '@/lib/music/song';
+import type { Notation } from './lead-sheet/chord-figure';
+import { pathsByInk, roundLength } from './lead-sheet/drawing';
+import type { Face, Ink, Run } from './lead-sheet/drawing';
+import { FONT_FAMILIES, TYPEFACES } from './lead-sheet/lettering';
+import { fitSheet, layOutRow } from './lead-sheet/row-layout';
+import type { Page, RowLayout } from './lead-sheet/row-layout';
+import { planRows } from './lead-sheet/rows';
+import { escapeMarkup } from './markup';
+
+export interface PrintOptions extends Notation {
+  /** Such as "Medium Swing · 140 BPM". */
+  feel: string;
+  /** Such as "B♭ part"; empty at concert pitch. */
+  part: string;
+  /** The font files to embed, in base64. */
+  fontFiles: Partial<Record<Face, string>>;
+}
+
+export const PAGE_MARGIN_POINTS = 40;
+
+/** Rows stretch to the paper's width. This shape, with the heading, fits both Letter and A4. */
+const PAGE: Page = { width: 720, height: 810, minSize: 30, maxSize: 48 };
+const INKS: Record<Ink, string> = { chord: '#000', barline: '#000', sign: '#000', remark: '#333', paper: '#fff' };
+
+function runMarkup({ text, face, x, y, size, squeeze, outline, ink }: Run): string {
+  const place = `transform="matrix(${squeeze.toFixed(4)} 0 0 1 ${roundLength(x)} ${roundLength(y)})"`;
+  const stroke = outline ? ` stroke="${INKS[ink]}" stroke-width="${roundLength(outline * size)}"` : '';
+  const font = `font-family="${FONT_FAMILIES[face]}" font-size="${roundLength(size)}"`;
+  return `<text ${place} ${font} fill="${INKS[ink]}"${stroke}>${escapeMarkup(text)}</text>`;
+}
+
+function rowMarkup({ height, boxes, runs }: RowLayout): string {
+  const paths = pathsByInk(boxes).map(([ink, path]) => `<path d="${path}" fill="${INKS[ink]}"/>`);
+  const drawing = [...paths, ...runs.map(runMarkup)].join('');
+  return `<div class="row"><svg viewBox="0 0 ${PAGE.width} ${height}">${drawing}</svg></div>`;
+}
+
+function styleSheet({ font, fontFiles }: PrintOptions): string {
+  const fontFaces = Object.entries(fontFiles).map(
+    ([face, file]) => `@font-face { font-family: ${FONT_FAMILIES[face as Face]}; src: url(data:font/otf;base64,${file}); }`,
+  );
+  return `${fontFaces.join('\n')}
+@page { margin: ${PAGE_MARGIN_POINTS}pt; }
+body { margin: 0; color: #000; font: 12pt ${FONT_FAMILIES[TYPEFACES[font].face]}, sans-serif; }
+header { overflow-wrap: anywhere; margin-bottom: 8pt; }
+h1 { margin: 0 0 4pt; font-size: 26pt; font-weight: normal; line-height: 1.15; text-align: center; }
+h1.long { font-size: 16pt; }
+header p { display: flex; justify-content: space-between; gap: 24pt; margin: 0; }
+.row { break-inside: avoid; page-break-inside: avoid; }
+svg { display: block; width: 100%; overflow: visible; }`;
+}
+
+const LONG_TITLE_LENGTH = 40;
+
+/** A page that needs nothing from outside itself, for the system to print or to turn into a PDF. */
+export function writePrintedPage(chart: Chart, options: PrintOptions): string {
+  const rows = planRows(chart);
+  const style = fitSheet(rows, PAGE, { font: options.font, numberKey: options.numberKey });
+  const title = escapeMarkup(chart.title);
+  const details = [options.part, `Key of ${keyLabel(keyOf(chart))}`, options.feel].filter(Boolean).join(' · ');
+  return `<!doctype html>
+<html><head><meta charset="utf-8"><title>${title}</title><style>${styleSheet(options)}</style></head><body>
+<header><h1${chart.title.length > LONG_TITLE_LENGTH ? ' class="long"' : ''}>${title}</h1>
+<p><span>${escapeMarkup(details)}</span><span>${escapeMarkup(chart.composer)}</span></p></header>
+${rows.map((row) => rowMarkup(layOutRow(row, style))).join('\n')}
+</body></html>`;
+}
