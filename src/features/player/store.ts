@@ -167,7 +167,7 @@ function followSettings(): void {
 
 for (const store of [songList, practiceRecords, stylePrefRecords, packRecords]) store.subscribe(followSettings);
 
-export const playerActions = { prepare, play, pause, stop, audition, setTempo };
+export const playerActions = { prepare, play, pause, stop, audition, endAudition, setTempo };
 
 /** Plays with this band in place of the user's, until it is set back to null. */
 export function setSetupOverride(setup: BandSetup | null): void {

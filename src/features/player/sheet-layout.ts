@@ -1,0 +1,51 @@
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { DOCK, MAX_WIDTH } from '@/constants/metrics';
+import { useWindowShape } from '@/hooks/use-window-shape';
+import { createStore, useStore } from '@/lib/state/store';
+
+export const SHEET_STOPS = ['docked', 'half', 'full'] as const;
+export type SheetStop = (typeof SHEET_STOPS)[number];
+
+export const sheetStop = createStore<SheetStop>('docked');
+
+const SIDE_PANEL_WIDTH = 344;
+const HALF_SHARE = 0.48;
+/** About the height of everything in the sheet. */
+const TALLEST = 820;
+/** The chart's header and a row of measures stay in view above the full sheet. */
+const CHART_GLIMPSE = 180;
+
+interface SheetLayout {
+  heights: Record<SheetStop, number>;
+  maxWidth: number;
+  /** From the bottom of the screen. */
+  bottom: number;
+  isBesideChart: boolean;
+}
+
+export function useSheetLayout(): SheetLayout {
+  const { height, isPhoneLandscape } = useWindowShape();
+  const insets = useSafeAreaInsets();
+  const bottom = insets.bottom + DOCK.gap;
+  const room = height - insets.top - bottom;
+  const full = isPhoneLandscape ? room - DOCK.gap : Math.min(TALLEST, room - CHART_GLIMPSE);
+  return {
+    heights: { docked: DOCK.miniPlayerHeight, half: isPhoneLandscape ? full : Math.min(full, room * HALF_SHARE), full },
+    maxWidth: isPhoneLandscape ? SIDE_PANEL_WIDTH : MAX_WIDTH.bar,
+    bottom,
+    isBesideChart: isPhoneLandscape,
+  };
+}
+
+/** How much of the screen's edges the Player covers once it has come to rest. */
+export function usePlayerClearance(): { bottom: number; right: number } {
+  const stop = useStore(sheetStop);
+  const { heights, maxWidth, bottom, isBesideChart } = useSheetLayout();
+  if (isBesideChart && stop !== 'docked') return { bottom, right: maxWidth + DOCK.gap };
+  return { bottom: bottom + heights[stop] + DOCK.gap, right: 0 };
+}
+
+export function nearestStop(heights: SheetLayout['heights'], height: number): SheetStop {
+  return SHEET_STOPS.reduce((best, stop) => (Math.abs(heights[stop] - height) < Math.abs(heights[best] - height) ? stop : best));
+}

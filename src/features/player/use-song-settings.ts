@@ -1,0 +1,25 @@
+import { usePlayableStyle } from '@/features/packs/store';
+import type { PlayableStyle } from '@/features/packs/store';
+import { loopOf, usePractice } from '@/features/practice/store';
+import type { Practice } from '@/features/practice/store';
+import type { Loop } from '@/lib/music/pass-layout';
+import type { Song } from '@/lib/music/song';
+import { useStore } from '@/lib/state/store';
+
+import { playhead } from './store';
+
+interface SongSettings extends PlayableStyle {
+  practice: Practice;
+  loop: Loop | null;
+}
+
+export function useSongSettings(song: Song): SongSettings {
+  const practice = usePractice(song.id);
+  return { ...usePlayableStyle(practice.styleId ?? song.styleId), practice, loop: loopOf(practice, song.measures.length) };
+}
+
+/** The tempo that the band has stepped to, or else the one that it starts at. */
+export function useTempo(song: Song): number {
+  const chosen = usePractice(song.id).tempo ?? song.tempo;
+  return useStore(playhead, (now) => (now?.songId === song.id ? now.tempo : chosen));
+}
