@@ -10,7 +10,7 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 68 }),
 }));
 
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'));
+jest.mock('@react-native-async-storage/async-storage', () => require('../doubles/async-storage'));
 jest.mock('@react-native-community/netinfo', () => require('../doubles/system').netInfo);
 jest.mock('expo-asset', () => require('../doubles/system').assets);
 jest.mock('expo-audio', () => require('../doubles/expo-audio'));
@@ -20,10 +20,9 @@ jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () =
 jest.mock('expo-sharing', () => require('../doubles/system').sharing);
 
 // Every test starts on a new phone.
-beforeEach(async () => {
+beforeEach(() => {
   require('../doubles/expo-file-system').disk.reset();
   require('../doubles/system').system.reset();
-  const storage = require('@react-native-async-storage/async-storage');
-  await (storage.default ?? storage).clear();
+  require('../doubles/async-storage').storage.reset();
 });
 

@@ -2,8 +2,7 @@ import type { SongSummary } from '@/lib/formats/stored-song';
 
 import { feelOf } from './describe';
 
-export const SONG_ORDERS = ['title', 'composer', 'date'] as const;
-export type SongOrder = (typeof SONG_ORDERS)[number];
+export type SongOrder = 'title' | 'composer' | 'date';
 
 /** Letters that Unicode does not split into a plain letter and an accent. */
 const PLAIN_LETTERS: Record<string, string> = {

@@ -9,7 +9,9 @@ import type { ReadableStore } from '@/lib/state/store';
 import { createStoredValue } from '@/lib/state/stored-value';
 import { createTaskQueue } from '@/lib/state/task-queue';
 
-export const MAX_SONGS = 20_000;
+import { countOf } from './describe';
+
+const MAX_SONGS = 20_000;
 /** Songs are spread over this many keys, so that a save rewrites few of them. Part of the stored format. */
 const SHELF_COUNT = 64;
 
@@ -32,23 +34,23 @@ const values = Array.from({ length: SHELF_COUNT }, (_, index) =>
 const shelves: Shelf[] = values.map(() => []);
 const songs = createStore<Shelf>([]);
 const inTurn = createTaskQueue();
-let byId: Map<string, StoredSong> | undefined;
+const indexes = new WeakMap<Shelf, Map<string, StoredSong>>();
 
 export const storedSongs: ReadableStore<Shelf> = songs;
 
 /** Why some songs could not be loaded. While it is set, an empty list is not an empty library. */
 export const songReadFailure = createStore<string | null>(null);
 
-export function findStoredSong(id: string): StoredSong | undefined {
-  if (!byId) {
-    byId = new Map();
-    for (const song of songs.get()) byId.set(song.id, song);
+export function findStoredSong(id: string, among = songs.get()): StoredSong | undefined {
+  let index = indexes.get(among);
+  if (!index) {
+    indexes.set(among, (index = new Map()));
+    for (const song of among) index.set(song.id, song);
   }
-  return byId.get(id);
+  return index.get(id);
 }
 
 function publish(): void {
-  byId = undefined;
   songs.set(([] as Shelf).concat(...shelves));
 }
 
@@ -71,8 +73,8 @@ export function loadSongs(): Promise<void> {
 export function checkRoomFor(added: number): void {
   const room = Math.max(0, MAX_SONGS - songs.get().length);
   if (added <= room) return;
-  const remaining = room === 0 ? 'is full' : `has room for ${room.toLocaleString('en-US')} more`;
-  throw new Error(`The library holds at most ${MAX_SONGS.toLocaleString('en-US')} songs, and ${remaining}.`);
+  const remaining = room === 0 ? 'it is full' : `there is room for ${countOf(room, 'more song')}`;
+  throw new Error(`The library holds at most ${countOf(MAX_SONGS, 'song')}, and ${remaining}.`);
 }
 
 /** By id: the song to store, or null to remove it. */

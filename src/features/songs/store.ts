@@ -25,9 +25,18 @@ function findExercise(id: string): Song | undefined {
   return EXERCISES.find((exercise) => exercise.id === id);
 }
 
+export function isExerciseId(id: string): boolean {
+  return findExercise(id) !== undefined;
+}
+
 /** A song or an exercise, without the cost of decoding its measures. */
 export function getSongSummary(id: string): SongSummary | undefined {
   return findStoredSong(id) ?? findExercise(id);
+}
+
+export function useSongSummaries(ids: readonly string[]): SongSummary[] {
+  const songs = useStore(storedSongs);
+  return ids.flatMap((id) => findStoredSong(id, songs) ?? findExercise(id) ?? []);
 }
 
 /** The same object until the song changes. Undefined where there is no such song or its measures are damaged. */

@@ -1,0 +1,1 @@
+export { LibraryTabs as default } from '@/features/library/library-tabs';

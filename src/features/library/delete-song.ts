@@ -1,0 +1,11 @@
+import { removeFromAllPlaylists } from '@/features/playlists/store';
+import { removePractice } from '@/features/practice/store';
+import { removeSong } from '@/features/songs/store';
+
+/** The song goes last: wherever this is cut short, nothing points at a missing song and it can be tried again. */
+export async function deleteSong(id: string): Promise<void> {
+  await removeFromAllPlaylists(id);
+  await removePractice([id]);
+  //RECORDINGS
+  await removeSong(id);
+}

@@ -1,0 +1,55 @@
+import { router } from 'expo-router';
+
+import { confirmDestructive } from '@/components/ui/dialog';
+import { showError, showToast } from '@/components/ui/toast';
+import { addToPlaylist, moveInPlaylist, playlistRecords, removeFromPlaylist } from '@/features/playlists/store';
+import type { Playlist } from '@/features/playlists/store';
+import { shareCharts } from '@/features/share/share-charts';
+import { countOf } from '@/features/songs/describe';
+import { getSong, saveSong } from '@/features/songs/store';
+import type { SongSummary } from '@/features/songs/store';
+import type { Song } from '@/lib/music/song';
+
+import { deleteSong } from './delete-song';
+
+/** Songs that cannot be opened are left out. */
+function songsWithIds(ids: readonly string[]): Song[] {
+  return ids.flatMap((id) => getSong(id) ?? []);
+}
+
+export async function shareSongs(ids: readonly string[], playlistName?: string): Promise<void> {
+  const songs = songsWithIds(ids);
+  if (songs.length === 0) throw new Error('There is no song to share.');
+  await shareCharts(songs, playlistName);
+}
+
+export async function copyExercise(id: string): Promise<void> {
+  for (const exercise of songsWithIds([id])) {
+    const copy = await saveSong(exercise);
+    showToast('Copied to your songs', { label: 'Open', run: () => router.push(`/song/${copy.id}`) });
+  }
+}
+
+export async function addSongTo(playlistId: string, songId: string): Promise<void> {
+  await addToPlaylist(playlistId, [songId]);
+  showToast(`Added to ${playlistRecords.get().find(({ id }) => id === playlistId)?.name}`);
+}
+
+export async function removeSongFrom({ id, name, songIds }: Playlist, songId: string): Promise<void> {
+  await removeFromPlaylist(id, songId);
+  const putBack = (): Promise<void> => addToPlaylist(id, [songId]).then(() => moveInPlaylist(id, songId, songIds.indexOf(songId)));
+  showToast(`Removed from ${name}`, { label: 'Undo', run: () => void putBack().catch(showError) });
+}
+
+export async function askToDeleteSong({ id, title }: SongSummary): Promise<void> {
+  const playlistCount = playlistRecords.get().filter(({ songIds }) => songIds.includes(id)).length;
+  const takeCount = 0; //TAKES
+  const consequences = [
+    playlistCount > 0 && `It leaves ${countOf(playlistCount, 'playlist')}.`,
+    takeCount > 0 && `Its ${countOf(takeCount, 'recording')} will be deleted too.`,
+    'This cannot be undone.',
+  ];
+  if (!(await confirmDestructive(`Delete “${title}”?`, consequences.filter(Boolean).join(' '), 'Delete'))) return;
+  await deleteSong(id);
+  showToast('Song deleted');
+}

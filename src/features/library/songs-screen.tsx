@@ -1,0 +1,93 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Chip } from '@/components/ui/chip';
+import { IconButton } from '@/components/ui/icon-button';
+import { Banner, EmptyState } from '@/components/ui/notices';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { SearchField } from '@/components/ui/text-field';
+import { SPACE } from '@/constants/metrics';
+import { setPreferences, usePreference } from '@/features/preferences/store';
+import { countOf } from '@/features/songs/describe';
+import { searchSongs, sortSongs } from '@/features/songs/search';
+import { songReadFailure } from '@/features/songs/shelves';
+import { useSongList } from '@/features/songs/store';
+import type { SongSummary } from '@/features/songs/store';
+import { useWindowShape } from '@/hooks/use-window-shape';
+import { useStore } from '@/lib/state/store';
+
+import { LibraryHeader } from './library-header';
+import { LibraryList } from './library-list';
+import { SongActionsSheet } from './song-actions-sheet';
+import { SongRow } from './song-row';
+import { Welcome } from './welcome';
+
+const ORDERS = [['title', 'Title'], ['composer', 'Composer'], ['date', 'Date']] as const;
+
+function SortChips(): ReactElement {
+  const order = usePreference('librarySort');
+  return (
+    <XStack role="radiogroup" aria-label="Sort by" gap={SPACE.sm}>
+      {ORDERS.map(([librarySort, label]) => (
+        <Chip key={label} role="radio" label={label} isOn={librarySort === order} onPress={() => setPreferences({ librarySort })} />
+      ))}
+    </XStack>
+  );
+}
+
+function SongList({ songs, onMore }: { songs: readonly SongSummary[]; onMore: (song: SongSummary) => void }): ReactElement {
+  const [query, setQuery] = useState('');
+  const order = usePreference('librarySort');
+  const { isPhoneLandscape } = useWindowShape();
+  const sorted = useMemo(() => sortSongs(songs, order), [songs, order]);
+  const found = searchSongs(sorted, query);
+  const list = useRef<FlashListRef<SongSummary>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, order]);
+
+  return (
+    <>
+      <YStack flexDirection={isPhoneLandscape ? 'row' : 'column'} columnGap={SPACE.md} rowGap={SPACE.xs} paddingHorizontal={SPACE.lg}>
+        <YStack flexGrow={1}>
+          <SearchField label="Search songs" value={query} onChangeText={setQuery} />
+        </YStack>
+        <XStack alignItems="center" justifyContent="space-between" columnGap={SPACE.md} flexWrap="wrap">
+          <SortChips />
+          <Text variant="detail" tone="muted" isTabular aria-live="polite">{countOf(found.length, 'song')}</Text>
+        </XStack>
+      </YStack>
+      <LibraryList
+        ref={list}
+        data={found}
+        renderItem={({ item }) => <SongRow song={item} onMore={onMore} />}
+        ListEmptyComponent={
+          <EmptyState icon="search-outline" title="No songs found" detail="Try part of a title, a composer or a style." />
+        }
+      />
+    </>
+  );
+}
+
+export function SongsScreen(): ReactElement {
+  const songs = useSongList();
+  const readFailure = useStore(songReadFailure);
+  const [actedOn, setActedOn] = useState<SongSummary | null>(null);
+  return (
+    <Screen>
+      <LibraryHeader title="Songs">
+        <IconButton icon="add" look="accent" label="New song" onPress={() => router.push('/edit')} />
+        <IconButton icon="download-outline" label="Import" onPress={() => router.push('/import')} />
+      </LibraryHeader>
+      {readFailure !== null && (
+        <YStack paddingHorizontal={SPACE.lg} paddingBottom={SPACE.sm}>
+          <Banner title="Some songs are missing from this list" detail={readFailure} />
+        </YStack>
+      )}
+      {songs.length > 0 ? <SongList songs={songs} onMore={setActedOn} /> : readFailure === null && <Welcome />}
+      <SongActionsSheet song={actedOn} onClose={() => setActedOn(null)} />
+    </Screen>
+  );
+}
