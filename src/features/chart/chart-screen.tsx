@@ -1,0 +1,91 @@
+import { router, useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { EmptyState } from '@/components/ui/notices';
+import { Header, Screen } from '@/components/ui/screen';
+import { DOCK, SPACE, TOUCH_SIZE } from '@/constants/metrics';
+import { playerActions } from '@/features/player/store';
+import { feelOf } from '@/features/songs/describe';
+import { getSongSummary, useSong } from '@/features/songs/store';
+import { useWindowShape } from '@/hooks/use-window-shape';
+import type { Song } from '@/lib/music/song';
+
+import { ChartToolbar } from './chart-toolbar';
+import { COPY_BUTTON_HEIGHT, CopyExerciseButton } from './copy-exercise-button';
+import { MeasureBar } from './measure-bar';
+import { SongAids } from './song-aids';
+import { SongGrid } from './song-grid';
+import { useMeasureGestures } from './use-measure-gestures';
+
+export function ChartScreen({ songId }: { songId: string }): ReactElement {
+  const song = useSong(songId);
+  if (song) return <SongChart key={songId} song={song} />;
+  const damaged = getSongSummary(songId);
+  return (
+    <Screen>
+      <Header title={damaged?.title ?? 'Chart'} />
+      <EmptyState
+        icon="document-outline"
+        title={damaged ? 'This song could not be read' : 'This song is not in your library'}
+        detail={damaged ? 'Its stored measures are damaged. Import it again.' : 'It may have been deleted.'}>
+        <Button label="Go to the Library" look="primary" onPress={() => router.dismissTo('/')} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** The chart's height with the Player closed. Opening the Player covers rows but resizes none. */
+function useRestingHeight(): number {
+  const { height, isPhoneLandscape } = useWindowShape();
+  const { top, bottom } = useSafeAreaInsets();
+  const bars = isPhoneLandscape ? TOUCH_SIZE + SPACE.xs : 2 * TOUCH_SIZE + 2 * SPACE.sm;
+  return height - top - bars - DOCK.miniPlayerHeight - 2 * DOCK.gap - bottom;
+}
+
+function SongChart({ song }: { song: Song }): ReactElement {
+  const { id, isExercise } = song;
+  const [isSharing, setIsSharing] = useState(false);
+  const { isPhoneLandscape } = useWindowShape();
+  const restingHeight = useRestingHeight();
+  const clearance = { bottom: 74, right: 0 };
+  const gestures = useMeasureGestures(song);
+  const { picked } = gestures;
+  useFocusEffect(useCallback(() => playerActions.prepare(id), [id]));
+
+  const tools = picked ? <MeasureBar picked={picked} gestures={gestures} /> : <ChartToolbar song={song} gestures={gestures} />;
+  return (
+    <Screen isWide>
+      <Header title={song.title} subtitle={[song.composer, feelOf(song)].filter(Boolean).join(' · ')}>
+        {isPhoneLandscape && <View style={styles.toolsInHeader}>{tools}</View>}
+        {!isExercise && (
+          <IconButton icon="create-outline" label="Edit" onPress={() => router.push({ pathname: '/edit', params: { id } })} />
+        )}
+        <IconButton icon="share-outline" label="Share" onPress={() => setIsSharing(true)} />
+      </Header>
+      {!isPhoneLandscape && <View style={styles.tools}>{tools}</View>}
+      <View style={[styles.stage, { marginBottom: clearance.bottom, marginRight: clearance.right }]}>
+        <View style={styles.paper}>
+          <SongGrid
+            song={song}
+            gestures={gestures}
+            fitHeight={restingHeight - (isExercise ? COPY_BUTTON_HEIGHT : 0)}
+            footer={isExercise ? <CopyExerciseButton exercise={song} /> : undefined}
+          />
+        </View>
+        <SongAids song={song} pickedMeasure={picked?.measure} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { marginTop: -SPACE.xs, marginBottom: SPACE.xs },
+  toolsInHeader: { maxWidth: '58%' },
+  stage: { flex: 1 },
+  paper: { flex: 1, paddingHorizontal: SPACE.sm },
+});

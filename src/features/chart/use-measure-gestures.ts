@@ -1,0 +1,60 @@
+import { useState } from 'react';
+
+import type { MeasureRange } from '@/features/measure-grid/grid-types';
+import { playerActions } from '@/features/player/store';
+import { loopOf, setPractice, usePractice } from '@/features/practice/store';
+import { sectionEnd } from '@/lib/formats/lead-sheet/rows';
+import type { Song } from '@/lib/music/song';
+
+/** A tapped measure, or one where a loop began and which now waits for the loop's other end. */
+export interface PickedMeasure {
+  measure: number;
+  isLoopAnchor: boolean;
+}
+
+export interface MeasureGestures {
+  picked: PickedMeasure | null;
+  loop: MeasureRange | null;
+  tap: (measure: number) => void;
+  beginLoop: (measure: number) => void;
+  toggleSectionLoop: (measure: number) => void;
+  clearLoop: () => void;
+  playFrom: (measure: number) => void;
+  dismiss: () => void;
+}
+
+export function useMeasureGestures({ id, measures }: Song): MeasureGestures {
+  const [lastPicked, setPicked] = useState<PickedMeasure | null>(null);
+  const loop = loopOf(usePractice(id), measures.length);
+  // Editing may have taken the measure away, and the Player may have switched the loop off.
+  const picked = lastPicked && lastPicked.measure < measures.length && (loop || !lastPicked.isLoopAnchor) ? lastPicked : null;
+
+  const setLoop = (range: MeasureRange | null) => {
+    setPractice(id, { loopStart: range?.start ?? null, loopEnd: range?.end ?? null });
+    setPicked(null);
+  };
+
+  return {
+    picked,
+    loop,
+    tap(measure) {
+      if (picked?.isLoopAnchor) setLoop({ start: Math.min(picked.measure, measure), end: Math.max(picked.measure, measure) });
+      else setPicked(picked?.measure === measure ? null : { measure, isLoopAnchor: false });
+    },
+    beginLoop(measure) {
+      setLoop({ start: measure, end: measure });
+      setPicked({ measure, isLoopAnchor: true });
+    },
+    toggleSectionLoop(start) {
+      const end = sectionEnd(measures, start);
+      setLoop(loop?.start === start && loop.end === end ? null : { start, end });
+    },
+    clearLoop: () => setLoop(null),
+    playFrom(measure) {
+      if (loop && (measure < loop.start || measure > loop.end)) setLoop(null);
+      setPicked(null);
+      playerActions.play(id, { fromMeasure: measure });
+    },
+    dismiss: () => setPicked(null),
+  };
+}
