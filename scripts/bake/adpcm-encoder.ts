@@ -23,9 +23,9 @@ function fitWeights(samples: Float32Array, from: number, bits: AdpcmBits): [numb
   return [clamp(weight1, -128, 127), weight2];
 }
 
-/** Encodes samples on a 16-bit scale, padding the last block with silence. */
+/** Encodes whole blocks of samples on a 16-bit scale. */
 export function encodeAdpcm(signal: Float32Array, bits: AdpcmBits): Int8Array {
-  const blocks = Math.ceil(signal.length / BLOCK_SAMPLES);
+  const blocks = signal.length / BLOCK_SAMPLES;
   const samples = new Float32Array(HISTORY + blocks * BLOCK_SAMPLES);
   samples.set(signal, HISTORY);
   const data = new Int8Array(blocks * blockBytes(bits));

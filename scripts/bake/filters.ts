@@ -4,7 +4,8 @@ import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 type Coefficients = [b0: number, b1: number, b2: number, a0: number, a1: number, a2: number];
 
 function filtered(signal: Float32Array, coefficients: Coefficients): Float32Array {
-  const [b0, b1, b2, , a1, a2] = coefficients.map((value) => value / coefficients[3]);
+  const scaled = new Float64Array(coefficients).map((value) => value / coefficients[3]);
+  const b0 = scaled[0], b1 = scaled[1], b2 = scaled[2], a1 = scaled[4], a2 = scaled[5];
   const result = new Float32Array(signal.length);
   let first = 0;
   let second = 0;
@@ -27,6 +28,16 @@ function corner(hertz: number, q: number): { cos: number; alpha: number } {
 export function highPass(signal: Float32Array, hertz: number, q = Math.SQRT1_2): Float32Array {
   const { cos, alpha } = corner(hertz, q);
   return filtered(signal, [(1 + cos) / 2, -1 - cos, (1 + cos) / 2, 1 + alpha, -2 * cos, 1 - alpha]);
+}
+
+function lowPass(signal: Float32Array, hertz: number): Float32Array {
+  const { cos, alpha } = corner(hertz, Math.SQRT1_2);
+  return filtered(signal, [(1 - cos) / 2, 1 - cos, (1 - cos) / 2, 1 + alpha, -2 * cos, 1 - alpha]);
+}
+
+/** Filters forwards and backwards, which keeps the phase, so that the result can be blended with the signal. */
+export function alignedLowPass(signal: Float32Array, hertz: number): Float32Array {
+  return lowPass(lowPass(signal, hertz).reverse(), hertz).reverse();
 }
 
 export function highShelf(signal: Float32Array, hertz: number, decibels: number): Float32Array {

@@ -62,10 +62,10 @@ export function powerSpectrum(signal: Float32Array, size: number): Float64Array 
     reversed |= bit;
   }
   for (let half = 1; half < size; half *= 2) {
-    for (let k = 0; k < half; k++) {
-      const cos = Math.cos((Math.PI * k) / half);
-      const sin = -Math.sin((Math.PI * k) / half);
-      for (let even = k; even < size; even += 2 * half) {
+    const stepCos = Math.cos(Math.PI / half);
+    const stepSin = -Math.sin(Math.PI / half);
+    for (let group = 0; group < size; group += 2 * half) {
+      for (let even = group, cos = 1, sin = 0; even < group + half; even++) {
         const odd = even + half;
         const turnedReal = real[odd] * cos - imaginary[odd] * sin;
         const turnedImaginary = real[odd] * sin + imaginary[odd] * cos;
@@ -73,8 +73,12 @@ export function powerSpectrum(signal: Float32Array, size: number): Float64Array 
         imaginary[odd] = imaginary[even] - turnedImaginary;
         real[even] += turnedReal;
         imaginary[even] += turnedImaginary;
+        const nextCos = cos * stepCos - sin * stepSin;
+        sin = cos * stepSin + sin * stepCos;
+        cos = nextCos;
       }
     }
   }
-  return real.slice(0, size / 2).map((value, bin) => value ** 2 + imaginary[bin] ** 2);
+  for (let bin = 0; bin < size / 2; bin++) real[bin] = real[bin] * real[bin] + imaginary[bin] * imaginary[bin];
+  return real.subarray(0, size / 2);
 }

@@ -15,9 +15,9 @@ interface Reading {
 /** Reads how far the first partials lie from their places, by comparing a window with its own derivative. */
 function readPitch(signal: Float32Array, hertz: number, partials: number): Reading[] {
   const size = Math.round((WINDOW_PERIODS * SAMPLE_RATE) / hertz);
-  const hop = Math.max(size >> 1, framesIn(0.02));
+  const hop = Math.max(size >> 2, framesIn(0.015));
   const readings: Reading[] = [];
-  for (let from = framesIn(0.02); from + size <= signal.length; from += hop) {
+  for (let from = framesIn(0.01); from + size <= signal.length; from += hop) {
     readings.push({ frame: from + size / 2, power: 0, weightedError: 0 });
   }
   for (let partial = 1; partial <= partials; partial++) {
@@ -55,7 +55,7 @@ export function tuningSpeed(signal: Float32Array, hertz: number, partials: numbe
     let power = 1e-12;
     let error = 0;
     for (const other of readings) {
-      const weight = Math.max(0, 1 - Math.abs(other.frame - frame) / reach);
+      const weight = Math.max(0, 1 - Math.abs(other.frame - frame) / reach) / Math.sqrt(other.power + 1e-12);
       power += weight * other.power;
       error += weight * other.weightedError;
     }

@@ -1,5 +1,7 @@
 import { strFromU8, strToU8 } from 'fflate';
 
+import type { Part } from '@/lib/band/sounds';
+
 import type { AdpcmBits } from './adpcm';
 
 /** One recording, which serves a few neighbouring keys or one drum stroke. */
@@ -27,6 +29,8 @@ export interface SoundIndex {
   /** How long a note takes to die away once it is let go. */
   releaseSeconds: number;
   zones: Zone[];
+  /** By style and then by part: the change in decibels that levels this sound with the others, at each `TRIM_TEMPOS`. */
+  trims: Record<string, Partial<Record<Part, number[]>>>;
 }
 
 export interface BakedSound extends SoundIndex {

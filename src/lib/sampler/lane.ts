@@ -30,8 +30,6 @@ export interface Lane {
 const MAX_VOICES = 12;
 const CHOKE_FRAMES = Math.round(0.04 * SAMPLE_RATE);
 const OVERLAP_FADE_FRAMES = Math.round(0.12 * SAMPLE_RATE);
-/** A tie bridges a gap this long, which loose timing can leave. */
-const TIE_GAP_FRAMES = Math.round(0.06 * SAMPLE_RATE);
 /** A decaying loop is dropped once it is this far under its recording. */
 const SPENT_GAIN = 0.001;
 
@@ -49,12 +47,10 @@ export function addStrike({ waiting }: Lane, strike: Strike): void {
   waiting.splice(place, 0, strike);
 }
 
-function ties(strike: Strike, voice: Voice): boolean {
-  return strike.isTied && strike.key === voice.key && strike.soundId === voice.soundId;
-}
-
-function isHeld({ fadeFrames, fadeFramesLeft }: Voice): boolean {
-  return !fadeFramesLeft || fadeFramesLeft > 0.9 * fadeFrames;
+/** A tie also catches a voice that was let go a moment ago, as rounding and loose timing can have it. */
+function ties(strike: Strike, { key, soundId, fadeFrames, fadeFramesLeft }: Voice): boolean {
+  const isHeld = !fadeFramesLeft || fadeFramesLeft > 0.9 * fadeFrames;
+  return strike.isTied && isHeld && strike.key === key && strike.soundId === soundId;
 }
 
 function begin({ voices }: Lane, strike: Strike): void {
@@ -63,18 +59,12 @@ function begin({ voices }: Lane, strike: Strike): void {
   let ringing = 0;
   for (let index = voices.length - 1; index >= 0; index--) {
     const voice = voices[index];
-    if (ties(strike, voice) && isHeld(voice)) return holdUntil(voice, releaseFrame);
+    if (ties(strike, voice)) return holdUntil(voice, releaseFrame);
     if (voice.key === chokedKey) fadeOut(voice, CHOKE_FRAMES);
     else if (voice.key === key && ++sameKey > overlap) fadeOut(voice, overlap ? OVERLAP_FADE_FRAMES : CHOKE_FRAMES);
     else if (!voice.fadeFramesLeft && ++ringing >= MAX_VOICES) fadeOut(voice, OVERLAP_FADE_FRAMES);
   }
   if (gain > 0) voices.push({ soundId, key, clip, position: 0, gain, releaseFrame, fadeFrames, fadeFramesLeft: 0 });
-}
-
-function release({ waiting }: Lane, voice: Voice, frame: number): void {
-  const tie = waiting.find((strike) => strike.startFrame <= frame + TIE_GAP_FRAMES && ties(strike, voice));
-  if (tie) voice.releaseFrame = tie.startFrame;
-  else fadeOut(voice, voice.fadeFrames);
 }
 
 /** Starts and lets go what is due, and returns for how many frames nothing more changes. */
@@ -84,7 +74,7 @@ function settle(lane: Lane, frame: number): number {
   let frames = waiting.length ? waiting[0].startFrame - frame : Infinity;
   for (let index = 0; index < voices.length; index++) {
     const voice = voices[index];
-    if (voice.releaseFrame <= frame) release(lane, voice, frame);
+    if (voice.releaseFrame <= frame) fadeOut(voice, voice.fadeFrames);
     frames = Math.min(frames, voice.fadeFramesLeft || voice.releaseFrame - frame, voice.clip.pcm.length - voice.position);
   }
   return frames;

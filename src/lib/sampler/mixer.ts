@@ -7,9 +7,10 @@ import { pick, seededRandom } from '@/lib/music/random';
 import { CHANNELS, SAMPLE_RATE } from './audio-format';
 import type { Bank } from './bank';
 import { addStrike, copyLane, createLane, type Lane, playLane, type Strike } from './lane';
+import { levelGain, trimGain, velocityGain } from './levels';
 import { mixDown } from './master';
 import { BLOCK_FRAMES, copyRoom, createRoom, reverberate, type Room, ROOM_TAIL_FRAMES } from './room';
-import { blendStrips, levelGain, type Strip, stripOf, tilt } from './strip';
+import { blendStrips, type Strip, stripOf, tilt } from './strip';
 import { STROKES } from './strokes';
 import { fadeOut } from './voice';
 
@@ -24,6 +25,8 @@ export interface Mixer {
   releaseAll(part?: Part): void;
   /** The controls glide to their new values. Notes already scheduled keep their sound and drum level. */
   setSetup(setup: BandSetup): void;
+  /** Sounds are played differently in each style, so their levels are matched for the style and tempo of the notes to come. */
+  setStyle(styleId: string, tempo: number): void;
   /** Fills `out` with interleaved stereo. The stream is the same however it is cut into calls. */
   render(out: Int16Array): void;
   /** Nothing waits or sounds, and the room has died away. */
@@ -35,6 +38,8 @@ export interface Mixer {
 export interface MixerSnapshot {
   frame: number;
   setup: BandSetup;
+  styleId: string;
+  tempo: number;
   /** One for each seat, and then the count-in's. */
   lanes: Lane[];
   strips: readonly Strip[];
@@ -75,6 +80,8 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
   let state: MixerSnapshot = {
     frame: 0,
     setup: firstSetup,
+    styleId: '',
+    tempo: 120,
     lanes: Object.keys(LANES).map(createLane),
     strips: stripsOf(firstSetup),
     targets: stripsOf(firstSetup),
@@ -93,22 +100,25 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
     const clip = bank.clip(soundId, key, velocity, detuneCents);
     if (!clip) return;
     const ringsOut = part === 'drums' && !stroke?.isHeld;
-    const level = stroke ? levelGain(state.setup.drumLevels[stroke.group]) : 1;
+    const { releaseSeconds, trims } = bank.sound(soundId);
+    const isCountIn = part === 'drums' && key === COUNT_IN_KEY;
+    const trim = isCountIn ? 1 : trimGain(trims[state.styleId]?.[part], state.tempo);
+    const level = stroke ? levelGain(state.setup.drumLevels[stroke.group]) * (stroke.side === 'middle' ? MIDDLE_GAIN : 1) : 1;
     const strike: Strike = {
       soundId,
       key,
       clip,
-      gain: clip.zone.gain * (velocity / 100) ** 1.6 * level * (stroke?.side === 'middle' ? MIDDLE_GAIN : 1),
+      gain: clip.zone.gain * velocityGain(velocity) * trim * level,
       startFrame,
       releaseFrame: ringsOut ? Infinity : Math.round(start + durationFrames),
-      fadeFrames: Math.round(bank.sound(soundId).releaseSeconds * SAMPLE_RATE),
+      fadeFrames: Math.round(releaseSeconds * SAMPLE_RATE),
       isTied: isTied === true,
       overlap: part === 'drums' ? 1 : 0,
       chokedKey: stroke?.chokedKey ?? null,
     };
     const { lanes } = state;
     if (part !== 'drums') addStrike(lanes[LANES[part]], strike);
-    else if (key === COUNT_IN_KEY) addStrike(lanes[LANES.countIn], strike);
+    else if (isCountIn) addStrike(lanes[LANES.countIn], strike);
     if (stroke && stroke.side !== 'right') addStrike(lanes[LANES.left], strike);
     if (stroke && stroke.side !== 'left') addStrike(lanes[LANES.right], strike);
   }
@@ -183,6 +193,10 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
       state.targets = targets;
       if (state.frame === 0) state.strips = targets;
       else state.glideFramesLeft = GLIDE_FRAMES;
+    },
+    setStyle(styleId, tempo) {
+      state.styleId = styleId;
+      state.tempo = tempo;
     },
     render(out) {
       const frames = Math.floor(out.length / CHANNELS);

@@ -1,7 +1,8 @@
-import { DEFAULT_VOLUME, type PartSetup } from '@/lib/band/band-setup';
+import type { PartSetup } from '@/lib/band/band-setup';
 import type { Part } from '@/lib/band/sounds';
 
 import { SAMPLE_RATE } from './audio-format';
+import { levelGain } from './levels';
 
 /** What a part's controls make of its bus: gains to each side and to the room, and gains below and above the pivot. */
 export interface Strip {
@@ -21,11 +22,6 @@ const TILTS: Record<Part, { pivotHz: number; lowsDb: number; highsDb: number }> 
   bass: { pivotHz: 500, lowsDb: 1.5, highsDb: 9 },
   drums: { pivotHz: 3000, lowsDb: 3, highsDb: 5 },
 };
-
-/** The square law of MIDI volume, with no change at the default. */
-export function levelGain(level: number): number {
-  return (level / DEFAULT_VOLUME) ** 2;
-}
 
 /** `side` (-1 to 1) sets a bus off from its part's place, less so as the part nears an edge. */
 export function stripOf(part: Part, { volume, pan, tone, room }: PartSetup, side: number): Strip {
