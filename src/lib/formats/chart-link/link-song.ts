@@ -13,6 +13,10 @@ export interface LinkSong {
   repeats: number | null;
 }
 
+export function keyField({ root, mode }: Key): string {
+  return mode === 'minor' ? `${root}-` : root;
+}
+
 /** Links number keys from C, and a minor key as its relative major. */
 export function keyNumber({ root, mode }: Key): number {
   return mod12(pitchClassOf(root) + (mode === 'minor' ? 3 : 0));

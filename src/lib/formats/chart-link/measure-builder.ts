@@ -4,10 +4,9 @@ import { MAX_MEASURES } from '@/lib/music/song';
 import type { ChordSlot, Measure } from '@/lib/music/song';
 import { beatOfAlternate, beatsOfCells } from './beats';
 import { instructionOf } from './instructions';
+import { MAX_BAR_SYMBOLS } from './limits';
 import { readPlain } from './text';
 
-/** The most symbols of one kind that a bar holds. */
-export const MAX_BAR_SYMBOLS = 64;
 const MAX_WARNINGS = 20;
 /** Narrower gaps are layout, not a bar that somebody left blank. */
 const BLANK_BAR_CELLS = 3;

@@ -6,16 +6,13 @@ import type { Chart, Measure } from '@/lib/music/song';
 import { splitLink } from './fields';
 import type { BrokenSong, SongFields } from './fields';
 import { findLinks } from './find';
+import { MAX_IMPORT_BYTES, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT } from './limits';
 import { keyNumber } from './link-song';
 import type { LinkSong } from './link-song';
 import { readMeasures } from './read-measures';
 import { unscramble } from './scramble';
 import { readStyle } from './style-fields';
 import { readPlain, readTitle, swapNames } from './text';
-
-export const MAX_IMPORT_BYTES = 16 * 2 ** 20;
-export const TOO_LARGE_TO_IMPORT = 'This is too large to import: the limit is 16 MB';
-const MAX_REPEATS = 99;
 
 export interface ReadSong extends LinkSong {
   /** The position among all songs of the text, skipped ones included, from 0. */
@@ -62,6 +59,7 @@ function readSong(fields: SongFields, index: number): ReadSong {
   if (fields.isOpenEnded && !/[Z\]}]$/.test(plainChart.trimEnd())) {
     warnings.push(`The chart stops in measure ${measures.length} with no final barline: the link may be cut short`);
   }
+  if (`${fields.title}${fields.composer}`.includes('\ufffd')) warnings.push('Some letters are unreadable: save the file as UTF-8');
   const writtenKey = readKey(fields.key.trim());
   if (!writtenKey) warnings.push(`Unknown key "${shortened(fields.key)}" became C`);
   const key = writtenKey ?? { root: 'C', mode: 'major' };
@@ -84,7 +82,7 @@ function readSong(fields: SongFields, index: number): ReadSong {
     chart,
     storedTitle: fields.title.trim(),
     transposition: targetKey >= 0 && targetKey < 12 ? mod12(targetKey - keyNumber(key)) : 0,
-    repeats: repeats > 0 ? Math.min(repeats, MAX_REPEATS) : null,
+    repeats: repeats > 0 ? Math.min(repeats, MAX_LINK_REPEATS) : null,
     warnings,
   };
 }
@@ -104,6 +102,7 @@ export function* readChartLinksInSteps(text: string): Generator<number, ChartLin
   if (text.length > MAX_IMPORT_BYTES) throw new Error(TOO_LARGE_TO_IMPORT);
   const links = findLinks(text).map(splitLink);
   const allFields = links.flatMap(({ songs }) => songs);
+  if (allFields.length > MAX_LINK_SONGS) throw new Error('This holds too many songs: the limit is 20,000');
   const name = links.find(({ playlistName }) => playlistName.trim())?.playlistName ?? '';
   const found: ChartLinks = { songs: [], skipped: [], playlistName: readPlain(name).trim() };
   for (let index = 0; index < allFields.length; index++) {

@@ -5,7 +5,7 @@ import type { Chart, ChordSlot, Measure } from '@/lib/music/song';
 import { beatOfAlternate, beatsOfCells } from './beats';
 import { writeChord } from './chords';
 import { instructionOf, jumpText } from './instructions';
-import { MAX_BAR_SYMBOLS } from './measure-builder';
+import { MAX_BAR_SYMBOLS } from './limits';
 import { verbatim, writeChartText } from './text';
 import { meterToken, sectionToken, UNWRITTEN_SLASH } from './tokens';
 

@@ -1,7 +1,7 @@
 import { mod12 } from '@/lib/music/pitch';
 import { keyOf } from '@/lib/music/song';
 import type { Chart } from '@/lib/music/song';
-import { keyNumber } from './link-song';
+import { keyField, keyNumber } from './link-song';
 import type { LinkSong } from './link-song';
 import { scramble } from './scramble';
 import { writeStyle } from './style-fields';
@@ -18,7 +18,7 @@ function writeSong({ chart, storedTitle, transposition, repeats }: LinkSong): st
     swapNames(writePlain(chart.composer)),
     '',
     label,
-    chart.keyRoot + (chart.keyMode === 'minor' ? '-' : ''),
+    keyField(keyOf(chart)),
     transposition ? mod12(keyNumber(keyOf(chart)) + transposition) : '',
     scramble(writeMeasures(chart)),
     accompaniment,

@@ -1,0 +1,5 @@
+import { routeOfSystemLink } from '@/features/import/incoming-link';
+
+export function redirectSystemPath({ path }: { path: string }): string {
+  return routeOfSystemLink(path);
+}

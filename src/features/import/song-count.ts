@@ -1,0 +1,3 @@
+export function songCount(count: number): string {
+  return `${count.toLocaleString('en-US')} ${count === 1 ? 'song' : 'songs'}`;
+}
