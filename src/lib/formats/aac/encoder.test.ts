@@ -1,7 +1,7 @@
 import { seededRandom } from '@/lib/music/random';
 
 import { AAC_BITS_PER_SECOND, createAacEncoder } from './encoder';
-import { BLOCK_SIZE, createStereoMdct, zeros } from './mdct';
+import { BLOCK_SIZE, createStereoMdct } from './mdct';
 
 const random = seededRandom(7);
 const noiseBlock = (peak: number) => Int16Array.from({ length: BLOCK_SIZE * 2 }, () => (random() * 2 - 1) * peak);
@@ -9,11 +9,11 @@ const noiseBlock = (peak: number) => Int16Array.from({ length: BLOCK_SIZE * 2 },
 test('the fast transform gives the lines that the standard defines', () => {
   const blocks = [noiseBlock(30000), noiseBlock(30000)];
   const pcm = [...blocks[0], ...blocks[1]];
-  const [mid, side] = [zeros(BLOCK_SIZE), zeros(BLOCK_SIZE)];
+  const [mid, side] = [new Float64Array(BLOCK_SIZE), new Float64Array(BLOCK_SIZE)];
   const transform = createStereoMdct();
   blocks.forEach((block) => transform(block, mid, side));
 
-  const defined = (line: number, rightSign: number) => zeros(2 * BLOCK_SIZE).reduce((sum, _, time) => {
+  const defined = (line: number, rightSign: number) => new Float64Array(2 * BLOCK_SIZE).reduce((sum, _, time) => {
     const windowed = ((pcm[2 * time] + rightSign * pcm[2 * time + 1]) / 2) * Math.sin((Math.PI * (time + 0.5)) / 2048);
     return sum + 2 * windowed * Math.cos((Math.PI / 1024) * (time + 512.5) * (line + 0.5));
   }, 0);

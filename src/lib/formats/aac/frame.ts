@@ -37,7 +37,7 @@ export function writeFrame(writer: BitWriter, spectra: Spectrum[], gain: number)
 function writeChannel(writer: BitWriter, spectrum: Spectrum, gain: number): void {
   const { put } = writer;
   const scale = scaleAt(gain);
-  const silent = spectrum.bandPeaks.map((peak) => isSilent(peak, scale));
+  const silent = Array.from(spectrum.bandPeaks, (peak) => isSilent(peak, scale));
   put(gain, 8);
 
   for (let band = 0; band < BAND_COUNT; ) {

@@ -4,12 +4,12 @@ const HALF = BLOCK_SIZE / 2;
 const FFT_BITS = 9;
 
 interface Turns {
-  cos: number[];
-  sin: number[];
+  cos: Float64Array;
+  sin: Float64Array;
 }
 
 function turns(count: number, angleAt: (index: number) => number): Turns {
-  const angles = Array.from({ length: count }, (_, index) => angleAt(index));
+  const angles = zeros(count).map((_, index) => angleAt(index));
   return { cos: angles.map(Math.cos), sin: angles.map(Math.sin) };
 }
 
@@ -19,14 +19,13 @@ function reverseBits(index: number): number {
   return reversed;
 }
 
-/** Plain arrays, which Hermes reads and writes faster than typed ones. */
-export const zeros = (length: number): number[] => Array.from({ length }, () => 0);
+const zeros = (length: number): Float64Array => new Float64Array(length);
 
 /**
  * Gives each block of interleaved stereo to the sine-windowed MDCT that it shares with the block
  * before, and writes the spectra of the mid and the side signal at the scale that AAC decoders expect.
  */
-export function createStereoMdct(): (pcm: Int16Array, mid: number[], side: number[]) => void {
+export function createStereoMdct(): (pcm: Int16Array, mid: Float64Array, side: Float64Array) => void {
   const window = turns(HALF, (index) => (Math.PI * (index + 0.5)) / (2 * BLOCK_SIZE));
   const dct = createDct();
   const [foldedMid, foldedSide] = [zeros(BLOCK_SIZE), zeros(BLOCK_SIZE)];
@@ -40,7 +39,7 @@ export function createStereoMdct(): (pcm: Int16Array, mid: number[], side: numbe
 }
 
 /** Folds the window's 2,048 samples into 1,024. `held` carries the block's share of the next window. */
-function fold(pcm: Int16Array, rightSign: number, { cos, sin }: Turns, held: number[], folded: number[]): void {
+function fold(pcm: Int16Array, rightSign: number, { cos, sin }: Turns, held: Float64Array, folded: Float64Array): void {
   for (let index = 0, front = 0, back = 2 * BLOCK_SIZE - 2; front < back; index++, front += 2, back -= 2) {
     const early = pcm[front] + rightSign * pcm[front + 1];
     const late = pcm[back] + rightSign * pcm[back + 1];
@@ -53,11 +52,11 @@ function fold(pcm: Int16Array, rightSign: number, { cos, sin }: Turns, held: num
 }
 
 /** A DCT-IV, as a complex FFT of half the size between two rotations. */
-function createDct(): (input: number[], output: number[]) => void {
+function createDct(): (input: Float64Array, output: Float64Array) => void {
   const before = turns(HALF, (index) => (-Math.PI * (index + 0.25)) / BLOCK_SIZE);
   const after = turns(HALF, (index) => (-Math.PI * index) / BLOCK_SIZE);
   const twiddles = turns(HALF, (index) => (-2 * Math.PI * index) / HALF);
-  const order = zeros(HALF).map((_, index) => reverseBits(index));
+  const order = new Uint16Array(HALF).map((_, index) => reverseBits(index));
   const [re, im] = [zeros(HALF), zeros(HALF)];
   return (input, output) => {
     rotateIn(input, before, order, re, im);
@@ -66,7 +65,7 @@ function createDct(): (input: number[], output: number[]) => void {
   };
 }
 
-function rotateIn(input: number[], { cos, sin }: Turns, order: number[], re: number[], im: number[]): void {
+function rotateIn(input: Float64Array, { cos, sin }: Turns, order: Uint16Array, re: Float64Array, im: Float64Array): void {
   for (let index = 0, front = 0, back = BLOCK_SIZE - 1; back > 0; index++, front += 2, back -= 2) {
     const a = input[front], b = input[back], c = cos[index], s = sin[index], to = order[index];
     re[to] = a * c - b * s;
@@ -74,7 +73,7 @@ function rotateIn(input: number[], { cos, sin }: Turns, order: number[], re: num
   }
 }
 
-function rotateOut(re: number[], im: number[], { cos, sin }: Turns, output: number[]): void {
+function rotateOut(re: Float64Array, im: Float64Array, { cos, sin }: Turns, output: Float64Array): void {
   for (let index = 0, front = 0, back = BLOCK_SIZE - 1; back > 0; index++, front += 2, back -= 2) {
     const a = re[index], b = im[index], c = cos[index], s = sin[index];
     output[front] = a * c - b * s;
@@ -83,7 +82,7 @@ function rotateOut(re: number[], im: number[], { cos, sin }: Turns, output: numb
 }
 
 /** In place, from bit-reversed input: one radix-2 pass, then four of radix 4. */
-function fft(re: number[], im: number[], { cos, sin }: Turns): void {
+function fft(re: Float64Array, im: Float64Array, { cos, sin }: Turns): void {
   const size = re.length;
   for (let a = 0, b = 1; a < size; a += 2, b += 2) {
     const aRe = re[a], aIm = im[a], bRe = re[b], bIm = im[b];

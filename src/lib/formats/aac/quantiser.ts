@@ -1,4 +1,4 @@
-import { BLOCK_SIZE, zeros } from './mdct';
+import { BLOCK_SIZE } from './mdct';
 import { BAND_OFFSETS } from './tables';
 
 /** The bands up to 20 kHz. */
@@ -13,15 +13,20 @@ const COARSEST_GAIN = 255;
 
 /** One channel of a block. */
 export interface Spectrum {
-  lines: number[];
+  lines: Float64Array;
   /** Each line's size to the power of ¾, which is what gets rounded. */
-  sizes: number[];
-  bandPeaks: number[];
-  bandMeans: number[];
+  sizes: Float64Array;
+  bandPeaks: Float64Array;
+  bandMeans: Float64Array;
 }
 
 export function createSpectrum(): Spectrum {
-  return { lines: zeros(BLOCK_SIZE), sizes: zeros(BLOCK_SIZE), bandPeaks: zeros(BAND_COUNT), bandMeans: zeros(BAND_COUNT) };
+  return {
+    lines: new Float64Array(BLOCK_SIZE),
+    sizes: new Float64Array(BLOCK_SIZE),
+    bandPeaks: new Float64Array(BAND_COUNT),
+    bandMeans: new Float64Array(BAND_COUNT),
+  };
 }
 
 export function compand({ lines, sizes, bandPeaks, bandMeans }: Spectrum): void {
