@@ -7,6 +7,7 @@ import { Slider } from '@/components/ui/slider';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/metrics';
 import { setPractice } from '@/features/practice/store';
+import { PART_NAMES } from '@/features/style-prefs/part-names';
 import { setPart, useBandSetup } from '@/features/style-prefs/store';
 import { PARTS } from '@/lib/band/sounds';
 import type { Part } from '@/lib/band/sounds';
@@ -14,8 +15,6 @@ import type { Song } from '@/lib/music/song';
 
 import { isSilenced } from './arrangement';
 import { useSongSettings } from './use-song-settings';
-
-const PART_NAMES: Record<Part, string> = { chords: 'Chords', layer: 'Layer', bass: 'Bass', drums: 'Drums' };
 
 export function MixerCard({ song }: { song: Song }): ReactElement {
   const { practice, style } = useSongSettings(song);

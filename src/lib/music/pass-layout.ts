@@ -41,13 +41,17 @@ function layOut(chart: Chart, kind: PassKind): LaidOutBar[] {
   const harmony = resolveHarmony(measures);
   const meters = metersOf(chart);
   const places = sectionPlaces(measures, order);
-  return order.map((measureIndex, position) => ({
-    ...places[position],
-    measureIndex,
-    isBreak: measures[measureIndex].texts?.some((text) => text.trim().toLowerCase() === 'break') ?? false,
-    meter: meters[measureIndex],
-    changes: harmony[measureIndex],
-  }));
+  let isBreak = false;
+  return order.map((measureIndex, position) => {
+    const changes = harmony[measureIndex];
+    // "Break" is written once, and lasts until the chords come back.
+    isBreak = saysBreak(measures[measureIndex]) || (isBreak && changes.every(({ chord }) => chord === null));
+    return { ...places[position], measureIndex, isBreak, meter: meters[measureIndex], changes };
+  });
+}
+
+function saysBreak({ texts = [] }: Measure): boolean {
+  return texts.some((text) => text.trim().toLowerCase() === 'break');
 }
 
 function sectionPlaces(measures: readonly Measure[], order: number[]): SectionPlace[] {

@@ -85,6 +85,7 @@ export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (ma
     const inKey = { ...bar, key: progress.key, transposition: progress.transposition, chords: progress.chords };
     const { notes, state } = arrangeBar({ bar: inKey, nextBar: next, style: wanted.style, setup: wanted.setup }, bandBefore);
     place = { arrangement: wanted, current, next, band: state };
+    mixer.setStyle(wanted.style.id, progress.tempo);
     onBar?.({ frame: mixer.frame, bar: progress });
     return notes;
   }

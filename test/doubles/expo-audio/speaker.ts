@@ -14,7 +14,6 @@ export const speaker = {
   faults: [] as string[],
   /** How often a playlist has played its last entry: once for each performance, and once for each underrun. */
   finishes: 0,
-  /** Replace this to measure a long performance without keeping it. */
   receive(pcm: Int16Array): void {
     pieces.push(pcm);
   },
@@ -31,6 +30,9 @@ export const speaker = {
   /** The call ends: both platforms restart what they had paused. */
   endInterruption(): void {
     speaker.playlists.forEach((playlist) => playlist.endInterruption());
+  },
+  forgetPlayed(): void {
+    pieces = [];
   },
   reset(): void {
     pieces = [];

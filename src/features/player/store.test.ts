@@ -1,0 +1,215 @@
+import { disk } from '@test/doubles/expo-file-system';
+import { session } from '@test/doubles/expo-audio/audio-mode';
+import { speaker } from '@test/doubles/expo-audio/speaker';
+import { renderOffline, secondsAlike, secondsOf } from '@test/support/offline-audio';
+import { writtenChart } from '@test/support/written-chart';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+
+import { showError } from '@/components/ui/toast';
+import { setPractice } from '@/features/practice/store';
+import { RECORD_LOADERS } from '@/features/shell/load-records';
+import { removeSong, saveSong } from '@/features/songs/store';
+import { getBandSetup, setPart } from '@/features/style-prefs/store';
+import { pick, seededRandom } from '@/lib/music/random';
+import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
+
+import { arrangementOf } from './arrangement';
+import { auditionOf } from './audition';
+import { listenToOutput, playerActions, playhead, setSetupOverride, transport } from './store';
+
+jest.mock('@/components/ui/toast', () => ({ showError: jest.fn() }));
+jest.mock('expo-keep-awake', () => ({ activateKeepAwakeAsync: jest.fn(), deactivateKeepAwake: jest.fn() }));
+
+const { audition, pause, play, prepare, setTempo, stop } = playerActions;
+const wait = (seconds) => jest.advanceTimersByTimeAsync(seconds * 1000);
+const playedSeconds = () => secondsOf(speaker.played());
+const expectPlayedStartOf = (expected) => expect(secondsAlike(speaker.played(), expected)).toBe(playedSeconds());
+let id;
+
+async function waitForEnd() {
+  for (let seconds = 0; transport.get() && seconds < 60; seconds++) await wait(1);
+  expect(transport.get()).toBeNull();
+}
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  jest.clearAllMocks();
+  speaker.reset();
+  await Promise.all(RECORD_LOADERS.map((load) => load()));
+  ({ id } = await saveSong(writtenChart('Dm7 G7 | C6', { tempo: 160 })));
+  setPractice(id, { repeats: 2, countIn: false });
+});
+
+afterEach(async () => {
+  stop();
+  await wait(1);
+  expect(speaker.faults).toEqual([]);
+  expect(speaker.playlists.size).toBe(0);
+  expect(disk.namesIn('band')).toEqual([]);
+});
+
+test('plays exactly an offline render across passes, a pause and a change of tempo', async () => {
+  const heard = [];
+  const stopListening = listenToOutput((pcm) => heard.push(Buffer.from(pcm.slice().buffer)));
+  const opening = arrangementOf(id);
+  prepare(id);
+  await wait(1);
+  play(id);
+  await wait(1.234);
+  pause();
+  const pausedAt = playedSeconds();
+  await wait(5);
+  expect(playedSeconds()).toBe(pausedAt);
+  play(id);
+  await wait(1.3);
+  setTempo(id, 200);
+  expect(playhead.get()).toMatchObject({ tempo: 200, bar: { tempo: 160 } });
+  await waitForEnd();
+  stopListening();
+
+  // Asked for at 2.5 s, the change comes with the first file that starts more than a second later.
+  const expected = renderOffline(opening, [[4 * SAMPLE_RATE, arrangementOf(id)]]);
+  expectPlayedStartOf(expected);
+  expect(playedSeconds()).toBe(secondsOf(expected));
+  expect(Buffer.concat(heard).equals(Buffer.from(expected.slice().buffer))).toBe(true);
+  expect(session.mode).toMatchObject({ playsInSilentMode: true, shouldPlayInBackground: true });
+  expect([activateKeepAwakeAsync, deactivateKeepAwake].map((call) => call.mock.calls.length)).toEqual([2, 2]);
+});
+
+test('moves the playhead with the sound, and gives notice of the next key', async () => {
+  setPractice(id, { keyChange: 'fourth-up' });
+  const moves = [];
+  const unsubscribe = playhead.subscribe(() => playhead.get() && moves.push({ ...playhead.get(), seconds: playedSeconds() }));
+  play(id);
+  await wait(5.9);
+  unsubscribe();
+  expect(moves.map(({ bar, nextKey }) => `${bar.measureIndex} ${bar.key.root} ${nextKey?.root}`)).toEqual([
+    '0 C undefined', '1 C F', '0 F undefined', '1 F undefined',
+  ]);
+  moves.forEach(({ seconds }, bar) => expect(Math.abs(seconds - 1.5 * bar)).toBeLessThan(0.05));
+});
+
+test('takes up a change made while paused as soon as it resumes', async () => {
+  const opening = arrangementOf(id);
+  let pausedFrame;
+  const stopListening = listenToOutput((_pcm, endFrame) => (pausedFrame = endFrame));
+  play(id);
+  await wait(1.7);
+  pause();
+  stopListening();
+  setPractice(id, { transposition: 2, mutedParts: ['bass'] });
+  expect(playhead.get().bar.key.root).toBe('D');
+  await wait(1);
+  speaker.reset();
+  play(id);
+  await wait(2);
+  const expected = renderOffline(opening, [[pausedFrame, arrangementOf(id)]]).subarray(2 * pausedFrame);
+  expect(playedSeconds()).toBeGreaterThan(1.9);
+  expectPlayedStartOf(expected);
+  expect(getBandSetup('medium-swing').parts.bass.volume).toBe(80);
+});
+
+test('goes on from the right frame after the thread has been busy for longer than the queue', async () => {
+  play(id);
+  await wait(0.5);
+  const now = performance.now.bind(performance);
+  const clock = jest.spyOn(performance, 'now').mockImplementation(() => now() + 8000);
+  await wait(0.5);
+  expect(speaker.finishes).toBe(1);
+  await wait(2);
+  expect(transport.get().status).toBe('playing');
+  expect(playedSeconds()).toBeGreaterThan(6);
+  expectPlayedStartOf(renderOffline(arrangementOf(id)));
+  stop();
+  clock.mockRestore();
+});
+
+test('stays paused after a call, though the system restarts what it stopped', async () => {
+  play(id);
+  await wait(2.3);
+  speaker.interrupt();
+  await wait(0.1);
+  expect(transport.get().status).toBe('paused');
+  const before = speaker.played();
+  speaker.reset();
+  speaker.endInterruption();
+  await wait(2);
+  expect(playedSeconds()).toBe(0);
+
+  play(id);
+  await wait(1);
+  const whole = Buffer.from(renderOffline(arrangementOf(id)).buffer);
+  const resumedAtFrame = whole.indexOf(Buffer.from(speaker.played().buffer)) / 4;
+  expect(Math.abs(resumedAtFrame - before.length / 2)).toBeLessThan(0.03 * SAMPLE_RATE);
+});
+
+test('keeps the queue full and the disk tidy with timers stopped, as in Android’s background', async () => {
+  setPractice(id, { repeats: 9 });
+  play(id);
+  await wait(0.1);
+  const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation(() => 0);
+  await wait(10);
+  timers.mockRestore();
+  expect(playedSeconds()).toBeGreaterThan(10);
+  expect(speaker.finishes).toBe(0);
+  expect(disk.namesIn('band').length).toBeLessThanOrEqual(6);
+});
+
+test('stops and says why when the disk fills up', async () => {
+  play(id);
+  await wait(0.5);
+  disk.freeBytes = 0;
+  await wait(2);
+  expect(transport.get()).toBeNull();
+  expect(showError.mock.calls[0][0].message).toMatch(/free storage/);
+});
+
+test('stops when the song is deleted', async () => {
+  play(id);
+  await wait(0.5);
+  await removeSong(id);
+  expect([transport.get(), playhead.get()]).toEqual([null, null]);
+});
+
+test('auditions two bars of the song when stopped, and leaves a playing band to it', async () => {
+  setPart('bossa-nova', 'chords', { soundId: 'vibraphone' });
+  audition('bossa-nova', id);
+  await wait(3.2);
+  expect(transport.get()).toBeNull();
+  expect(auditionOf('bossa-nova', id).plan).toMatchObject({ tempo: 160, repeats: 1, countIn: false });
+  expect(playedSeconds()).toBeGreaterThan(3);
+  expectPlayedStartOf(renderOffline(auditionOf('bossa-nova', id)));
+
+  play(id);
+  audition('medium-swing', id);
+  await wait(0.2);
+  expect([transport.get().status, speaker.playlists.size]).toEqual(['playing', 1]);
+});
+
+test('never sounds two bands or leaves a highlight behind, however it is hammered', async () => {
+  const other = (await saveSong(writtenChart('F7 | Bb7', { tempo: 280 }))).id;
+  const random = seededRandom(8);
+  const song = () => pick(random, [id, other]);
+  const actions = [
+    () => play(song()),
+    () => play(song(), { fromMeasure: 1 }),
+    () => prepare(song()),
+    () => setTempo(song(), 40 + 260 * random()),
+    () => setPractice(song(), { transposition: Math.floor(12 * random()), loopStart: pick(random, [null, 0, 1]), loopEnd: 1 }),
+    () => setPart('medium-swing', 'chords', { soundId: pick(random, ['jazz-guitar', 'drawbar-organ']) }),
+    () => setSetupOverride(pick(random, [null, getBandSetup('bossa-nova')])),
+    () => audition(pick(random, ['medium-swing', 'bossa-nova']), pick(random, [null, id])),
+    () => speaker.interrupt(),
+    pause,
+    stop,
+  ];
+  for (let step = 0; step < Number(process.env.FUZZ_RUNS ?? 80); step++) {
+    pick(random, actions)();
+    if (random() < 0.6) await wait(pick(random, [0, 0.01, 0.15, 0.7]));
+    expect([...speaker.playlists].filter(({ playing }) => playing).length).toBeLessThanOrEqual(1);
+    expect([undefined, transport.get()?.songId]).toContain(playhead.get()?.songId);
+    speaker.forgetPlayed();
+  }
+  setSetupOverride(null);
+  expect(showError).not.toHaveBeenCalled();
+});
