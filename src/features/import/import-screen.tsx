@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/button';
 import { Header, Screen } from '@/components/ui/screen';
+import { countOf } from '@/features/songs/describe';
 
 import { PasteForm } from './paste-form';
 import { PreviewPane } from './preview-pane';
-import { songCount } from './song-count';
 import { useLinkReading } from './use-link-reading';
 
 export function ImportScreen({ playlistId }: { playlistId?: string }): ReactElement {
@@ -21,7 +21,7 @@ export function ImportScreen({ playlistId }: { playlistId?: string }): ReactElem
   const { preview } = reading;
   return (
     <Screen>
-      <Header title={preview.playlistName || 'Import'} subtitle={`${songCount(preview.songs.length)} found`}>
+      <Header title={preview.playlistName || 'Import'} subtitle={`${countOf(preview.songs.length, 'song')} found`}>
         <Button label="Another link" look="quiet" onPress={reset} />
       </Header>
       <PreviewPane key={preview.id} preview={preview} playlistId={playlistId} />

@@ -9,6 +9,7 @@ import { Banner, ProgressBar } from '@/components/ui/notices';
 import { goBack } from '@/components/ui/screen';
 import { showError, showToast } from '@/components/ui/toast';
 import { SPACE } from '@/constants/metrics';
+import { countOf } from '@/features/songs/describe';
 import { messageOf } from '@/lib/state/errors';
 
 import { FoundSongs } from './found-songs';
@@ -17,12 +18,11 @@ import type { PlaylistTarget } from './import-songs';
 import type { FoundSong, Preview } from './preview';
 import { ProblemBanner } from './problem-banner';
 import { describeSkipped, describeWarnings } from './problems';
-import { songCount } from './song-count';
 import { TargetChips } from './target-chips';
 
 function outcomeText(added: number, chosen: number): string {
-  if (added === chosen) return `Imported ${songCount(added)}`;
-  return added === 0 ? 'Already in your library' : `Imported ${songCount(added)}; your library had the rest`;
+  if (added === chosen) return `Imported ${countOf(added, 'song')}`;
+  return added === 0 ? 'Already in your library' : `Imported ${countOf(added, 'song')}; your library had the rest`;
 }
 
 interface PreviewPaneProps {
@@ -74,9 +74,9 @@ export function PreviewPane({ preview, playlistId }: PreviewPaneProps): ReactEle
   return (
     <>
       <FoundSongs songs={songs} picked={picked} onToggle={toggle}>
-        <ProblemBanner kind="error" title={`${songCount(skipped.length)} cannot be imported`} problems={describeSkipped(skipped)} />
-        <ProblemBanner kind="warning" title={`${songCount(warnedCount)} with warnings`} problems={describeWarnings(songs)} />
-        {knownCount > 0 && <Banner kind="note" title={`${songCount(knownCount)} already in your library`} detail="Nothing is added twice." />}
+        <ProblemBanner kind="error" title={`${countOf(skipped.length, 'song')} cannot be imported`} problems={describeSkipped(skipped)} />
+        <ProblemBanner kind="warning" title={`${countOf(warnedCount, 'song')} with warnings`} problems={describeWarnings(songs)} />
+        {knownCount > 0 && <Banner kind="note" title={`${countOf(knownCount, 'song')} already in your library`} detail="Nothing is added twice." />}
         <TargetChips offeredName={playlistName} target={target} onChange={setTarget} />
       </FoundSongs>
       <YStack gap={SPACE.sm} paddingHorizontal={SPACE.lg} paddingTop={SPACE.sm} paddingBottom={bottom + SPACE.sm}>
@@ -86,7 +86,7 @@ export function PreviewPane({ preview, playlistId }: PreviewPaneProps): ReactEle
           <Button label="Import all" look={picked.size > 0 ? 'secondary' : 'primary'} grows isDisabled={isImporting} onPress={() => start(songs)} />
           {picked.size > 0 && (
             <Button
-              label={`Import ${songCount(picked.size)}`}
+              label={`Import ${countOf(picked.size, 'song')}`}
               look="primary"
               grows
               isDisabled={isImporting}

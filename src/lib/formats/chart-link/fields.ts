@@ -70,9 +70,10 @@ function splitSongs(pieces: string[]): LinkFields {
   const songs: LinkFields['songs'] = [];
   const count = pieces.length;
   const isChart = (index: number): boolean =>
-    pieces[index].startsWith(CHART_PREFIX) || (isKey(pieces[index - 2]) && pieces[index - 4] === '' && NUMBER.test(pieces[index - 1]));
+    pieces[index]?.startsWith(CHART_PREFIX) || (isKey(pieces[index - 2]) && pieces[index - 4] === '' && NUMBER.test(pieces[index - 1]));
   const isTail = (index: number): boolean =>
-    index + 2 < count && NUMBER.test(pieces[index + 1]) && (index + 3 === count || NUMBER.test(pieces[index + 2]));
+    index + 2 < count && NUMBER.test(pieces[index + 1]) &&
+    (index + 3 === count || (NUMBER.test(pieces[index + 2]) && (!pieces[index + 3] || isChart(index + 3 + CHART_FIELD))));
   let start = 0;
   let chartAt = firstFrom(0, count, isChart);
   while (chartAt < count) {

@@ -64,22 +64,32 @@ function asTyped(text: string): string {
   return plain.replace(/=\r?\n/g, '').replace(/=([\dA-F]{2})/g, (_, hex: string) => (hex < '80' ? unescape(`%${hex}`) : `%${hex}`));
 }
 
+/** An encoded scheme in the middle of a link is part of a title. */
+function* schemesIn(text: string): Generator<RegExpExecArray, undefined> {
+  let previousAt: number | undefined;
+  for (const match of text.matchAll(SCHEME)) {
+    if (previousAt === undefined || !match[0].includes('%') || /[\s"]/.test(text.slice(previousAt, match.index))) yield match;
+    previousAt = match.index;
+  }
+}
+
+/** A page often shows a link's address, whole or shortened, as the text to tap. */
+function isLabelOf(link: string | undefined, body: string, before: string): boolean {
+  if (link === undefined || !/(?:[>\]]|\]\()$/.test(before.slice(-2))) return false;
+  return body === link || (body.length < LONGEST_LABEL && /\.\.|…/.test(body) && link.startsWith(body.slice(0, 4)));
+}
+
 /** The decoded body of each chart link in a text, a mail or a page. */
-export function findLinks(source: string): string[] {
+export function* findLinks(source: string): Generator<string> {
   const text = asTyped(source);
-  const bodies: string[] = [];
-  const schemes = text.matchAll(SCHEME);
+  const schemes = schemesIn(text);
+  let previous: string | undefined;
   for (let match = schemes.next().value; match; ) {
     const next = schemes.next().value;
     const rest = text.slice(match.index + match[0].length, next?.index);
     const before = text.slice(Math.max(0, match.index - LONGEST_LEAD), match.index);
-    const body = /=|%3D|%253D|&#|&equals;|\n/i.test(rest) ? bodyOf(rest, before, match[0]) : '';
-    const previous: string | undefined = bodies[bodies.length - 1];
-    const isLabel =
-      previous !== undefined && /(?:[>\]]|\]\()$/.test(before.slice(-2)) &&
-      (body === previous || (body.length < LONGEST_LABEL && /\.\.|…/.test(body) && previous.startsWith(body.slice(0, 4))));
-    if (body.includes('=') && !isLabel) bodies.push(body);
+    const body = /=|%(?:25)?3D|&#|\n./i.test(rest) ? bodyOf(rest, before, match[0]) : '';
+    if (body.includes('=') && !isLabelOf(previous, body, before)) yield (previous = body);
     match = next;
   }
-  return bodies;
 }

@@ -63,13 +63,13 @@ function readSong(fields: SongFields, index: number): ReadSong {
   const writtenKey = readKey(fields.key.trim());
   if (!writtenKey) warnings.push(`Unknown key "${shortened(fields.key)}" became C`);
   const key = writtenKey ?? { root: 'C', mode: 'major' };
-  const style = readStyle({ accompaniment: fields.accompaniment.trim(), label: fields.label.trim() }, timeSig);
+  const style = readStyle({ accompaniment: fields.accompaniment.trim(), label: fields.label.trim().slice(0, 2 * MAX_TITLE_LENGTH) }, timeSig);
   const tempo = parseFloat(fields.tempo);
   const targetKey = parseInt(fields.targetKey, 10);
   const repeats = parseInt(fields.repeats, 10);
   const chart: Chart = {
     title: titleOf(fields.title),
-    composer: swapNames(fields.composer),
+    composer: swapNames(shortened(fields.composer)),
     ...style,
     keyRoot: key.root,
     keyMode: key.mode,
@@ -100,11 +100,14 @@ function addSong({ songs, skipped }: ChartLinks, fields: SongFields | BrokenSong
 /** Reads a song a step, yielding the share done, so that a screen can stay responsive meanwhile. */
 export function* readChartLinksInSteps(text: string): Generator<number, ChartLinks> {
   if (text.length > MAX_IMPORT_BYTES) throw new Error(TOO_LARGE_TO_IMPORT);
-  const links = findLinks(text).map(splitLink);
-  const allFields = links.flatMap(({ songs }) => songs);
-  if (allFields.length > MAX_LINK_SONGS) throw new Error('This holds too many songs: the limit is 20,000');
-  const name = links.find(({ playlistName }) => playlistName.trim())?.playlistName ?? '';
-  const found: ChartLinks = { songs: [], skipped: [], playlistName: readPlain(name).trim() };
+  const found: ChartLinks = { songs: [], skipped: [], playlistName: '' };
+  const allFields: (SongFields | BrokenSong)[] = [];
+  for (const body of findLinks(text)) {
+    const { songs, playlistName } = splitLink(body);
+    if (allFields.length + songs.length > MAX_LINK_SONGS) throw new Error('This holds too many songs: the limit is 20,000');
+    for (const fields of songs) allFields.push(fields);
+    found.playlistName ||= shortened(readPlain(playlistName).trim());
+  }
   for (let index = 0; index < allFields.length; index++) {
     addSong(found, allFields[index]);
     yield (index + 1) / allFields.length;

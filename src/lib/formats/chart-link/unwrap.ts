@@ -44,7 +44,9 @@ function joinHandWritten(lines: string[], firstIndent: number): string {
     const closes = /[Z\]}] ?(=[^=]*)?$/.test(line.trimEnd().slice(-200));
     if (!/=.*=/.test(line.slice(0, WIDEST_WRAP)) && (isClosed || !(closes || line.includes('|')))) break;
   }
-  const isFixedWidth = count > 2 && lines.slice(1, count - 1).every(({ length }) => length === firstIndent + lines[0].length);
+  const isFull = (line: string): boolean => line.length === firstIndent + lines[0].length;
+  const isFixedWidth = count > 2 && lines.slice(1, count - 1).every(isFull);
+  if (isFixedWidth && isFull(lines[count - 1])) count++;
   return lines.slice(0, count).reduce((link, line, index) => link + (isFixedWidth || lines[index - 1].endsWith(' ') ? '' : ' ') + line);
 }
 

@@ -15,7 +15,8 @@ function writeSong({ chart, storedTitle, transposition, repeats }: LinkSong): st
   const { accompaniment, label } = writeStyle(chart);
   return [
     storedTitle,
-    swapNames(writePlain(chart.composer)),
+    // With no composer there would be three `=` in a row, where other programs split songs.
+    swapNames(writePlain(chart.composer)) || ' ',
     '',
     label,
     keyField(keyOf(chart)),

@@ -1,0 +1,75 @@
+import { chartOf } from '@test/support/links';
+
+import { readChartLinks } from './read';
+import { writeChartLink } from './write';
+
+const CHARTS = ["Ain't (Café) & Co", 'Two'].map((title) => chartOf('{*AC^7 A7 |D-7 G7 |E-7 A7<Solos> |D-7 G7 }[*BF^7   |F-6   |E-7 A7 |D-7 G7 Z', { title }));
+const LINK = writeChartLink(CHARTS, 'Friday Set (2)');
+const LOOSE = LINK.replace(/%2[6-9]/g, decodeURIComponent);
+const BY_HAND = "irealbook://Ain't Home=Nobody Ann=Pop=C=n=[T44C   |F <a tempo>  |G7   |C A7 |D-7 G7 |E-7 A7 |D-7 G7 |C F |C   Z=Friday Set";
+
+const wrapped = (text, width, lineBreak = '\n') => text.match(new RegExp(`.{1,${width}}`, 'g')).join(lineBreak);
+const quoted = (text, marks) => text.replace(/^/gm, marks);
+const entities = (text) => text.replace(/&/g, '&amp;').replace(/'/g, '&#39;').replace(/=/g, '&#x3D;').replace(/</g, '&lt;').replace(/>/g, '&gt;');
+
+const ANY_LINK = {
+  'on a line of a mail': (link) => `Hi,\r\n\r\n${link}\r\nThanks\r\nAnn`,
+  'in quotes': (link) => `Try "${link}" tonight`,
+  'in curly quotes': (link) => `Try “${link}” tonight`,
+  'in an href': (link) => `<p><a href="${entities(link)}">Songs</a></p>`,
+  'in a single-quoted href': (link) => `<a href='${link}' class='x'>Songs</a>`,
+  'as the text of its own href': (link) => `<a href="${entities(link)}">${entities(link)}</a>`,
+  'beside its shortened label': (link) => `<a href="${entities(link)}">${link.slice(0, 44)}...${link.slice(-8)}</a>`,
+  'in forum code': (link) => `[url=${link}]Songs[/url]`,
+  'in Markdown': (link) => `See [songs](${link}).`,
+  'in angle brackets': (link) => `See <${link}>.`,
+  'in JSON': (link) => JSON.stringify({ html: `<a href="${link}">` }).replaceAll('/', '\\/'),
+  'with its scheme in capitals': (link) => link.replace(/^\w+/, (scheme) => scheme.toUpperCase()),
+  "under the app's own scheme": (link) => link.replace(/^\w+/, 'chordchart'),
+  'encoded again by a redirect': (link) => encodeURIComponent(link),
+  'in a UTF-16 file': (link) => Buffer.from(`\ufeff${link}\r\n`, 'utf16le').toString(),
+  'in a saved mail': (link) =>
+    `Content-Transfer-Encoding: quoted-printable\r\n\r\n${wrapped(link, 60).replaceAll('=', '=3D').replaceAll('\n', '=\r\n')}\r\n`,
+};
+
+describe.each([['an encoded link', LINK], ['a loosely encoded link', LOOSE], ['a hand-written link', BY_HAND]])('%s', (_, link) => {
+  test.each(Object.entries(ANY_LINK))('reads the same %s', (__, dress) => {
+    expect(readChartLinks(link).songs).not.toHaveLength(0);
+    expect(readChartLinks(dress(link))).toEqual(readChartLinks(link));
+  });
+});
+
+test('an encoded link ends before the rest of its sentence', () => {
+  expect(readChartLinks(`Here is ${LINK}, have fun = practise`)).toEqual(readChartLinks(LINK));
+});
+
+test.each([
+  ['plainly', (text) => text],
+  ['quoted twice', (text) => quoted(text, '> > ')],
+  ['indented', (text) => quoted(text, '    ')],
+  ['with Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
+  ['in a page', (text) => text.replaceAll('\n', '<br>')],
+])('a link wrapped at any width reads the same %s', (_, dress) => {
+  for (let width = 30; width <= 120; width++) {
+    for (const lead of ['', 'Play this: ']) {
+      const mail = dress(`Hi,\n${wrapped(lead + LOOSE, width)}\n\nThanks\nAnn`);
+      expect({ width, ...readChartLinks(mail) }).toEqual({ width, ...readChartLinks(LINK) });
+    }
+  }
+});
+
+test.each([
+  ['between words', BY_HAND.replace('A7 |D', 'A7\n|D').replace('Nobody Ann', 'Nobody\nAnn')],
+  ['at a fixed width', wrapped(BY_HAND, 40)],
+])('a hand-written link wrapped %s reads the same', (_, text) => {
+  expect(readChartLinks(quoted(`${text}\nSee you`, '> '))).toEqual(readChartLinks(BY_HAND));
+});
+
+test('a page may hold several links, and words that only look like one', () => {
+  const page = `Links start with irealb:// or irealbook://.\n<a href="irealb://search?Two">Find</a> ${LINK} and\n${BY_HAND}`;
+  expect(readChartLinks(page)).toMatchObject({ songs: [{ index: 0 }, { index: 1 }, { index: 2 }], skipped: [] });
+});
+
+test('a stray percent sign and Latin-1 escapes stay letters', () => {
+  expect(readChartLinks('irealbook://100%%20Caf%E9=A=Pop=C=n=%5BCZ').songs[0].chart.title).toBe('100% Café');
+});
