@@ -39,7 +39,7 @@ const GROUPS: { title: string; note?: string; choices: Choice[] }[] = [
   },
   {
     title: 'Band',
-    note: 'As the Player would play it, with your sounds, repeats and loop. AAC is a fifth of the size of WAV.',
+    note: 'As the Player would play it, with your sounds, repeats and loop. AAC is a quarter of the size of WAV.',
     choices: [
       { label: 'WAV', icon: 'pulse-outline', run: (songId, onProgress) => shareAudio(songId, 'wav', onProgress) },
       { label: 'AAC', icon: 'headset-outline', run: (songId, onProgress) => shareAudio(songId, 'aac', onProgress) },

@@ -27,7 +27,7 @@ export async function shareMusicXml(songId: string): Promise<void> {
 export async function shareMidi(songId: string): Promise<void> {
   const { title } = requireSong(songId);
   const arrangement = arrangementOf(songId);
-  exportSeconds(arrangement.plan);
+  exportSeconds(arrangement.plan); // Refuses a performance that is too long.
   await shareFile({ title, extension: 'mid', mimeType: 'audio/midi' }, (write) => write(writeMidi(arrangement, title)));
 }
 

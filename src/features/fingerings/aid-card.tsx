@@ -35,7 +35,8 @@ export interface Aids {
 /** The same for every card, so that the strip can scroll to one that is not yet drawn. */
 export function aidCardWidth({ instrument, hasScale, isLow }: Aids): number {
   const diagram = instrument ? DIAGRAM_SIZES[instrument].width : 0;
-  const content = diagram && hasScale && isLow ? diagram + SCALE_WIDTH.beside : Math.max(diagram, hasScale ? SCALE_WIDTH.alone : 0);
+  const stacked = Math.max(diagram, hasScale ? SCALE_WIDTH.alone : 0);
+  const content = diagram && hasScale && isLow ? diagram + SCALE_WIDTH.beside : stacked;
   return content + 2 * (SPACE.xs + BORDER);
 }
 
@@ -73,11 +74,12 @@ export function AidCard({ shown, sounding, scale, isCurrent, ...aids }: AidCardP
   const surface = isCurrent
     ? { backgroundColor: colors.wash, borderColor: colors.accent }
     : { backgroundColor: colors.card, borderColor: colors.hairline };
+  const spoken = [name, soundsAs, voicing && describeVoicing(voicing), hasScale && `${scaleName}: ${notes}`];
   const { root, quality, bass } = sounding;
 
   return (
     <Touchable
-      label={[name, soundsAs, voicing && describeVoicing(voicing), hasScale && `${scaleName}: ${notes}`].filter(Boolean).join(', ')}
+      label={spoken.filter(Boolean).join(', ')}
       accessibilityHint="Opens Chord lookup"
       isOn={isCurrent}
       style={[styles.card, surface, { width: aidCardWidth(aids) }, isBeside ? styles.beside : null]}

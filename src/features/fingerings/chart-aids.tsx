@@ -61,7 +61,13 @@ function AidStrip({ chart, hornSemitones, measureIndex, aids }: ChartAidsProps &
       style={styles.strip}
       contentContainerStyle={styles.cards}
       renderItem={({ item }) => (
-        <AidCard {...aids} shown={forHorn(item.chord)} sounding={item.chord} scale={item.scale} isCurrent={soundsIn(item, measureIndex)} />
+        <AidCard
+          {...aids}
+          shown={forHorn(item.chord)}
+          sounding={item.chord}
+          scale={item.scale}
+          isCurrent={soundsIn(item, measureIndex)}
+        />
       )}
     />
   );

@@ -5,8 +5,8 @@ import { Rect, Text } from 'react-native-svg';
 import { useColors } from '@/hooks/use-colors';
 
 /** Sizes in diagrams are in the units of their view box, which is scaled to fit. */
-export const DOT_RADIUS = 6.4;
-const LABEL_SIZE = 10;
+const DOT_RADIUS = 6.4;
+const FONT = { fontFamily: Platform.select({ web: 'system-ui, sans-serif' }), fontSize: 10, fontWeight: '700' };
 
 interface DiagramLabelProps {
   x: number;
@@ -17,9 +17,8 @@ interface DiagramLabelProps {
 
 /** Centred on its point. */
 export function DiagramLabel({ x, y, color, children }: DiagramLabelProps): ReactElement {
-  const fontFamily = Platform.select({ web: 'system-ui, sans-serif' });
   return (
-    <Text x={x} y={y + LABEL_SIZE * 0.36} fill={color} fontFamily={fontFamily} fontSize={LABEL_SIZE} fontWeight="700" textAnchor="middle">
+    <Text x={x} y={y + FONT.fontSize * 0.36} fill={color} {...FONT} textAnchor="middle">
       {String(children)}
     </Text>
   );
@@ -37,10 +36,10 @@ interface FingerDotProps {
 export function FingerDot({ x, y, finger, reach = 0, isHollow }: FingerDotProps): ReactElement {
   const { accent, onAccent } = useColors();
   const [fill, ink] = isHollow ? [onAccent, accent] : [accent, onAccent];
-  const size = 2 * DOT_RADIUS;
+  const box = { x: x - DOT_RADIUS, y: y - DOT_RADIUS, width: 2 * DOT_RADIUS + reach, height: 2 * DOT_RADIUS };
   return (
     <>
-      <Rect x={x - DOT_RADIUS} y={y - DOT_RADIUS} width={size + reach} height={size} rx={DOT_RADIUS} fill={fill} stroke={ink} strokeWidth={0.8} />
+      <Rect {...box} rx={DOT_RADIUS} fill={fill} stroke={ink} strokeWidth={0.8} />
       <DiagramLabel x={x} y={y} color={ink}>{finger}</DiagramLabel>
     </>
   );

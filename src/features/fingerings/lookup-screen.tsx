@@ -32,7 +32,11 @@ const LEGENDS: Record<Instrument, string> = {
 export type LookupParams = Partial<Record<'root' | 'quality' | 'bass' | 'instrument', string>>;
 
 function chordOf({ root = '', quality = '', bass = '' }: LookupParams): Chord {
-  return { root: isNoteName(root) ? root : 'C', quality: isQualityId(quality) ? quality : '', bass: isNoteName(bass) ? bass : null };
+  return {
+    root: isNoteName(root) ? root : 'C',
+    quality: isQualityId(quality) ? quality : '',
+    bass: isNoteName(bass) ? bass : null,
+  };
 }
 
 export function LookupScreen(params: LookupParams): ReactElement {

@@ -14,6 +14,7 @@ const NECK_LENGTH = 72;
 const TAB_HEIGHT = 14;
 const MARK_Y = 6;
 const MARK_RADIUS = 3;
+const MARK_LINE = { fill: 'none', strokeWidth: 1.1, strokeLinecap: 'round' } as const;
 
 interface NeckDiagramProps {
   grip: Grip;
@@ -49,8 +50,8 @@ export function NeckDiagram({ grip: { frets, fingers }, hasTab }: NeckDiagramPro
       {frets.map((fret, string) => {
         const x = xOf(string);
         const finger = fingers[string];
-        if (fret === null) return <Path key={string} d={crossAt(x)} stroke={muted} strokeWidth={1.1} strokeLinecap="round" />;
-        if (fret === 0) return <Circle key={string} cx={x} cy={MARK_Y} r={MARK_RADIUS} fill="none" stroke={text} strokeWidth={1.1} />;
+        if (fret === null) return <Path key={string} d={crossAt(x)} stroke={muted} {...MARK_LINE} />;
+        if (fret === 0) return <Circle key={string} cx={x} cy={MARK_Y} r={MARK_RADIUS} stroke={text} {...MARK_LINE} />;
         if (fingers.indexOf(finger) < string) return null;
         return <FingerDot key={string} x={x} y={yOf(fret)} finger={finger} reach={xOf(fingers.lastIndexOf(finger)) - x} />;
       })}

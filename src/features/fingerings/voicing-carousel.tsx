@@ -32,6 +32,7 @@ export function VoicingCarousel({ name, voicings, diagramHeight }: VoicingCarous
   const [current, setCurrent] = useState(0);
   const offset = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const activeDot = { width: 3 * DOT_SIZE, backgroundColor: colors.accent };
 
   function show(wanted: number): void {
     const index = Math.min(voicings.length - 1, Math.max(0, wanted));
@@ -72,9 +73,15 @@ export function VoicingCarousel({ name, voicings, diagramHeight }: VoicingCarous
         </View>
       </GestureDetector>
       <XStack alignItems="center" justifyContent="center" gap={DOT_SIZE}>
-        <IconButton icon="chevron-back" look="bare" label="Previous voicing" isDisabled={current === 0} onPress={() => show(current - 1)} />
+        <IconButton
+          icon="chevron-back"
+          look="bare"
+          label="Previous voicing"
+          isDisabled={current === 0}
+          onPress={() => show(current - 1)}
+        />
         {voicings.map((_, index) => (
-          <View key={index} style={[styles.dot, index === current ? [styles.activeDot, { backgroundColor: colors.accent }] : { backgroundColor: colors.track }]} />
+          <View key={index} style={[styles.dot, { backgroundColor: colors.track }, index === current && activeDot]} />
         ))}
         <IconButton
           icon="chevron-forward"
@@ -92,5 +99,4 @@ const styles = StyleSheet.create({
   window: { overflow: 'hidden', alignItems: 'center' },
   track: { width: CARD_WIDTH, flexDirection: 'row', gap: SPACE.md },
   dot: { width: DOT_SIZE, height: DOT_SIZE, borderRadius: RADIUS.pill },
-  activeDot: { width: 3 * DOT_SIZE },
 });

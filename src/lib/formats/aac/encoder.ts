@@ -4,8 +4,8 @@ import { writeFrame } from './frame';
 import { BLOCK_SIZE, createStereoMdct } from './mdct';
 import { chooseGain, compand, createSpectrum } from './quantiser';
 
-/** With no model of hearing, the encoder leans on a generous rate. */
-export const AAC_BITS_PER_SECOND = 256_000;
+/** With no model of hearing, the encoder leans on a generous rate: at 256 kbit/s, cymbals fall below 30 dB. */
+export const AAC_BITS_PER_SECOND = 320_000;
 export const AAC_BLOCK_FRAMES = BLOCK_SIZE;
 
 const BITS_PER_BLOCK = (AAC_BITS_PER_SECOND * BLOCK_SIZE) / SAMPLE_RATE;
