@@ -1,3 +1,8 @@
+import { defaultSetup } from '@/features/style-prefs/style-pref';
+import { styleOf } from '@/lib/band/styles';
+import { plainPlan } from '@/lib/music/passes';
+import type { PerformancePlan } from '@/lib/music/passes';
+import type { Chart } from '@/lib/music/song';
 import { CHANNELS, SAMPLE_RATE } from '@/lib/sampler/audio-format';
 import { createRenderer } from '@/lib/sampler/renderer';
 import type { Arrangement } from '@/lib/sampler/renderer';
@@ -6,6 +11,12 @@ import { nodeBank } from '../../scripts/node-bank';
 
 const LONGEST_SECONDS = 60;
 const bank = nodeBank();
+
+/** The chart with its style's own band: one pass and no count-in, unless the plan says otherwise. */
+export function defaultArrangement(chart: Chart, plan?: Partial<PerformancePlan>): Arrangement {
+  const style = styleOf(chart.styleId);
+  return { plan: plainPlan(chart, plan), style, setup: defaultSetup(style) };
+}
 
 /** The first minute of a performance, made with no scheduler or output. Each change applies from its frame. */
 export function renderOffline(opening: Arrangement, changes: [frame: number, Arrangement][] = []): Int16Array {

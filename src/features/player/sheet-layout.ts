@@ -4,8 +4,8 @@ import { DOCK, MAX_WIDTH } from '@/constants/metrics';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import { createStore, useStore } from '@/lib/state/store';
 
-export const SHEET_STOPS = ['docked', 'half', 'full'] as const;
-export type SheetStop = (typeof SHEET_STOPS)[number];
+const SHEET_STOPS = ['docked', 'half', 'full'] as const;
+type SheetStop = (typeof SHEET_STOPS)[number];
 
 export const sheetStop = createStore<SheetStop>('docked');
 

@@ -4,6 +4,7 @@ import { speaker } from '@test/doubles/expo-audio/speaker';
 import { renderOffline, secondsAlike, secondsOf } from '@test/support/offline-audio';
 import { writtenChart } from '@test/support/written-chart';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { Platform } from 'react-native';
 
 import { showError } from '@/components/ui/toast';
 import { setPractice } from '@/features/practice/store';
@@ -162,6 +163,19 @@ test('stops and says why when the disk fills up', async () => {
   await wait(2);
   expect(transport.get()).toBeNull();
   expect(showError.mock.calls[0][0].message).toMatch(/free storage/);
+});
+
+test('does not claim to be playing when the system refuses the sound', async () => {
+  speaker.isTaken = true;
+  play(id);
+  await wait(4);
+  const outcome = transport.get()?.status ?? showError.mock.calls[0][0].message;
+  expect(outcome).toMatch(Platform.OS === 'ios' ? /could not be started/ : 'paused');
+  speaker.isTaken = false;
+  play(id);
+  await wait(1);
+  expect(playedSeconds()).toBeGreaterThan(0.9);
+  expectPlayedStartOf(renderOffline(arrangementOf(id)));
 });
 
 test('stops when the song is deleted', async () => {

@@ -23,6 +23,11 @@ export type PlayerStatus = 'stopped' | 'playing' | 'paused';
 /** `pcm` is interleaved stereo, lent for the call. `endFrame` is where it ends: the band's position now. */
 export type OutputListener = (pcm: Int16Array, endFrame: number) => void;
 
+interface Transport {
+  songId: string;
+  status: 'playing' | 'paused';
+}
+
 interface Session {
   songId: string;
   choices: { seed: number; startMeasure: number | null; tempoRevision: number };
@@ -33,17 +38,18 @@ interface Session {
 /** Lets a chart draw, or a slider come to rest, before its opening is rendered. */
 const PREPARE_DELAY_MS = 250;
 
-const transportStore = createStore<{ songId: string; status: 'playing' | 'paused' } | null>(null);
+const transportStore = createStore<Transport | null>(null);
 const playheadStore = createStore<Playhead | null>(null);
 const pendingStore = createStore(false);
 const outputListeners = new Set<OutputListener>();
 
 /** The song in the player; null when stopped. */
-export const transport: ReadableStore<{ songId: string; status: 'playing' | 'paused' } | null> = transportStore;
+export const transport: ReadableStore<Transport | null> = transportStore;
 export const playhead: ReadableStore<Playhead | null> = playheadStore;
 
 let active: Session | null = null;
-/** The opening of the chart last shown. */
+/** The chart last shown, and its opening. */
+let shownSongId: string | null = null;
 let prepared: Session | null = null;
 let prepareTimer: ReturnType<typeof setTimeout> | undefined;
 let auditioned: Performance | null = null;
@@ -88,13 +94,14 @@ function showProgress(): void {
   pendingStore.set(isPlaying() && heard.arrangement !== arrangement);
 }
 
-function showStatus(status: 'playing' | 'paused'): void {
-  transportStore.set(active && { songId: active.songId, status });
+function showStatus(status: PlayerStatus): void {
+  transportStore.set(active && status !== 'stopped' ? { songId: active.songId, status } : null);
   keepScreenAwake(isPlaying());
   showProgress();
 }
 
 function prepare(songId: string): void {
+  shownSongId = songId;
   clearTimeout(prepareTimer);
   prepareTimer = setTimeout(() => {
     const isWanted = getSong(songId) !== undefined && active?.songId !== songId;
@@ -131,13 +138,13 @@ function pause(): void {
 function stop(): void {
   endAudition();
   if (!active) return;
-  const { performance, songId } = active;
+  const { performance } = active;
   // Pausing first hands the listeners the last of what was heard.
   performance.pause();
   performance.close();
   active = null;
-  showStatus('paused');
-  if (!prepared) prepare(songId);
+  showStatus('stopped');
+  if (shownSongId) prepare(shownSongId);
 }
 
 /** Plays two bars, unless the band is already playing this style and so lets the change be heard. */
@@ -158,7 +165,7 @@ function setTempo(songId: string, wanted: number): void {
 }
 
 function followSettings(): void {
-  if (prepared) prepare(prepared.songId);
+  if (prepared && shownSongId) prepare(shownSongId);
   if (!active) return;
   if (!getSong(active.songId)) return stop();
   active.performance.change(wantedBy(active));

@@ -6,6 +6,7 @@ import { CHANNELS, SAMPLE_RATE } from '@/lib/sampler/audio-format';
 
 import type { AudioDevice, AudioOutput, OutputEvents } from './audio-output-contract';
 import { deleteChunkFile, writeChunkFile } from './audio-output-files';
+import { soundUnavailable } from './audio-unavailable';
 
 interface Entry {
   startFrame: number;
@@ -67,7 +68,12 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
     }
     hasStarted = false;
     movedAtMs = performance.now();
-    playlist.play();
+    try {
+      playlist.play();
+    } catch (cause) {
+      // iOS refuses to activate the session during a call.
+      throw soundUnavailable(cause);
+    }
   }
 
   function releasePlaylist(): void {

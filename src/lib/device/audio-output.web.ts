@@ -19,7 +19,7 @@ interface Run {
   releaseContext: () => void;
 }
 
-/** Stopping in mid-wave clicks. */
+/** Stopping or resuming in mid-wave clicks. */
 const FADE_SECONDS = 0.015;
 /** The audio thread runs on while sources are being scheduled. */
 const MARGIN_SECONDS = 0.02;
@@ -66,6 +66,10 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
     const gain = new GainNode(context);
     gain.connect(context.destination);
     run = { releaseContext: holdAudioContext(), fromFrame: restFrame, offsetFrames: earliestFrame() - restFrame, gain };
+    if (restFrame > 0) {
+      const startsAt = (restFrame + run.offsetFrames) / SAMPLE_RATE;
+      gain.gain.setValueAtTime(0, startsAt).linearRampToValueAtTime(1, startsAt + FADE_SECONDS);
+    }
     for (const entry of entries) schedule(entry, run);
   }
 
@@ -73,7 +77,7 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
     if (!run) return;
     const { gain, releaseContext } = run;
     const silentAt = context.currentTime + FADE_SECONDS;
-    gain.gain.setValueAtTime(1, context.currentTime).linearRampToValueAtTime(0, silentAt);
+    gain.gain.cancelScheduledValues(0).setValueAtTime(1, context.currentTime).linearRampToValueAtTime(0, silentAt);
     for (const { source } of entries) source?.stop(silentAt);
     setTimeout(() => gain.disconnect(), 1000);
     releaseContext();

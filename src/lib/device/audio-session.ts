@@ -1,5 +1,7 @@
 import { setAudioModeAsync } from 'expo-audio';
 
+import { soundUnavailable } from './audio-unavailable';
+
 let applied: Promise<void> | null = null;
 
 /**
@@ -16,7 +18,7 @@ export function setRecordingAllowed(allowsRecording: boolean): Promise<void> {
     interruptionMode: 'doNotMix',
   }).catch((cause: unknown) => {
     applied = null;
-    throw new Error('The sound could not be started. Another app or a call may be using it.', { cause });
+    throw soundUnavailable(cause);
   });
   return applied;
 }

@@ -56,7 +56,8 @@ class Playlist {
 
   play(): void {
     this.advance();
-    if (this.state !== 'paused') return;
+    if (speaker.isTaken && !isAndroid()) throw new Error('Session activation failed');
+    if (this.state !== 'paused' || speaker.isTaken) return;
     this.state = 'playing';
     this.playedUntil = this.now() + (START_DELAY_MS * RATE) / 1000;
     this.reportDueMs = performance.now() + START_DELAY_MS;

@@ -14,6 +14,8 @@ export const speaker = {
   faults: [] as string[],
   /** How often a playlist has played its last entry: once for each performance, and once for each underrun. */
   finishes: 0,
+  /** Sound is refused: on iOS `play` throws, as during a call, and on Android it does nothing, as with audio disabled. */
+  isTaken: false,
   receive(pcm: Int16Array): void {
     pieces.push(pcm);
   },
@@ -38,5 +40,6 @@ export const speaker = {
     pieces = [];
     speaker.faults = [];
     speaker.finishes = 0;
+    speaker.isTaken = false;
   },
 };
