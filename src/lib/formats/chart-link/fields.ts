@@ -29,7 +29,7 @@ export const CUT_SHORT = 'The link is cut short in this song';
 const DAMAGED = 'Its part of the link is damaged';
 
 const KEY = /^\s*[A-G][b#]?[-m]?\s*$/;
-const NUMBER = /^\s*[\d.]*\s*$/;
+const NUMBER = /^[\s\d.]*$/;
 const CHART_FIELD = 6;
 const OLD_FIELD_COUNT = 6;
 
@@ -70,7 +70,7 @@ function splitSongs(pieces: string[]): LinkFields {
   const songs: LinkFields['songs'] = [];
   const count = pieces.length;
   const isChart = (index: number): boolean =>
-    pieces[index]?.startsWith(CHART_PREFIX) || (isKey(pieces[index - 2]) && pieces[index - 4] === '' && NUMBER.test(pieces[index - 1]));
+    pieces[index]?.startsWith(CHART_PREFIX) || (pieces[index - 4] === '' && isKey(pieces[index - 2]) && NUMBER.test(pieces[index - 1]));
   const isTail = (index: number): boolean =>
     index + 2 < count && NUMBER.test(pieces[index + 1]) &&
     (index + 3 === count || (NUMBER.test(pieces[index + 2]) && (!pieces[index + 3] || isChart(index + 3 + CHART_FIELD))));
@@ -79,23 +79,23 @@ function splitSongs(pieces: string[]): LinkFields {
   while (chartAt < count) {
     const separatorAt = pieces.slice(start, Math.max(start, chartAt - CHART_FIELD)).lastIndexOf('');
     if (separatorAt >= 0) {
-      const title = pieces.slice(start, start + separatorAt).find((piece) => piece.trim());
-      if (title) songs.push({ title, reason: DAMAGED });
+      const stray = pieces.slice(start, start + separatorAt).find((piece) => piece.trim());
+      if (stray) songs.push({ title: stray, reason: DAMAGED });
       start += separatorAt + 1;
     }
-    const header = headerOf(pieces.slice(start, chartAt));
+    const { title, composer, label, key, targetKey } = headerOf(pieces.slice(start, chartAt));
     const nextChartAt = firstFrom(chartAt + 1, count, isChart);
     const tailLimit = nextChartAt < count ? nextChartAt - CHART_FIELD : count;
     const tailAt = firstFrom(chartAt + 1, tailLimit, isTail);
     if (tailAt < tailLimit) {
       const [accompaniment, tempo, repeats] = pieces.slice(tailAt, tailAt + 3);
-      songs.push({ ...header, chart: pieces.slice(chartAt, tailAt).join('='), accompaniment, tempo, repeats, isOpenEnded: false });
+      songs.push({ title, composer, label, key, targetKey, chart: pieces.slice(chartAt, tailAt).join('='), accompaniment, tempo, repeats, isOpenEnded: false });
       start = tailAt + 3;
     } else if (pieces[chartAt + 1] === '' && pieces[chartAt + 2] === '') {
-      songs.push({ ...header, chart: pieces[chartAt], accompaniment: '', tempo: '', repeats: '', isOpenEnded: false });
+      songs.push({ title, composer, label, key, targetKey, chart: pieces[chartAt], accompaniment: '', tempo: '', repeats: '', isOpenEnded: false });
       start = chartAt + 1;
     } else {
-      songs.push({ title: header.title, reason: nextChartAt < count ? DAMAGED : CUT_SHORT });
+      songs.push({ title, reason: nextChartAt < count ? DAMAGED : CUT_SHORT });
       start = Math.max(chartAt + 1, tailLimit);
     }
     start = firstFrom(start, Math.min(start + 2, count), (index) => pieces[index] !== '');

@@ -9,17 +9,26 @@ const LONGEST_LABEL = 200;
 
 /** What ends a link, by what opens it. An apostrophe or a bracket inside a link is data. */
 const CLOSERS: [opener: RegExp, closer: RegExp][] = [
-  [/'$/, /'(?=\s*\/?>|\s+[\w-]+=["']|[.,;)]*(?:\s*$|\s[^=|%]*$))/m],
+  [/'$/, /'(?= ?\/?>|\s[\w-]{1,20}=["']|[.,;)]{0,3}(?:$|\s[^=|%\n]{0,200}$))/m],
   [/&quot;$/, /&quot;/],
   [/[“„]$/, /[”“]/],
   [/`$/, /`/],
-  [/\($/, /\)(?=[.,;:!?]*(?:\s|$))(?![^\n]{0,80}[=|])/],
-  [/<$/, />(?=[.,;:!?]*(?:\s|$))(?![^\n]{0,80}[=|])/],
-  [/&lt;$/, /&gt;(?=[.,;:!?]*(?:\s|<|$))/],
+  [/\($/, /\)(?=[.,;:!?]{0,3}(?:\s|$))(?![^\n]{0,80}[=|])/],
+  [/<$/, />(?=[.,;:!?]{0,3}(?:\s|$))(?![^\n]{0,80}[=|])/],
+  [/&lt;$/, /&gt;(?=[.,;:!?]{0,3}(?:\s|<|$))/],
   [/\[(?:url=)?$/i, /\](?![^\n]{0,80}[=|])/],
   [/href=$/i, /[\s>]/],
 ];
 const ANY_CLOSER = /\\?"|<\/[a-z]{1,10}\d?>|<(?:p|div)>|\[\/(?:url|code)\]/i;
+
+const TRAIL = '%[89AB][0-9A-F]';
+const UTF8_CHARACTER = [
+  '%[0-7][0-9A-F]',
+  `%(?:C[2-9A-F]|D[0-9A-F])${TRAIL}`,
+  `%(?!E0%[89]|ED%[AB])E[0-9A-F]${TRAIL}${TRAIL}`,
+  `%(?!F0%8|F4%[9AB])F[0-4]${TRAIL}${TRAIL}${TRAIL}`,
+].join('|');
+const UTF8_OR_LATIN1 = new RegExp(`(${UTF8_CHARACTER})|%[C-F][0-9A-F]`, 'gi');
 
 function upTo(text: string, closer: RegExp): string {
   const end = text.search(closer);
@@ -31,30 +40,28 @@ function percentDecode(text: string): string {
   try {
     return decodeURIComponent(text);
   } catch {
-    return text.replace(/%[0-7][\dA-F]|%[C-F][\dA-F](?:%[89AB][\dA-F]){0,3}/gi, (escapes) => {
-      try {
-        return decodeURIComponent(escapes);
-      } catch {
-        return unescape(escapes);
-      }
-    });
+    return text.replace(UTF8_OR_LATIN1, (escapes, utf8) => (utf8 ? decodeURIComponent(escapes) : unescape(escapes)));
   }
 }
 
-function decodeBody(raw: string): string {
-  const unescaped = raw.replace(/\\(?:\/|u[\dA-F]{4})/gi, (escape) => JSON.parse(`"${escape.toLowerCase()}"`));
-  const body = percentDecode(decodeHTMLStrict(unescaped));
-  // Mail filters and redirects encode a link a second time.
+function decodeJsonAndHtml(raw: string): string {
+  return decodeHTMLStrict(raw.replace(/\\(?:\/|u[\dA-F]{4})/gi, (escape) => JSON.parse(`"${escape.toLowerCase()}"`)));
+}
+
+/** Mail filters and redirects encode a link a second time. */
+function decodeEscapes(raw: string): string {
+  const body = percentDecode(raw);
   return !body.includes('=') || /(?:%[\dA-F]{2}[^%]{0,8}){4}/.test(body.slice(0, 400)) ? percentDecode(body) : body;
 }
 
 /** The body of the link that starts `text`. `before` is what comes before its scheme. */
 function bodyOf(text: string, before: string, scheme: string): string {
+  if (!/[^\w%=-]/.test(text.trimEnd())) return decodeEscapes(text.trimEnd());
   const closer = CLOSERS.find(([opener]) => opener.test(before.slice(-8)))?.[1];
   const enclosed = upTo(text, ANY_CLOSER);
   const lead = before.slice(Math.max(before.lastIndexOf('\n'), before.lastIndexOf('\r')) + 1) + scheme;
   const link = unwrapLink((closer ? upTo(enclosed, closer) : enclosed).replace(/<wbr ?\/?>|\u00ad|\u200b/gi, ''), lead);
-  return decodeBody(link.slice(0, -8) + link.slice(-8).replace(/[.,;]$|<[a-z]+$/i, ''));
+  return decodeEscapes(decodeJsonAndHtml(link).replace(/[.,;]$|<[a-z]{1,6}$/i, ''));
 }
 
 /** Undoes what saving does to a whole text: the zero bytes of UTF-16, and a saved mail's quoted-printable. */

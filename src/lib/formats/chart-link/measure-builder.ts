@@ -1,4 +1,3 @@
-import { beatsInBar } from '@/lib/music/meter';
 import type { Meter } from '@/lib/music/meter';
 import { MAX_MEASURES } from '@/lib/music/song';
 import type { ChordSlot, Measure } from '@/lib/music/song';
@@ -7,26 +6,46 @@ import { instructionOf } from './instructions';
 import { MAX_BAR_SYMBOLS } from './limits';
 import { readPlain } from './text';
 
+const TOO_MANY_SYMBOLS = `One of its measures has more than ${MAX_BAR_SYMBOLS} symbols`;
 const MAX_WARNINGS = 20;
 /** Narrower gaps are layout, not a bar that somebody left blank. */
 const BLANK_BAR_CELLS = 3;
 
+export interface KnownBar {
+  chords: ChordSlot[];
+  lastChord: ChordSlot | null;
+}
+
+/** Bars by the meter's beats and then by their text. Measures share these chords, which never change. */
+export type KnownBars = Map<string, KnownBar>[];
+
 /** A chart being read. Its last fields describe the stretch since the latest barline. */
 export interface MeasureBuilder {
+  knownBars: KnownBars;
   measures: Measure[];
   warnings: string[];
-  meter: Meter;
+  /** The opening meter, and the beats of the one in force. */
+  timeSig: Meter;
+  beatCount: number;
   /** The latest chord with a root. */
   lastChord: ChordSlot | null;
   /** The measure of each coda sign. */
   codaSigns: number[];
-  /** Collects signs until a stretch turns out to be a bar. Its chords' beats are not yet set. */
+  /** Collects signs until a stretch turns out to be a bar, which then sets its chords. */
   measure: Measure;
   comments: string[];
   cellCount: number;
-  /** The cell of each chord and alternate. */
+  symbolCount: number;
+  /** The symbols, and the cell of each symbol and alternate. These lists are reused: their ends are stale. */
+  symbols: ChordSlot[];
   cells: number[];
   alternateCells: number[];
+  hasAlternates: boolean;
+  /** The bar as it was read before, or else the text to remember it by. */
+  knownBar: KnownBar | undefined;
+  newBarText: string;
+  /** The bar holds `x` (1) or `r` (2). */
+  repeatBar: 0 | 1 | 2;
   /** The slash that opens the bar only holds its place. */
   opensInvisibly: boolean;
   /** The previous bar was `r`, and this stretch should be its blank second half. */
@@ -34,14 +53,18 @@ export interface MeasureBuilder {
   opensWithPlainBarline: boolean;
 }
 
-export function createBuilder(): MeasureBuilder {
+export function createBuilder(knownBars: KnownBars): MeasureBuilder {
   return {
-    measures: [], warnings: [], meter: '4/4', lastChord: null, codaSigns: [], measure: { chords: [] }, comments: [],
-    cellCount: 0, cells: [], alternateCells: [], opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
+    measures: [], warnings: [], timeSig: '4/4', beatCount: 4, lastChord: null, codaSigns: [], measure: { chords: [] }, comments: [],
+    cellCount: 0, symbolCount: 0, symbols: [], cells: [], alternateCells: [], hasAlternates: false, repeatBar: 0,
+    knownBars, knownBar: undefined, newBarText: '', opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
   };
 }
 
-export function warn({ warnings, measures }: MeasureBuilder, problem: string): void {
+export function warn(builder: MeasureBuilder, problem: string): void {
+  const { warnings, measures } = builder;
+  // Such a bar is read afresh each time, so that it warns each time.
+  builder.newBarText = '';
   if (warnings.length > MAX_WARNINGS) return;
   const warning = warnings.length < MAX_WARNINGS ? `Measure ${measures.length + 1}: ${problem}` : 'More problems follow';
   if (!warnings.includes(warning)) warnings.push(warning);
@@ -52,7 +75,7 @@ function pushMeasure({ measures }: MeasureBuilder, measure: Measure): void {
 }
 
 function pushLimited<T>(list: T[], item: T): void {
-  if (list.push(item) > MAX_BAR_SYMBOLS) throw new Error(`One of its measures has more than ${MAX_BAR_SYMBOLS} symbols`);
+  if (list.push(item) > MAX_BAR_SYMBOLS) throw new Error(TOO_MANY_SYMBOLS);
 }
 
 /** Adds the second bar of an `r` that no blank stretch follows, and moves the closing barline past it. */
@@ -67,13 +90,16 @@ function addSecondBar(builder: MeasureBuilder): void {
 
 export function addSymbol(builder: MeasureBuilder, slot: ChordSlot): void {
   if (builder.owesSecondBar) addSecondBar(builder);
-  builder.measure.chords.push(slot);
-  pushLimited(builder.cells, builder.cellCount++);
+  if (builder.symbolCount === MAX_BAR_SYMBOLS) throw new Error(TOO_MANY_SYMBOLS);
+  builder.symbols[builder.symbolCount] = slot;
+  builder.cells[builder.symbolCount++] = builder.cellCount++;
 }
 
 export function addAlternate(builder: MeasureBuilder, slot: ChordSlot, cell: number): void {
-  (builder.measure.alternates ??= []).push(slot);
-  pushLimited(builder.alternateCells, cell);
+  const alternates = (builder.measure.alternates ??= []);
+  builder.alternateCells[alternates.length] = cell;
+  builder.hasAlternates = true;
+  pushLimited(alternates, slot);
 }
 
 function applyComments(comments: string[], measure: Measure): void {
@@ -86,55 +112,71 @@ function applyComments(comments: string[], measure: Measure): void {
   comments.length = 0;
 }
 
-function placeOnBeats(builder: MeasureBuilder): void {
-  const { measure, alternateCells } = builder;
-  const { chords, alternates } = measure;
-  if (measure.repeatBar && chords.some(({ root, bass, noChord }) => root ?? bass ?? noChord)) delete measure.repeatBar;
-  if (measure.repeatBar) chords.length = 0;
-  if (chords.length > 1 || alternates) {
-    const indent = chords.length > 0 ? builder.cells[0] : 0;
-    const cells = chords.map((_, index) => builder.cells[index] - indent);
-    const cellCount = builder.cellCount - indent;
-    const beatCount = beatsInBar(builder.meter);
-    const beats = beatsOfCells(cells, cellCount, beatCount);
-    for (let index = 0; index < chords.length; index++) chords[index].beat = beats[index];
-    alternates?.forEach((slot, index) => {
-      const cell = Math.min(cellCount - 1, Math.max(0, alternateCells[index] - indent));
-      slot.beat = beatOfAlternate(cell, { cells, beats, cellCount, beatCount });
-    });
-    alternates?.sort((one, other) => one.beat - other.beat);
+function placeOnBeats(builder: MeasureBuilder, { chords, alternates }: Measure): void {
+  const indent = chords.length > 0 ? builder.cells[0] : 0;
+  const cells = builder.cells.slice(0, chords.length);
+  for (let index = 0; index < cells.length; index++) cells[index] -= indent;
+  const cellCount = builder.cellCount - indent;
+  const { beatCount } = builder;
+  const beats = beatsOfCells(cells, cellCount, beatCount);
+  for (let index = 0; index < chords.length; index++) chords[index].beat = beats[index];
+  if (!alternates) return;
+  for (let index = 0; index < alternates.length; index++) {
+    const cell = Math.min(cellCount - 1, Math.max(0, builder.alternateCells[index] - indent));
+    alternates[index].beat = beatOfAlternate(cell, { cells, beats, cellCount, beatCount });
   }
-  if (builder.opensInvisibly) chords.shift();
+  alternates.sort((one, other) => one.beat - other.beat);
+}
+
+/** Beside real chords, a repeat-bar sign is a slash. */
+function applyRepeatBar(builder: MeasureBuilder, measure: Measure, bars: 1 | 2): void {
+  if (measure.chords.some(({ root, bass, noChord }) => root ?? bass ?? noChord)) return;
+  measure.repeatBar = bars;
+  measure.chords = [];
+  builder.owesSecondBar = bars === 2;
+  if (builder.measures.length < bars) warn(builder, 'there is nothing to repeat, so it is N.C.');
+}
+
+function placeSymbols(builder: MeasureBuilder, measure: Measure): void {
+  measure.chords = builder.symbols.slice(0, builder.symbolCount);
+  builder.owesSecondBar = false;
+  if (builder.repeatBar) applyRepeatBar(builder, measure, builder.repeatBar);
+  if (builder.symbolCount > 1 || builder.hasAlternates) placeOnBeats(builder, measure);
+  if (builder.opensInvisibly) measure.chords.shift();
+  if (builder.newBarText) builder.knownBars[builder.beatCount].set(builder.newBarText, { chords: measure.chords, lastChord: builder.lastChord });
+  builder.symbolCount = builder.repeatBar = 0;
+  builder.opensInvisibly = false;
+  builder.newBarText = '';
 }
 
 function finishBar(builder: MeasureBuilder): void {
-  const { measure, measures } = builder;
-  placeOnBeats(builder);
+  const { measure, knownBar } = builder;
+  if (knownBar) {
+    measure.chords = knownBar.chords;
+    builder.lastChord = knownBar.lastChord;
+    builder.knownBar = undefined;
+  } else placeSymbols(builder, measure);
   if (builder.comments.length > 0) applyComments(builder.comments, measure);
-  if (measure.repeatBar && measures.length < measure.repeatBar) warn(builder, 'there is nothing to repeat, so it is N.C.');
   pushMeasure(builder, measure);
-  builder.owesSecondBar = measure.repeatBar === 2;
-  builder.measure = { chords: [] };
-  builder.opensInvisibly = false;
-  builder.cells.length = 0;
+  builder.measure = { chords: measure.chords };
 }
 
 /** Padding is no bar: its signs wait for the next one, and its comments go to the previous one. */
 function finishPadding(builder: MeasureBuilder, barline: string): void {
   const { measure, measures, cellCount } = builder;
-  if (measures.length > 0) applyComments(builder.comments, measures[measures.length - 1]);
+  if (measures.length > 0 && builder.comments.length > 0) applyComments(builder.comments, measures[measures.length - 1]);
   const looksLikeBar = builder.opensWithPlainBarline && barline === '|' && cellCount >= BLANK_BAR_CELLS;
-  if (measures.length > 0 && (looksLikeBar || measure.alternates)) warn(builder, 'a blank bar before it is not played');
-  if (measure.alternates) delete measure.alternates;
+  if (measures.length > 0 && (looksLikeBar || builder.hasAlternates)) warn(builder, 'a blank bar before it is not played');
+  if (builder.hasAlternates) delete measure.alternates;
 }
 
 /** Ends the stretch at a barline, or at the chart's end where `barline` is empty. */
 export function addBarline(builder: MeasureBuilder, barline: string): void {
-  if (builder.cells.length > 0 || (builder.owesSecondBar && builder.cellCount > 0)) finishBar(builder);
+  if (builder.knownBar || builder.symbolCount > 0 || (builder.owesSecondBar && builder.cellCount > 0)) finishBar(builder);
   else finishPadding(builder, barline);
   if (builder.owesSecondBar && barline === '') addSecondBar(builder);
   builder.cellCount = 0;
-  builder.alternateCells.length = 0;
+  builder.hasAlternates = false;
   builder.opensWithPlainBarline = barline === '|';
   if (barline === '|') return;
   const previous: Measure | undefined = builder.measures[builder.measures.length - 1];

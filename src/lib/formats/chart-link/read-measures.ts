@@ -1,15 +1,18 @@
+import { beatsInBar } from '@/lib/music/meter';
 import { jumpMeasure } from '@/lib/music/play-order-signs';
 import type { Chart, Measure } from '@/lib/music/song';
 import { noChordSlot, readChord, slashSlot } from './chords';
 import { addAlternate, addBarline, addSymbol, createBuilder, warn } from './measure-builder';
-import type { MeasureBuilder } from './measure-builder';
+import type { KnownBar, KnownBars, MeasureBuilder } from './measure-builder';
 import { METERS_BY_TOKEN, SECTIONS_BY_TOKEN, UNWRITTEN_SLASH } from './tokens';
 
 export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
   warnings: string[];
 }
 
+const SPACE = 32;
 const CHORD_START = /[A-GW]/;
+const CHORDS_ALONE = /[A-G][A-G\dabdhlnopstu^+#/, -]{0,40}(?=[|[\]{}Z])/y;
 const UNKNOWN_ROOT = /[H-Z][\dbmo^+#-]*(?:\/[A-G][b#]?)?/y;
 const LONGEST_ALTERNATE = 120;
 
@@ -22,6 +25,19 @@ function readCellChord(builder: MeasureBuilder, text: string, start: number): nu
   addSymbol(builder, isBareW && builder.lastChord ? { ...builder.lastChord, beat: 1, bass: null } : slot);
   if (!isKnown) warn(builder, `unknown chord "${text.slice(start, end)}" became N.C.`);
   return end;
+}
+
+/** Most bars are chords alone, and were met before in the same link: those are looked up, not read again. */
+function readBarOrChord(builder: MeasureBuilder, text: string, start: number): number {
+  CHORDS_ALONE.lastIndex = start;
+  if (builder.symbolCount === 0 && !builder.hasAlternates && !builder.owesSecondBar && CHORDS_ALONE.test(text)) {
+    const known = (builder.knownBars[builder.beatCount] ??= new Map<string, KnownBar>());
+    const barText = text.slice(start, CHORDS_ALONE.lastIndex);
+    builder.knownBar = known.get(barText);
+    if (builder.knownBar) return start + barText.length;
+    builder.newBarText = barText;
+  }
+  return readCellChord(builder, text, start);
 }
 
 function readAlternates(builder: MeasureBuilder, text: string, start: number): number {
@@ -49,8 +65,11 @@ function readComment(builder: MeasureBuilder, text: string, start: number, lastC
 function readMeter(builder: MeasureBuilder, text: string, start: number): number {
   const token = text.slice(start, start + 3);
   const meter = METERS_BY_TOKEN.get(token);
-  if (meter) builder.meter = builder.measure.timeSigChange = meter;
-  else if (/T\d\d/.test(token)) warn(builder, `unknown time signature "${token}" was skipped`);
+  if (meter) {
+    if (builder.measures.length === 0) builder.timeSig = meter;
+    else builder.measure.timeSigChange = meter;
+    builder.beatCount = beatsInBar(meter);
+  } else if (/T\d\d/.test(token)) warn(builder, `unknown time signature "${token}" was skipped`);
   else return readUnknown(builder, text, start);
   return start + 3;
 }
@@ -94,18 +113,21 @@ function readTokens(builder: MeasureBuilder, text: string): void {
     const character = text[at];
     let end = at + 1;
     switch (character) {
-      case ' ': case '\u00a0': builder.cellCount++; break;
+      case ' ':
+        while (end < text.length && text.charCodeAt(end) === SPACE) end++;
+        builder.cellCount += end - at; break;
       case '|': case '[': case ']': case '{': case '}': case 'Z': addBarline(builder, character); break;
       case 'A': case 'B': case 'C': case 'D': case 'E': case 'F': case 'G': case 'W':
-        end = readCellChord(builder, text, at); break;
+        end = readBarOrChord(builder, text, at); break;
       case ',': case 's': case 'l': case 'Y': case '\n': case '\r': case '\t': break;
       case 'x': case 'r':
         addSymbol(builder, slashSlot());
-        builder.measure.repeatBar = character === 'x' ? 1 : 2; break;
+        builder.repeatBar = character === 'x' ? 1 : 2; break;
       case 'p':
-        if (builder.cells.length === 0) builder.opensInvisibly = text.startsWith(UNWRITTEN_SLASH, at);
+        if (builder.symbolCount === 0) builder.opensInvisibly = text.startsWith(UNWRITTEN_SLASH, at);
         addSymbol(builder, slashSlot()); break;
       case 'n': addSymbol(builder, noChordSlot()); break;
+      case '\u00a0': builder.cellCount++; break;
       case '*': end = readSection(builder, text, at); break;
       case 'T': end = readMeter(builder, text, at); break;
       case 'N': end = readEnding(builder, text, at); break;
@@ -145,14 +167,11 @@ function completeRepeats(measures: Measure[]): void {
 }
 
 /** Reads a plain chart. Throws where it is past a limit. */
-export function readMeasures(text: string): ReadMeasures {
-  const builder = createBuilder();
+export function readMeasures(text: string, knownBars: KnownBars = []): ReadMeasures {
+  const builder = createBuilder(knownBars);
   readTokens(builder, text);
-  const { measures, warnings } = builder;
+  const { timeSig, measures, warnings } = builder;
   placeCodaSigns(measures, builder.codaSigns);
-  completeRepeats(measures);
-  if (measures.length === 0) return { timeSig: '4/4', measures, warnings };
-  const { timeSigChange: timeSig = '4/4', ...first } = measures[0];
-  measures[0] = first;
+  if (text.includes('}') || text.includes('N0')) completeRepeats(measures);
   return { timeSig, measures, warnings };
 }

@@ -1,6 +1,6 @@
 import type { Key } from '@/lib/music/key';
 import { isNoteName, mod12 } from '@/lib/music/pitch';
-import { playOrder } from '@/lib/music/play-order';
+import { MAX_PLAYED_BARS, playOrder } from '@/lib/music/play-order';
 import { clampTempo, MAX_TITLE_LENGTH } from '@/lib/music/song';
 import type { Chart, Measure } from '@/lib/music/song';
 import { splitLink } from './fields';
@@ -9,9 +9,11 @@ import { findLinks } from './find';
 import { MAX_IMPORT_BYTES, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT } from './limits';
 import { keyNumber } from './link-song';
 import type { LinkSong } from './link-song';
+import type { KnownBars } from './measure-builder';
 import { readMeasures } from './read-measures';
 import { unscramble } from './scramble';
-import { readStyle } from './style-fields';
+import { createStyleReader } from './style-fields';
+import type { StyleReader } from './style-fields';
 import { readPlain, readTitle, swapNames } from './text';
 
 export interface ReadSong extends LinkSong {
@@ -31,6 +33,12 @@ export interface ChartLinks {
   playlistName: string;
 }
 
+/** What one song has taught, for the rest of the same text. */
+interface Memory {
+  readStyle: StyleReader;
+  knownBars: KnownBars;
+}
+
 function shortened(text: string): string {
   return text.length <= MAX_TITLE_LENGTH ? text : text.slice(0, MAX_TITLE_LENGTH).replace(/[\ud800-\udbff]$/, '').trim();
 }
@@ -44,18 +52,17 @@ function readKey(text: string): Key | undefined {
   return isNoteName(root) ? { root, mode: root === text ? 'major' : 'minor' } : undefined;
 }
 
-/** Only a written count or a jump can take 999 measures past the limit of a pass. */
-function checkPassLength(measures: Measure[]): void {
-  if (measures.length > 64 || measures.some((measure) => measure.repeatCount ?? measure.jump)) {
-    playOrder(measures, { isFirstPass: true, isLastPass: true });
-  }
+/** Throws where a pass is too long. Without a count or a jump, which are comments, a short chart cannot be. */
+function checkPassLength(measures: Measure[], plainChart: string): void {
+  const isSurelyShort = measures.length * (measures.length + 1) <= MAX_PLAYED_BARS && !plainChart.includes('<');
+  if (!isSurelyShort) playOrder(measures, { isFirstPass: true, isLastPass: true });
 }
 
-function readSong(fields: SongFields, index: number): ReadSong {
+function readSong(fields: SongFields, index: number, { readStyle, knownBars }: Memory): ReadSong {
   const plainChart = unscramble(fields.chart);
-  const { timeSig, measures, warnings } = readMeasures(plainChart);
+  const { timeSig, measures, warnings } = readMeasures(plainChart, knownBars);
   if (measures.length === 0) throw new Error('It has no measures');
-  checkPassLength(measures);
+  checkPassLength(measures, plainChart);
   if (fields.isOpenEnded && !/[Z\]}]$/.test(plainChart.trimEnd())) {
     warnings.push(`The chart stops in measure ${measures.length} with no final barline: the link may be cut short`);
   }
@@ -70,13 +77,14 @@ function readSong(fields: SongFields, index: number): ReadSong {
   const chart: Chart = {
     title: titleOf(fields.title),
     composer: swapNames(shortened(fields.composer)),
-    ...style,
+    styleId: style.styleId,
     keyRoot: key.root,
     keyMode: key.mode,
     tempo: tempo > 0 ? clampTempo(tempo) : style.tempo,
     timeSig,
     measures,
   };
+  if (style.styleLabel) chart.styleLabel = style.styleLabel;
   return {
     index,
     chart,
@@ -87,11 +95,11 @@ function readSong(fields: SongFields, index: number): ReadSong {
   };
 }
 
-function addSong({ songs, skipped }: ChartLinks, fields: SongFields | BrokenSong): void {
+function addSong({ songs, skipped }: ChartLinks, fields: SongFields | BrokenSong, memory: Memory): void {
   const index = songs.length + skipped.length;
   try {
     if ('reason' in fields) skipped.push({ index, title: titleOf(fields.title), reason: fields.reason });
-    else songs.push(readSong(fields, index));
+    else songs.push(readSong(fields, index, memory));
   } catch (error) {
     skipped.push({ index, title: titleOf(fields.title), reason: (error as Error).message });
   }
@@ -108,8 +116,9 @@ export function* readChartLinksInSteps(text: string): Generator<number, ChartLin
     for (const fields of songs) allFields.push(fields);
     found.playlistName ||= shortened(readPlain(playlistName).trim());
   }
+  const memory: Memory = { readStyle: createStyleReader(), knownBars: [] };
   for (let index = 0; index < allFields.length; index++) {
-    addSong(found, allFields[index]);
+    addSong(found, allFields[index], memory);
     yield (index + 1) / allFields.length;
   }
   return found;

@@ -14,12 +14,25 @@ const LABEL_WITH_STYLE = /^(.+) \[([^[\]]+)\]$/s;
 const STYLES_BY_NAME = new Map(STYLES.map((style) => [style.name, style]));
 
 /** The style of a song, and the tempo that it takes where the link has none. */
-export function readStyle({ accompaniment, label }: StyleFields, meter: Meter): Pick<Chart, 'styleId' | 'styleLabel' | 'tempo'> {
+function readStyle({ accompaniment, label }: StyleFields, meter: Meter): Pick<Chart, 'styleId' | 'styleLabel' | 'tempo'> {
   const parts = label.endsWith(']') ? LABEL_WITH_STYLE.exec(label) : null;
   const named = parts && STYLES_BY_NAME.get(parts[2]);
   const { style, tempo } = named ? { style: named, tempo: named.tempo } : matchStyle({ accompaniment, label, meter });
   const styleLabel = named ? parts[1] : label;
   return styleLabel && styleLabel !== style.name ? { styleId: style.id, styleLabel, tempo } : { styleId: style.id, tempo };
+}
+
+export type StyleReader = typeof readStyle;
+
+/** Remembers its answers, since a long playlist has only a few different styles. */
+export function createStyleReader(): StyleReader {
+  const known = new Map<string, ReturnType<StyleReader>>();
+  return (fields, meter) => {
+    const key = `${fields.accompaniment}=${fields.label}=${meter}`;
+    const style = known.get(key) ?? readStyle(fields, meter);
+    known.set(key, style);
+    return style;
+  };
 }
 
 export function writeStyle({ styleId, styleLabel, timeSig }: Chart): StyleFields {

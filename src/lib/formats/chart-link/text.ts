@@ -5,7 +5,7 @@ const SORTED_TITLE = /^(.+), (The|A)$/s;
 const TWO_WORDS = /^(\S+)(\s+)(\S+)$/;
 
 export function readPlain(stored: string): string {
-  return stored.replaceAll(WORD_JOINER, '');
+  return stored.includes(WORD_JOINER) ? stored.replaceAll(WORD_JOINER, '') : stored;
 }
 
 /** No field can carry `=`. */
@@ -15,7 +15,8 @@ export function writePlain(text: string): string {
 
 /** `Quiet Road, The` is "The Quiet Road". */
 export function readTitle(stored: string): string {
-  return readPlain(stored.trim().replace(SORTED_TITLE, '$2 $1'));
+  const sorted = SORTED_TITLE.exec(stored.trim());
+  return readPlain(sorted ? `${sorted[2]} ${sorted[1]}` : stored.trim());
 }
 
 export function writeTitle(title: string): string {
@@ -26,7 +27,8 @@ export function writeTitle(title: string): string {
 
 /** Two words are stored surname first. Swapping again restores them, so this both reads and writes. */
 export function swapNames(composer: string): string {
-  return composer.trim().replace(TWO_WORDS, '$3$2$1');
+  const words = TWO_WORDS.exec(composer.trim());
+  return words ? words[3] + words[2] + words[1] : composer.trim();
 }
 
 /** Text inside a chart, clear of the three compression tokens. */
