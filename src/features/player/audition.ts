@@ -36,8 +36,9 @@ function excerpt({ chart, tempo, transposition, loop }: PerformancePlan): Perfor
 function cadence({ id, name, tempo }: Style): PerformancePlan {
   const bar = (root: NoteName, quality: string): Measure => ({ chords: [{ beat: 1, root, quality, bass: null, noChord: false }] });
   const measures = [bar('G', '7'), bar('C', '')];
+  const timeSig = name.includes('Waltz') ? '3/4' : name.includes('12/8') ? '12/8' : '4/4';
   return plainPlan(
-    { title: name, composer: '', styleId: id, keyRoot: 'C', keyMode: 'major', tempo, timeSig: '4/4', measures },
+    { title: name, composer: '', styleId: id, keyRoot: 'C', keyMode: 'major', tempo, timeSig, measures },
     { loop: TWO_BARS },
   );
 }

@@ -118,7 +118,7 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
 
   function heardFrame(): number {
     if (hasStalled()) askPosition();
-    if (hasStalled()) queueMicrotask(events.onInterrupted);
+    if (hasStalled()) void Promise.resolve().then(events.onInterrupted);
     const guessMs = seen.isMoving ? Math.min(performance.now() - seen.atMs, LONGEST_GUESS_MS) : 0;
     return Math.min(seen.frame + Math.round((guessMs * SAMPLE_RATE) / 1000), entries[entries.length - 1]?.endFrame ?? seen.frame);
   }
