@@ -1,5 +1,7 @@
-// Bakes the sound bank into assets/bank: every sound, or those whose ids are given.
-import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+// Bakes the sound bank into assets/bank. It shares the sounds among processes, each of which is given their ids.
+import { fork } from 'node:child_process';
+import { mkdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 
 import { soundOf, SOUNDS } from '@/lib/band/sounds';
@@ -9,12 +11,16 @@ import { BANK_FOLDER, bankFilePath } from '../node-bank';
 import { bakeKit } from './kit';
 import { bakePitched } from './pitched';
 import { openSource } from './source';
+import { writeWhole } from './write-whole';
 
-/** A running app or test never sees half a file. */
-function writeWhole(path: string, content: Uint8Array | string): void {
-  const draft = `${path}.${process.pid}.tmp`;
-  writeFileSync(draft, content);
-  renameSync(draft, path);
+const MAX_PROCESSES = 3;
+
+async function bakeSounds(soundIds: string[]): Promise<void> {
+  const source = await openSource();
+  for (const sound of soundIds.map(soundOf)) {
+    const baked = sound.parts.includes('drums') ? bakeKit(source, sound) : bakePitched(source, sound);
+    writeWhole(bankFilePath(sound.id), writeBankFile(baked));
+  }
 }
 
 /** Metro bundles only the assets that some module requires by name. */
@@ -23,18 +29,18 @@ function assetModule(): string {
   return `export const BANK_ASSETS: Record<string, number> = {\n${entries.join('')}};\n`;
 }
 
-async function bake(soundIds: string[]): Promise<void> {
-  const sounds = soundIds.length ? soundIds.map(soundOf) : SOUNDS;
-  const source = await openSource();
+function bakeAll(): void {
   mkdirSync(BANK_FOLDER, { recursive: true });
-  for (const sound of sounds) {
-    const baked = sound.parts.includes('drums') ? bakeKit(source, sound) : bakePitched(source, sound);
-    writeWhole(bankFilePath(sound.id), writeBankFile(baked));
-  }
   writeWhole(join(BANK_FOLDER, 'bank-assets.ts'), assetModule());
+  const processes = Math.min(MAX_PROCESSES, availableParallelism());
+  for (let share = 0; share < processes; share++) {
+    const soundIds = SOUNDS.filter((_, index) => index % processes === share).map(({ id }) => id);
+    fork(__filename, soundIds).on('exit', (code) => {
+      if (code !== 0) process.exitCode = 1;
+    });
+  }
 }
 
-bake(process.argv.slice(2)).catch((error: Error) => {
-  console.error(error.message);
-  process.exitCode = 1;
-});
+const soundIds = process.argv.slice(2);
+if (soundIds.length) void bakeSounds(soundIds);
+else bakeAll();

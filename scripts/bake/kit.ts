@@ -12,7 +12,7 @@ import { type FinishedZone, packZones } from './pack';
 import { curveThrough, framesIn, gainOf, hann, levelDb, shaped } from './signal';
 import type { Source } from './source';
 
-const RELEASE_SECONDS = 0.16;
+const RELEASE_SECONDS = 0.12;
 const HARD_LAYER_VELOCITY = 64;
 const SOFT_TREBLE_DB = -5;
 const GRAIN_FRAMES = framesIn(0.06);

@@ -39,12 +39,12 @@ const PLAIN = { loop: RINGING, velocities: [88], partials: 4, driftSeconds: 0.12
 const TWO_LAYERS = [62, 100];
 
 const BY_TECHNIQUE: Partial<Record<Technique, PitchedRecipe>> = {
-  keys: { ...PLAIN, seconds: 2.6, releaseSeconds: 0.2, loudnessDb: -24, driftSeconds: 0.4 },
-  guitar: { ...PLAIN, seconds: 2.3, releaseSeconds: 0.12, loudnessDb: -25 },
-  mallets: { ...PLAIN, seconds: 2.3, releaseSeconds: 0.45, loudnessDb: -24, partials: 1 },
-  sustain: { ...PLAIN, seconds: 2.6, releaseSeconds: 0.08, loudnessDb: -28, driftSeconds: 0.8, loop: steadyLoop(1.6) },
-  plucked: { ...PLAIN, seconds: 2.4, releaseSeconds: 0.09, loudnessDb: -19, driftSeconds: 0.25, fastestFallDb: 11 },
-  held: { ...PLAIN, seconds: 1.8, releaseSeconds: 0.07, loudnessDb: -20, driftSeconds: 0.5, loop: steadyLoop(0.8) },
+  keys: { ...PLAIN, seconds: 2.6, releaseSeconds: 0.13, loudnessDb: -24, driftSeconds: 0.4 },
+  guitar: { ...PLAIN, seconds: 2.3, releaseSeconds: 0.08, loudnessDb: -25 },
+  mallets: { ...PLAIN, seconds: 2.3, releaseSeconds: 0.3, loudnessDb: -24, partials: 1 },
+  sustain: { ...PLAIN, seconds: 2.6, releaseSeconds: 0.05, loudnessDb: -28, driftSeconds: 0.8, loop: steadyLoop(1.6) },
+  plucked: { ...PLAIN, seconds: 2.4, releaseSeconds: 0.06, loudnessDb: -19, driftSeconds: 0.25, fastestFallDb: 11 },
+  held: { ...PLAIN, seconds: 1.8, releaseSeconds: 0.05, loudnessDb: -20, driftSeconds: 0.5, loop: steadyLoop(0.8) },
 };
 
 const PIANO = { seconds: 3.1, velocities: TWO_LAYERS, fastestFallDb: 22, isLeftOnly: true };
@@ -58,20 +58,20 @@ const BY_SOUND: Record<string, Partial<PitchedRecipe>> = {
   'tine-piano': { velocities: [76, 116], trebleDb: 5, fastestFallDb: 12 },
   'fm-piano': { velocities: TWO_LAYERS },
   'electric-grand': { fastestFallDb: 14 },
-  clavinet: { seconds: 1.8, releaseSeconds: 0.05 },
+  clavinet: { seconds: 1.8, releaseSeconds: 0.035 },
   'drawbar-organ': { ...ORGAN, trebleDb: 4 },
   'percussive-organ': ORGAN,
   'rock-organ': ORGAN,
   vibraphone: { velocities: TWO_LAYERS, fastestFallDb: 9 },
   marimba: { loop: null, fastestFallDb: 45 },
-  strings: { seconds: 3, releaseSeconds: 0.45, leadSeconds: 0.06, isLeftOnly: true },
-  'warm-pad': { seconds: 3.2, releaseSeconds: 0.6, onsetShare: 0.55, leadSeconds: 0.14 },
+  strings: { seconds: 3, releaseSeconds: 0.3, leadSeconds: 0.06, isLeftOnly: true },
+  'warm-pad': { seconds: 3.2, releaseSeconds: 0.4, onsetShare: 0.55, leadSeconds: 0.14 },
   accordion: { leadSeconds: 0.02 },
   'twelve-string': { bank: 0, hasPairedStrings: true, driftSeconds: 1 },
   ukulele: { fastestFallDb: 22 },
   banjo: { fastestFallDb: 25 },
   'jazz-guitar': { velocities: TWO_LAYERS },
-  'muted-guitar': { seconds: 1, loop: null, releaseSeconds: 0.07, driftSeconds: 0.05, fastestFallDb: Infinity },
+  'muted-guitar': { seconds: 1, loop: null, releaseSeconds: 0.05, driftSeconds: 0.05, fastestFallDb: Infinity },
   'upright-bass': { tailHertz: 700 },
   'fretless-bass': { velocities: TWO_LAYERS },
   'synth-bass': { loop: RINGING },

@@ -3,6 +3,7 @@ import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 
 import { highPass, kWeighted, throughPhoneSpeaker } from '../../scripts/bake/filters';
 import { framesIn, hann, hertzOf, levelDb, peakOf, powerSpectrum, shaped } from '../../scripts/bake/signal';
+import { gatedLoudness, LOUDNESS_HOP_SECONDS } from '../../scripts/level/gated-loudness';
 
 export { framesIn, levelDb, peakOf };
 
@@ -19,14 +20,11 @@ export function between(signal: Float32Array, fromSeconds: number, toSeconds: nu
 /** Integrated, gated loudness by ITU-R BS.1770. */
 export function loudnessLufs(pcm: Int16Array): number {
   const channels = [kWeighted(channelOf(pcm, 0)), kWeighted(channelOf(pcm, 1))];
-  const hop = framesIn(0.1);
+  const hop = framesIn(LOUDNESS_HOP_SECONDS);
   const hops = Array.from({ length: Math.floor(channels[0].length / hop) }, (_, index) =>
     channels.reduce((sum, signal) => sum + 10 ** (levelDb(signal, index * hop, (index + 1) * hop) / 10), 0),
   );
-  const mean = (powers: number[]) => powers.reduce((sum, power) => sum + power, 0) / powers.length;
-  const audible = hops.slice(3).map((_, index) => mean(hops.slice(index, index + 4))).filter((power) => power > 1.17e-7);
-  const gate = mean(audible) / 10;
-  return -0.691 + 10 * Math.log10(mean(audible.filter((power) => power > gate)));
+  return gatedLoudness(hops);
 }
 
 function spectrumOf(signal: Float32Array): { powers: Float64Array; binHertz: number } {

@@ -1,6 +1,6 @@
 import { SAMPLE_RATE } from './audio-format';
 import type { Clip } from './clip';
-import { addVoices, fadeOut, holdUntil, type Voice } from './voice';
+import { fadeOut, holdUntil, playVoices, type Voice } from './voice';
 
 /** A note that waits for its frame. */
 export interface Strike {
@@ -28,8 +28,8 @@ export interface Lane {
 }
 
 const MAX_VOICES = 12;
-const CHOKE_FRAMES = Math.round(0.04 * SAMPLE_RATE);
-const OVERLAP_FADE_FRAMES = Math.round(0.12 * SAMPLE_RATE);
+const CHOKE_FRAMES = Math.round(0.03 * SAMPLE_RATE);
+const OVERLAP_FADE_FRAMES = Math.round(0.09 * SAMPLE_RATE);
 /** A decaying loop is dropped once it is this far under its recording. */
 const SPENT_GAIN = 0.001;
 
@@ -64,7 +64,7 @@ function begin({ voices }: Lane, strike: Strike): void {
     else if (voice.key === key && ++sameKey > overlap) fadeOut(voice, overlap ? OVERLAP_FADE_FRAMES : CHOKE_FRAMES);
     else if (!voice.fadeFramesLeft && ++ringing >= MAX_VOICES) fadeOut(voice, OVERLAP_FADE_FRAMES);
   }
-  if (gain > 0) voices.push({ soundId, key, clip, position: 0, gain, releaseFrame, fadeFrames, fadeFramesLeft: 0 });
+  if (gain > 0) voices.push({ soundId, key, clip, position: 0, gain, slope: 0, releaseFrame, fadeFrames, fadeFramesLeft: 0 });
 }
 
 /** Starts and lets go what is due, and returns for how many frames nothing more changes. */
@@ -87,20 +87,21 @@ function advance(voice: Voice, frames: number): boolean {
   if ((voice.position += frames) < pcm.length) return true;
   voice.position -= loopFrames;
   voice.gain *= zone.loopGain;
+  voice.slope *= zone.loopGain;
   if (zone.loopGain < 1 && voice.gain < SPENT_GAIN * zone.gain) fadeOut(voice, OVERLAP_FADE_FRAMES);
   return loopFrames > 0;
 }
 
 /**
- * Plays the lane into `bus` between two offsets from `busFrame`; with no bus it only keeps its place.
+ * Plays the lane into an empty `bus`, between two offsets from `busFrame`.
  * The stretch is cut wherever a voice changes, so the sums are the same however the caller cuts the stream.
  */
-export function playLane(lane: Lane, bus: Float32Array | null, busFrame: number, from: number, to: number): void {
+export function playLane(lane: Lane, bus: Float32Array, busFrame: number, from: number, to: number): void {
   const { voices } = lane;
   for (let at = from; at < to; ) {
     const end = Math.min(to, at + settle(lane, busFrame + at)) | 0;
     if (voices.length) {
-      if (bus) addVoices(bus, at, end, voices);
+      playVoices(bus, at, end, voices);
       lane.quietFrame = busFrame + end;
       let kept = 0;
       for (let index = 0; index < voices.length; index++) {

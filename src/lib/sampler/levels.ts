@@ -12,9 +12,13 @@ export function velocityGain(velocity: number): number {
   return (velocity / 100) ** 1.6;
 }
 
-export function trimGain(trimsDb: number[] | undefined, tempo: number): number {
-  if (!trimsDb) return 1;
+/** Reads between values that were measured at `TRIM_TEMPOS`. */
+export function valueAtTempo(values: number[], tempo: number): number {
   const place = Math.max(0, Math.log2(tempo / TRIM_TEMPOS[0]));
   const below = Math.min(Math.floor(place), TRIM_TEMPOS.length - 2);
-  return 10 ** ((trimsDb[below] + (trimsDb[below + 1] - trimsDb[below]) * (place - below)) / 20);
+  return values[below] + (values[below + 1] - values[below]) * (place - below);
+}
+
+export function trimGain(trimsDb: number[] | undefined, tempo: number): number {
+  return trimsDb ? 10 ** (valueAtTempo(trimsDb, tempo) / 20) : 1;
 }

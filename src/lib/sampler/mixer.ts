@@ -1,5 +1,4 @@
 import type { BandSetup } from '@/lib/band/band-setup';
-import { COUNT_IN_KEY } from '@/lib/band/drum-keys';
 import type { Note } from '@/lib/band/note';
 import type { Part } from '@/lib/band/sounds';
 import { pick, seededRandom } from '@/lib/music/random';
@@ -8,9 +7,10 @@ import { CHANNELS, SAMPLE_RATE } from './audio-format';
 import type { Bank } from './bank';
 import { addStrike, copyLane, createLane, type Lane, playLane, type Strike } from './lane';
 import { levelGain, trimGain, velocityGain } from './levels';
-import { mixDown } from './master';
+import { joinSend, joinSides, mixDown } from './master';
 import { BLOCK_FRAMES, copyRoom, createRoom, reverberate, type Room, ROOM_TAIL_FRAMES } from './room';
-import { blendStrips, type Strip, stripOf, tilt } from './strip';
+import { BUSY_SEATS, isCountIn, SEAT_PARTS, seatsOf, SHARED_GAIN, stripsOf } from './seats';
+import { blendStrips, type Strip, tilt } from './strip';
 import { STROKES } from './strokes';
 import { fadeOut } from './voice';
 
@@ -40,7 +40,7 @@ export interface MixerSnapshot {
   setup: BandSetup;
   styleId: string;
   tempo: number;
-  /** One for each seat, and then the count-in's. */
+  /** One for each seat, as are the strips and tone states. */
   lanes: Lane[];
   strips: readonly Strip[];
   /** Where the strips are gliding to. */
@@ -51,47 +51,31 @@ export interface MixerSnapshot {
   limiterPeak: number;
 }
 
-const KIT_WIDTH = 0.35;
-/** Each seat is a mono bus. The kit takes two, so that it has a width. */
-const SEATS: { part: Part; side: number }[] = [
-  { part: 'chords', side: 0 },
-  { part: 'layer', side: 0 },
-  { part: 'bass', side: 0 },
-  { part: 'drums', side: -KIT_WIDTH },
-  { part: 'drums', side: KIT_WIDTH },
-];
-const LANES = { chords: 0, layer: 1, bass: 2, left: 3, right: 4, countIn: 5 };
-/** A stroke in the middle of the kit plays on both of its buses at this gain. */
-const MIDDLE_GAIN = 0.5 / Math.cos((KIT_WIDTH * Math.PI) / 4);
 const GLIDE_FRAMES = Math.round(0.012 * SAMPLE_RATE);
 const STROKE_DETUNES_CENTS = [0, -7, 7];
-
-function stripsOf(setup: BandSetup): Strip[] {
-  return SEATS.map(({ part, side }) => stripOf(part, setup.parts[part], side));
-}
 
 function copyState(state: MixerSnapshot): MixerSnapshot {
   return { ...state, lanes: state.lanes.map(copyLane), toneStates: state.toneStates.slice(), room: copyRoom(state.room) };
 }
 
 export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
-  const buses = SEATS.map(() => new Float32Array(BLOCK_FRAMES));
-  const countInBus = new Float32Array(BLOCK_FRAMES);
+  const buses = SEAT_PARTS.map(() => new Float32Array(BLOCK_FRAMES));
   let state: MixerSnapshot = {
     frame: 0,
     setup: firstSetup,
     styleId: '',
     tempo: 120,
-    lanes: Object.keys(LANES).map(createLane),
+    lanes: SEAT_PARTS.map(createLane),
     strips: stripsOf(firstSetup),
     targets: stripsOf(firstSetup),
     glideFramesLeft: 0,
-    toneStates: SEATS.map(() => 0),
+    toneStates: SEAT_PARTS.map(() => 0),
     room: createRoom(),
     limiterPeak: 0,
   };
 
-  function schedule({ part, key, velocity, isTied }: Note, start: number, durationFrames: number): void {
+  function schedule(note: Note, start: number, durationFrames: number): void {
+    const { part, key, velocity } = note;
     const { soundId } = state.setup.parts[part];
     if (soundId === null) return;
     const startFrame = Math.round(start);
@@ -99,49 +83,37 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
     const detuneCents = stroke?.isVaried ? pick(seededRandom(startFrame, key), STROKE_DETUNES_CENTS) : 0;
     const clip = bank.clip(soundId, key, velocity, detuneCents);
     if (!clip) return;
-    const ringsOut = part === 'drums' && !stroke?.isHeld;
     const { releaseSeconds, trims } = bank.sound(soundId);
-    const isCountIn = part === 'drums' && key === COUNT_IN_KEY;
-    const trim = isCountIn ? 1 : trimGain(trims[state.styleId]?.[part], state.tempo);
-    const level = stroke ? levelGain(state.setup.drumLevels[stroke.group]) * (stroke.side === 'middle' ? MIDDLE_GAIN : 1) : 1;
+    const seats = seatsOf(note);
+    const trim = isCountIn(note) ? 1 : trimGain(trims[state.styleId]?.[part], state.tempo);
+    const level = stroke ? levelGain(state.setup.drumLevels[stroke.group]) : 1;
     const strike: Strike = {
       soundId,
       key,
       clip,
-      gain: clip.zone.gain * velocityGain(velocity) * trim * level,
+      gain: clip.zone.gain * velocityGain(velocity) * trim * level * (seats.length > 1 ? SHARED_GAIN : 1),
       startFrame,
-      releaseFrame: ringsOut ? Infinity : Math.round(start + durationFrames),
+      releaseFrame: part === 'drums' && !stroke?.isHeld ? Infinity : Math.round(start + durationFrames),
       fadeFrames: Math.round(releaseSeconds * SAMPLE_RATE),
-      isTied: isTied === true,
-      overlap: part === 'drums' ? 1 : 0,
+      isTied: note.isTied === true,
+      overlap: stroke?.overlap ?? 0,
       chokedKey: stroke?.chokedKey ?? null,
     };
-    const { lanes } = state;
-    if (part !== 'drums') addStrike(lanes[LANES[part]], strike);
-    else if (isCountIn) addStrike(lanes[LANES.countIn], strike);
-    if (stroke && stroke.side !== 'right') addStrike(lanes[LANES.left], strike);
-    if (stroke && stroke.side !== 'left') addStrike(lanes[LANES.right], strike);
+    for (const seat of seats) addStrike(state.lanes[seat], strike);
   }
 
-  /** The count joins the mix beside the room's answer, where no control reaches it. */
-  function playCountIn(blockFrame: number, from: number, to: number): void {
-    const lane = state.lanes[LANES.countIn];
-    if (!lane.waiting.length && !lane.voices.length) return;
-    playLane(lane, countInBus.fill(0), blockFrame, from, to);
-    const { left, right } = state.room;
-    for (let i = from; i < to; i++) {
-      left[i] += countInBus[i];
-      right[i] += countInBus[i];
-    }
-  }
-
+  /** Takes the buses through their strips and into `out`. */
   function finish(from: number, to: number, out: Int16Array, outIndex: number): void {
-    const { strips, toneStates } = state;
-    for (let seat = 0; seat < SEATS.length; seat++) {
-      const strip = strips[seat];
-      if (strip.highs !== 1) toneStates[seat] = tilt(buses[seat], from, to, SEATS[seat].part, strip, toneStates[seat]);
+    const { frame, lanes, strips, toneStates, room } = state;
+    const joining: number[] = [];
+    for (let seat = 0; seat < SEAT_PARTS.length; seat++) {
+      const isTilted = strips[seat].highs !== 1;
+      if (isTilted) toneStates[seat] = tilt(buses[seat], from, to, SEAT_PARTS[seat], strips[seat], toneStates[seat]);
+      if (seat >= BUSY_SEATS && (isTilted || lanes[seat].quietFrame > frame)) joining.push(seat);
     }
-    state.limiterPeak = mixDown(buses, strips, state.room, from, to, out, outIndex, state.limiterPeak);
+    for (const seat of joining) joinSides(buses[seat], strips[seat], room, from, to);
+    state.limiterPeak = mixDown(buses, strips, room, from, to, out, outIndex, state.limiterPeak);
+    for (const seat of joining) joinSend(buses[seat], strips[seat], room, from, to);
   }
 
   function glideOneFrame(): void {
@@ -152,15 +124,10 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
 
   /** Renders a stretch that lies within one block, and wholly inside or outside a glide. */
   function renderStretch(from: number, to: number, out: Int16Array, outIndex: number): void {
-    const blockFrame = state.frame - from;
-    const isGliding = state.glideFramesLeft > 0;
-    for (let seat = 0; seat < SEATS.length; seat++) {
-      const { left, right } = state.strips[seat];
-      const bus = buses[seat].fill(0);
-      playLane(state.lanes[seat], isGliding || left + right > 0 ? bus : null, blockFrame, from, to);
+    for (let seat = 0; seat < SEAT_PARTS.length; seat++) {
+      playLane(state.lanes[seat], buses[seat].fill(0), state.frame - from, from, to);
     }
-    playCountIn(blockFrame, from, to);
-    if (isGliding) {
+    if (state.glideFramesLeft > 0) {
       for (let at = from; at < to; at++) {
         glideOneFrame();
         finish(at, at + 1, out, outIndex + (at - from) * CHANNELS);
@@ -182,7 +149,7 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
     },
     releaseAll(part) {
       state.lanes.forEach(({ voices }, seat) => {
-        if (part && SEATS[seat]?.part !== part) return;
+        if (part && SEAT_PARTS[seat] !== part) return;
         for (const voice of voices) fadeOut(voice, voice.fadeFrames);
       });
     },

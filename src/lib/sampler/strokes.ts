@@ -5,6 +5,8 @@ export interface Stroke {
   group: DrumGroup;
   /** Where it stands in the kit, seen from the audience's seat. */
   side: 'left' | 'middle' | 'right';
+  /** How many earlier strokes ring on under a new one: metal does, while a stick damps a head. */
+  overlap: number;
   chokedKey: number | null;
   /** It lasts as long as its note, where every other stroke rings out. */
   isHeld: boolean;
@@ -17,6 +19,7 @@ const LEFT: Drum[] = [
   'ride', 'rideBell', 'lowTom', 'mutedConga', 'highConga', 'lowConga', 'cowbell', 'highAgogo', 'lowAgogo',
   'tambourine', 'shortGuiro', 'longGuiro',
 ];
+const RINGING: Drum[] = ['ride', 'rideBell', 'crash', 'openTriangle', 'stir'];
 const VARIED: Drum[] = ['ride', 'closedHat', 'snare', 'shaker', 'cabasa', 'maracas', 'tambourine'];
 const CHOKES: Partial<Record<Drum, Drum>> = {
   closedHat: 'openHat',
@@ -31,6 +34,7 @@ function strokeOf(drum: Drum): Stroke {
   return {
     group: DRUMS[drum][1],
     side: MIDDLE.includes(drum) ? 'middle' : LEFT.includes(drum) ? 'left' : 'right',
+    overlap: RINGING.includes(drum) ? 1 : 0,
     chokedKey: choked ? DRUMS[choked][0] : null,
     isHeld: drum === 'stir',
     isVaried: VARIED.includes(drum),

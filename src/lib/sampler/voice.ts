@@ -7,6 +7,8 @@ export interface Voice {
   readonly clip: Clip;
   position: number;
   gain: number;
+  /** What the gain loses at each frame of a fade. */
+  slope: number;
   /** The frame at which it is let go. */
   releaseFrame: number;
   /** The length of its fade, whether begun or still to come. */
@@ -15,70 +17,80 @@ export interface Voice {
   fadeFramesLeft: number;
 }
 
-function presentGain({ gain, fadeFrames, fadeFramesLeft }: Voice): number {
-  return fadeFramesLeft ? gain * (fadeFramesLeft / fadeFrames) ** 2 : gain;
-}
-
 /** Fades from the present level, unless the voice would be gone sooner anyway. */
 export function fadeOut(voice: Voice, frames: number): void {
   if (voice.fadeFramesLeft && voice.fadeFramesLeft <= frames) return;
-  voice.gain = presentGain(voice);
+  voice.slope = voice.gain / frames;
   voice.fadeFrames = voice.fadeFramesLeft = frames;
   voice.releaseFrame = Infinity;
 }
 
 /** Holds the present level until a new release. */
 export function holdUntil(voice: Voice, releaseFrame: number): void {
-  voice.gain = presentGain(voice);
-  voice.fadeFramesLeft = 0;
+  voice.slope = voice.fadeFramesLeft = 0;
   voice.releaseFrame = releaseFrame;
 }
 
-// An interpreter pays as much for a loop and its bus access as for a voice, so steady voices share loops.
+// An interpreter pays as much for a loop and its bus access as for a voice, so voices share loops:
+// the first one to three write the bus, and the rest are added in fours.
+
+function writeOne(bus: Float32Array, from: number, to: number, a: Voice): void {
+  const pcm = a.clip.pcm, shift = a.position - from, slope = a.slope;
+  let { gain } = a;
+  for (let i = from; i < to; i++) bus[i] = pcm[i + shift] * (gain -= slope);
+  a.gain = gain;
+}
+
+function writeTwo(bus: Float32Array, from: number, to: number, a: Voice, b: Voice): void {
+  const pcmA = a.clip.pcm, shiftA = a.position - from, slopeA = a.slope;
+  const pcmB = b.clip.pcm, shiftB = b.position - from, slopeB = b.slope;
+  let gainA = a.gain, gainB = b.gain;
+  for (let i = from; i < to; i++) bus[i] = pcmA[i + shiftA] * (gainA -= slopeA) + pcmB[i + shiftB] * (gainB -= slopeB);
+  a.gain = gainA;
+  b.gain = gainB;
+}
+
+function writeThree(bus: Float32Array, from: number, to: number, a: Voice, b: Voice, c: Voice): void {
+  const pcmA = a.clip.pcm, shiftA = a.position - from, slopeA = a.slope;
+  const pcmB = b.clip.pcm, shiftB = b.position - from, slopeB = b.slope;
+  const pcmC = c.clip.pcm, shiftC = c.position - from, slopeC = c.slope;
+  let gainA = a.gain, gainB = b.gain, gainC = c.gain;
+  for (let i = from; i < to; i++) {
+    bus[i] = pcmA[i + shiftA] * (gainA -= slopeA) + pcmB[i + shiftB] * (gainB -= slopeB) +
+      pcmC[i + shiftC] * (gainC -= slopeC);
+  }
+  a.gain = gainA;
+  b.gain = gainB;
+  c.gain = gainC;
+}
 
 function addFour(bus: Float32Array, from: number, to: number, a: Voice, b: Voice, c: Voice, d: Voice): void {
-  const pcmA = a.clip.pcm, gainA = a.gain, shiftA = a.position - from;
-  const pcmB = b.clip.pcm, gainB = b.gain, shiftB = b.position - from;
-  const pcmC = c.clip.pcm, gainC = c.gain, shiftC = c.position - from;
-  const pcmD = d.clip.pcm, gainD = d.gain, shiftD = d.position - from;
+  const pcmA = a.clip.pcm, shiftA = a.position - from, slopeA = a.slope;
+  const pcmB = b.clip.pcm, shiftB = b.position - from, slopeB = b.slope;
+  const pcmC = c.clip.pcm, shiftC = c.position - from, slopeC = c.slope;
+  const pcmD = d.clip.pcm, shiftD = d.position - from, slopeD = d.slope;
+  let gainA = a.gain, gainB = b.gain, gainC = c.gain, gainD = d.gain;
   for (let i = from; i < to; i++) {
-    bus[i] += pcmA[i + shiftA] * gainA + pcmB[i + shiftB] * gainB + pcmC[i + shiftC] * gainC + pcmD[i + shiftD] * gainD;
+    bus[i] += pcmA[i + shiftA] * (gainA -= slopeA) + pcmB[i + shiftB] * (gainB -= slopeB) +
+      pcmC[i + shiftC] * (gainC -= slopeC) + pcmD[i + shiftD] * (gainD -= slopeD);
   }
+  a.gain = gainA;
+  b.gain = gainB;
+  c.gain = gainC;
+  d.gain = gainD;
 }
 
-function addTwo(bus: Float32Array, from: number, to: number, a: Voice, b: Voice): void {
-  const pcmA = a.clip.pcm, gainA = a.gain, shiftA = a.position - from;
-  const pcmB = b.clip.pcm, gainB = b.gain, shiftB = b.position - from;
-  for (let i = from; i < to; i++) bus[i] += pcmA[i + shiftA] * gainA + pcmB[i + shiftB] * gainB;
-}
-
-function addOne(bus: Float32Array, from: number, to: number, { clip: { pcm }, gain, position }: Voice): void {
-  const shift = position - from;
-  for (let i = from; i < to; i++) bus[i] += pcm[i + shift] * gain;
-}
-
-function addFading(bus: Float32Array, from: number, to: number, voice: Voice): void {
-  const { pcm } = voice.clip;
-  const shift = voice.position - from;
-  const scale = voice.gain / voice.fadeFrames ** 2;
-  let left = voice.fadeFramesLeft;
-  for (let i = from; i < to; i++, left--) bus[i] += pcm[i + shift] * scale * left * left;
-}
-
-/** Adds voices to the bus over a stretch in which none of them starts, loops, is let go or ends. */
-export function addVoices(bus: Float32Array, from: number, to: number, voices: Voice[]): void {
-  const steady: Voice[] = [];
+/** Plays voices into an empty bus, over a stretch in which none of them starts, loops, is let go or ends. */
+export function playVoices(bus: Float32Array, from: number, to: number, voices: Voice[]): void {
   for (let index = 0; index < voices.length; index++) {
-    const voice = voices[index];
-    const reach = voice.position + to - from;
-    if (voice.clip.decodedFrames < reach) decodeClip(voice.clip, reach);
-    if (voice.fadeFramesLeft) addFading(bus, from, to, voice);
-    else steady.push(voice);
+    const { clip, position } = voices[index];
+    if (clip.decodedFrames < position + to - from) decodeClip(clip, position + to - from);
   }
-  let next = 0;
-  for (; next + 4 <= steady.length; next += 4) {
-    addFour(bus, from, to, steady[next], steady[next + 1], steady[next + 2], steady[next + 3]);
+  const odd = voices.length % 4;
+  if (odd === 1) writeOne(bus, from, to, voices[0]);
+  if (odd === 2) writeTwo(bus, from, to, voices[0], voices[1]);
+  if (odd === 3) writeThree(bus, from, to, voices[0], voices[1], voices[2]);
+  for (let next = odd; next < voices.length; next += 4) {
+    addFour(bus, from, to, voices[next], voices[next + 1], voices[next + 2], voices[next + 3]);
   }
-  if (next + 2 <= steady.length) addTwo(bus, from, to, steady[next++], steady[next++]);
-  if (next < steady.length) addOne(bus, from, to, steady[next]);
 }
