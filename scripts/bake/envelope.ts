@@ -30,8 +30,10 @@ export function withDarkTail(signal: Float32Array, hertz: number): Float32Array 
   return dark.map((sample, i) => sample + (signal[i] - sample) * brightShare(i));
 }
 
+/** Halfway between the weighted and the plain level, so that notes of unlike brightness match by either measure. */
 export function openingLoudnessDb(signal: Float32Array, seconds: number): number {
-  return levelDb(kWeighted(signal.subarray(0, framesIn(seconds))), 0, framesIn(seconds));
+  const frames = framesIn(seconds);
+  return (levelDb(kWeighted(signal.subarray(0, frames)), 0, frames) + levelDb(signal, 0, frames)) / 2;
 }
 
 /**

@@ -9,6 +9,8 @@ export interface StrokeRecipe {
   program?: number;
   /** Changes everything above 3 kHz. */
   trebleDb?: number;
+  /** Changes what rings after the stick's attack. */
+  washDb?: number;
   /** Soft strokes get a darker recording of their own. */
   hasSoftLayer?: boolean;
 }
@@ -20,7 +22,7 @@ const STROKES: Record<Drum, StrokeRecipe> = {
   sideStick: { loudnessDb: -28, seconds: 0.35 },
   snare: { loudnessDb: -21, seconds: 0.7, hasSoftLayer: true },
   clap: { loudnessDb: -24, seconds: 0.5 },
-  stir: { loudnessDb: -30, seconds: 1.6 },
+  stir: { loudnessDb: -31, seconds: 1.6 },
   lowTom: { loudnessDb: -21, seconds: 1 },
   midTom: { loudnessDb: -21.5, seconds: 0.9 },
   highTom: { loudnessDb: -22, seconds: 0.8 },
@@ -28,7 +30,7 @@ const STROKES: Record<Drum, StrokeRecipe> = {
   pedalHat: { loudnessDb: -30, seconds: 0.25 },
   openHat: { loudnessDb: -27, seconds: 1.3 },
   crash: { loudnessDb: -23, seconds: 3.4 },
-  ride: { loudnessDb: -27, seconds: 2.4 },
+  ride: { loudnessDb: -27, seconds: 2.4, washDb: -4 },
   rideBell: { loudnessDb: -26, seconds: 1.8 },
   tambourine: { loudnessDb: -28, seconds: 0.45 },
   cowbell: { loudnessDb: -27, seconds: 0.35 },

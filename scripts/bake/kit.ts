@@ -4,8 +4,8 @@ import { seededRandom } from '@/lib/music/random';
 import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 import type { BakedSound } from '@/lib/sampler/bank-file';
 
-import { openingLoudnessDb, withFadedEnd, withoutLateStart } from './envelope';
-import { highPass, highShelf } from './filters';
+import { withFadedEnd, withoutLateStart } from './envelope';
+import { highPass, highShelf, kWeighted } from './filters';
 import { COUNT_IN, type StrokeRecipe, strokeRecipeOf } from './kit-recipes';
 import { looped, type Recording } from './loop';
 import { type FinishedZone, packZones } from './pack';
@@ -18,15 +18,16 @@ const SOFT_TREBLE_DB = -5;
 const GRAIN_FRAMES = framesIn(0.06);
 
 function zoneOf(key: number, lowVelocity: number, recording: Recording, { loudnessDb }: StrokeRecipe): FinishedZone {
-  const gainDb = loudnessDb - openingLoudnessDb(recording.samples, 0.2);
+  const gainDb = loudnessDb - levelDb(kWeighted(recording.samples), 0, framesIn(0.2));
   return { lowKey: key, highKey: key, rootKey: key, lowVelocity, recording, bits: 8, gainDb };
 }
 
 function bakeStroke(source: Source, kit: Sound, key: number, recipe: StrokeRecipe): FinishedZone[] {
-  const { seconds, program = kit.program, trebleDb = 0, hasSoftLayer } = recipe;
-  const played = highPass(source({ bank: kit.bank, program, key, velocity: 100, seconds: seconds + 0.1 }), 28);
+  const { seconds, program = kit.program, trebleDb = 0, washDb = 0, hasSoftLayer } = recipe;
+  const struck = highPass(source({ bank: kit.bank, program, key, velocity: 100, seconds: seconds + 0.1 }), 28);
+  const played = shaped(struck, curveThrough([framesIn(0.03), framesIn(0.25)], [1, gainOf(washDb)]));
   return (hasSoftLayer ? [SOFT_TREBLE_DB, 0] : [0]).map((layerDb, layer) => {
-    const samples = withFadedEnd(withoutLateStart(highShelf(played, 3000, trebleDb + layerDb), 0.15), seconds, -54);
+    const samples = withFadedEnd(withoutLateStart(highShelf(played, 3000, trebleDb + layerDb), 0.28), seconds, -54);
     return zoneOf(key, layer * HARD_LAYER_VELOCITY, { samples, sampleRate: SAMPLE_RATE, loopSamples: 0, loopGain: 1 }, recipe);
   });
 }
@@ -43,7 +44,7 @@ function bakeStir(source: Source, recipe: StrokeRecipe): FinishedZone {
     for (let i = 0; i < GRAIN_FRAMES; i++) hiss[at + i] += swirl[from + i] * gain * hann(i / GRAIN_FRAMES);
   }
   // The brush leans into the head and then eases, which is what marks the beat.
-  const pressure = curveThrough([0, 0.012, 0.09, 0.4].map(framesIn), [0, 0.5, 1, 0.55]);
+  const pressure = curveThrough([0, 0.012, 0.08, 0.25, 0.5].map(framesIn), [0, 0.5, 1, 0.6, 0.38]);
   const stir = shaped(hiss.subarray(GRAIN_FRAMES, -GRAIN_FRAMES), pressure);
   return zoneOf(key, 0, looped(stir, SAMPLE_RATE, 0, { seconds: 0.8, decayDbPerSecond: [0, 0] }), recipe);
 }

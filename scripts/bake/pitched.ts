@@ -10,7 +10,7 @@ import { type PitchedRecipe, recipeOf } from './pitched-recipes';
 import { fittingRate, resampled } from './resample';
 import { framesIn, hertzOf, levelDb } from './signal';
 import type { Source } from './source';
-import { tuningSpeed } from './tuning';
+import { tuningSpeed, withAlignedFundamental } from './tuning';
 
 const ZONE_KEYS = 3;
 const HARD_LAYER_VELOCITY = 80;
@@ -20,6 +20,7 @@ const PHONE_SHARE_DB = -9.5;
 const MAX_LIFT_DB = 16;
 /** On a twelve-string the pairs from here up are in unison, and the lower ones in octaves. */
 const LOWEST_UNISON_KEY = 59;
+const LOWEST_THIN_STRING_KEY = 60;
 
 /** Lifts the overtones of a bass note until a phone can play enough of it. */
 function audibleOnPhones(note: Float32Array): Float32Array {
@@ -35,6 +36,7 @@ function playNote(source: Source, sound: Sound, recipe: PitchedRecipe, key: numb
   const played = source({ bank, program: sound.program, key: key + transposition, velocity, seconds: seconds + 0.4, isLeftOnly });
   // Nothing musical lies this far under the note: only thumps and rumble, which chords would pile up.
   let note = highPass(played, lowCutHertz ?? 0.4 * Math.min(hertzOf(key), 300));
+  if (sound.technique !== 'sustain' && key < LOWEST_THIN_STRING_KEY) note = withAlignedFundamental(note, hertzOf(key), recipe.partials);
   if (trebleDb) note = highShelf(note, 1500, trebleDb);
   if (tailHertz) note = withDarkTail(note, tailHertz);
   if (sound.parts.includes('bass')) note = audibleOnPhones(note);
@@ -71,14 +73,15 @@ export function bakePitched(source: Source, sound: Sound): BakedSound {
   const play = recipe.hasPairedStrings ? playPair : playNote;
   const zones = recipe.velocities.flatMap((velocity, layer) => {
     const notes = rootKeys.map((key) => play(source, sound, recipe, key, velocity));
-    return withEvenDecays(notes, recipe.fastestFallDb).map((note, zone): FinishedZone => ({
+    // The second turn takes out what the first leaves between the spans that it measures.
+    return withEvenDecays(withEvenDecays(notes, recipe.fastestFallDb), Infinity).map((note, zone): FinishedZone => ({
       lowKey: lowest + zone * ZONE_KEYS,
       highKey: Math.min(highest, lowest + (zone + 1) * ZONE_KEYS - 1),
       lowVelocity: layer * HARD_LAYER_VELOCITY,
       rootKey: rootKeys[zone],
       recording: record(note, recipe, rootKeys[zone]),
       bits: 4,
-      gainDb: recipe.loudnessDb - openingLoudnessDb(note, sound.technique === 'sustain' ? 1.2 : 0.5),
+      gainDb: recipe.loudnessDb - openingLoudnessDb(note, sound.technique === 'sustain' ? 1 : 0.5),
     }));
   });
   return packZones(zones, recipe.releaseSeconds);

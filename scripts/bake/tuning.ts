@@ -1,9 +1,11 @@
 import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 
-import { clamp, curveThrough, framesIn, hann } from './signal';
+import { alignedLowPass } from './filters';
+import { clamp, curveThrough, framesIn, hann, shaped } from './signal';
 
 const WINDOW_PERIODS = 10;
 const MAX_CORRECTION = 0.02;
+const ALIGNING_SECONDS = 0.6;
 
 interface Reading {
   frame: number;
@@ -62,4 +64,21 @@ export function tuningSpeed(signal: Float32Array, hertz: number, partials: numbe
     return 1 / (1 + clamp(error / power, -MAX_CORRECTION, MAX_CORRECTION));
   });
   return curveThrough(readings.map(({ frame }) => frame), speeds);
+}
+
+/**
+ * Moves the fundamental into line with the note's overall pitch. On a thick, stiff string it lies up to 12 cents under
+ * the stronger overtones, and would beat against the other instruments once those are in tune.
+ */
+export function withAlignedFundamental(signal: Float32Array, hertz: number, partials: number): Float32Array {
+  const [ownSpeed, wholeSpeed] = [1, partials].map((count) => tuningSpeed(signal, hertz, count, ALIGNING_SECONDS));
+  const turn = (2 * Math.PI * hertz) / SAMPLE_RATE;
+  const [cos, sin] = [Math.cos, Math.sin].map((wave) => signal.map((_, i) => wave(turn * i)));
+  const [along, across] = [cos, sin].map((wave) => alignedLowPass(shaped(signal, (i) => 2 * wave[i]), 0.2 * hertz));
+  let phase = 0;
+  return signal.map((sample, i) => {
+    const moved = along[i] * Math.cos(phase) + across[i] * Math.sin(phase);
+    phase += (turn * ownSpeed(i)) / wholeSpeed(i);
+    return sample - along[i] * cos[i] - across[i] * sin[i] + moved;
+  });
 }

@@ -11,7 +11,7 @@ import { referenceArrangement } from '../reference-chart';
 import { energyCurves } from './note-energy';
 import { heardNotes, partLoudness } from './part-loudness';
 
-/** The default mix, in LUFS. Together the parts come to about -18. */
+/** The default mix, in LUFS. Together the parts come to about -19. */
 const PART_LUFS: Record<Part, number> = { chords: -22.5, layer: -27.5, bass: -22.5, drums: -26 };
 /** A style whose drummer plays softer or harder than most keeps some of that difference. */
 const DRUM_CHARACTER = { share: 0.6, limitDb: 3 };

@@ -1,5 +1,6 @@
 import { arrangeBar, OPENING_STATE } from '@/lib/band/arrange';
 import type { Note } from '@/lib/band/note';
+import type { Part } from '@/lib/band/sounds';
 import { pulsesInBar } from '@/lib/music/meter';
 import { playedBars } from '@/lib/music/passes';
 import { velocityGain } from '@/lib/sampler/levels';
@@ -10,6 +11,9 @@ import { gatedLoudness, LOUDNESS_HOP_SECONDS } from './gated-loudness';
 import type { EnergyCurve } from './note-energy';
 
 const LONGEST_STROKE_SECONDS = 3.5;
+/** The room's energy against the dry sound's at its default setting, and what is left of it after each hop. */
+const ROOM_SHARES: Record<Part, number> = { chords: 0.05, layer: 0.08, bass: 0.002, drums: 0.02 };
+const ROOM_DECAY = 0.27;
 
 /** The performance's notes, timed in pulses from its start, each lasting as long as the mixer would let it. */
 export function heardNotes({ plan, style, setup }: Arrangement): Note[] {
@@ -61,5 +65,12 @@ export function partLoudness(notes: Note[], curves: EnergyCurve[], releaseSecond
       before = energy;
     }
   });
-  return gatedLoudness(powers);
+  // The room fills short rests, which decides whether the loudness gate counts them.
+  const share = ROOM_SHARES[notes[0].part] * (1 - ROOM_DECAY);
+  let room = 0;
+  return gatedLoudness(powers.map((power) => {
+    const heard = power + room;
+    room = room * ROOM_DECAY + power * share;
+    return heard;
+  }));
 }

@@ -27,7 +27,10 @@ export interface Lane {
   quietFrame: number;
 }
 
-const MAX_VOICES = 12;
+const MAX_HELD_VOICES = 12;
+/** Under this many newer voices nobody hears a fade, so it is hurried. */
+const MASKING_VOICES = 6;
+const HURRIED_FRAMES = Math.round(0.01 * SAMPLE_RATE);
 const CHOKE_FRAMES = Math.round(0.03 * SAMPLE_RATE);
 const OVERLAP_FADE_FRAMES = Math.round(0.09 * SAMPLE_RATE);
 /** A decaying loop is dropped once it is this far under its recording. */
@@ -60,9 +63,10 @@ function begin({ voices }: Lane, strike: Strike): void {
   for (let index = voices.length - 1; index >= 0; index--) {
     const voice = voices[index];
     if (ties(strike, voice)) return holdUntil(voice, releaseFrame);
-    if (voice.key === chokedKey) fadeOut(voice, CHOKE_FRAMES);
+    if (voice.fadeFramesLeft && voices.length - index >= MASKING_VOICES) fadeOut(voice, HURRIED_FRAMES);
+    else if (voice.key === chokedKey) fadeOut(voice, CHOKE_FRAMES);
     else if (voice.key === key && ++sameKey > overlap) fadeOut(voice, overlap ? OVERLAP_FADE_FRAMES : CHOKE_FRAMES);
-    else if (!voice.fadeFramesLeft && ++ringing >= MAX_VOICES) fadeOut(voice, OVERLAP_FADE_FRAMES);
+    else if (!voice.fadeFramesLeft && ++ringing >= MAX_HELD_VOICES) fadeOut(voice, OVERLAP_FADE_FRAMES);
   }
   if (gain > 0) voices.push({ soundId, key, clip, position: 0, gain, slope: 0, releaseFrame, fadeFrames, fadeFramesLeft: 0 });
 }

@@ -13,14 +13,15 @@ export interface Strip {
   readonly highs: number;
 }
 
-const FULL_ROOM_SEND = 0.26;
+/** The room is dark, so cymbals must send more for the same effect. */
+const FULL_ROOM_SENDS: Record<Part, number> = { chords: 0.26, layer: 0.26, bass: 0.26, drums: 0.38 };
 
-/** Each part's tone tilts about the middle of its spectrum, so that its loudness barely moves. */
-const TILTS: Record<Part, { pivotHz: number; lowsDb: number; highsDb: number }> = {
-  chords: { pivotHz: 1400, lowsDb: 2, highsDb: 9 },
-  layer: { pivotHz: 1400, lowsDb: 2, highsDb: 9 },
-  bass: { pivotHz: 500, lowsDb: 1.5, highsDb: 9 },
-  drums: { pivotHz: 3000, lowsDb: 3, highsDb: 5 },
+/** Each part's tone tilts about the middle of its spectrum, and gives back the loudness that either extreme adds. */
+const TILTS: Record<Part, { pivotHz: number; lowsDb: number; highsDb: number; excessDb: number }> = {
+  chords: { pivotHz: 1400, lowsDb: 2, highsDb: 9, excessDb: 1.5 },
+  layer: { pivotHz: 1400, lowsDb: 2, highsDb: 9, excessDb: 1.5 },
+  bass: { pivotHz: 500, lowsDb: 1.5, highsDb: 9, excessDb: 1.2 },
+  drums: { pivotHz: 3000, lowsDb: 3.5, highsDb: 4.5, excessDb: 1.2 },
 };
 
 /** `side` (-1 to 1) sets a bus off from its part's place, less so as the part nears an edge. */
@@ -28,13 +29,14 @@ export function stripOf(part: Part, { volume, pan, tone, room }: PartSetup, side
   const gain = levelGain(volume);
   const place = pan / 100 + side * (1 - Math.abs(pan) / 100);
   const angle = ((place + 1) * Math.PI) / 4;
-  const { lowsDb, highsDb } = TILTS[part];
+  const { lowsDb, highsDb, excessDb } = TILTS[part];
+  const lean = tone / 100;
   return {
     left: gain * Math.cos(angle),
     right: gain * Math.sin(angle),
-    send: (gain * FULL_ROOM_SEND * room) / 100,
-    lows: 10 ** ((-lowsDb * tone) / 2000),
-    highs: 10 ** ((highsDb * tone) / 2000),
+    send: (gain * FULL_ROOM_SENDS[part] * room) / 100,
+    lows: 10 ** ((-lowsDb * lean - excessDb * lean ** 2) / 20),
+    highs: 10 ** ((highsDb * lean - excessDb * lean ** 2) / 20),
   };
 }
 
