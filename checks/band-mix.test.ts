@@ -29,7 +29,10 @@ function render(arrangement: Arrangement, seconds = 70): Int16Array {
 
 function soloLoudness(styleId: string, part: Part, soundId: string): number {
   const arrangement = blues(styleId, { [part]: soundId });
-  const setup = PARTS.reduce((muted, other) => (other === part ? muted : withPart(muted, other, { volume: 0 })), arrangement.setup);
+  const setup = PARTS.reduce(
+    (muted, other) => (other === part ? muted : withPart(muted, other, { volume: 0 })),
+    arrangement.setup,
+  );
   return loudnessLufs(render({ ...arrangement, setup }));
 }
 
@@ -42,7 +45,9 @@ test('the loudness measure agrees with ffmpeg', () => {
 
 describe.each(SWAP_STYLE_IDS)('in %s', (styleId) => {
   test.each(PARTS)('any two sounds for %s are within 1.5 LU', (part) => {
-    const loudness = SOUNDS.filter(({ parts }) => parts.includes(part)).map(({ id }) => soloLoudness(styleId, part, id));
+    const loudness = SOUNDS.filter(({ parts }) => parts.includes(part)).map(({ id }) =>
+      soloLoudness(styleId, part, id),
+    );
     expect(Math.max(...loudness) - Math.min(...loudness)).toBeLessThanOrEqual(1.5);
   });
 });
@@ -56,10 +61,12 @@ describe.each(STYLES.map((style, index) => ({ ...style, index })))('$id', ({ id,
 
   test('does not clip with everything at 100', () => {
     // Over all the styles, every sound takes each of its parts.
-    const lineUp = Object.fromEntries(PARTS.map((part, seat) => {
-      const sounds = SOUNDS.filter(({ parts }) => parts.includes(part));
-      return [part, sounds[(index + 7 * seat) % sounds.length].id];
-    }));
+    const lineUp = Object.fromEntries(
+      PARTS.map((part, seat) => {
+        const sounds = SOUNDS.filter(({ parts }) => parts.includes(part));
+        return [part, sounds[(index + 7 * seat) % sounds.length].id];
+      }),
+    );
     const arrangement = blues(id, lineUp);
     const { parts } = PARTS.reduce((setup, part) => withPart(setup, part, { volume: 100 }), arrangement.setup);
     const drumLevels = Object.fromEntries(DRUM_GROUPS.map((group) => [group, 100]));

@@ -1,7 +1,14 @@
 import { COUNT_IN_KEY, DRUMS } from '@/lib/band/drum-keys';
 import { SOUNDS } from '@/lib/band/sounds';
 import {
-  between, centsFromKey, clickRatio, levelDb, levelsDb, onsetSeconds, peakOf, phoneShareDb,
+  between,
+  centsFromKey,
+  clickRatio,
+  levelDb,
+  levelsDb,
+  onsetSeconds,
+  peakOf,
+  phoneShareDb,
 } from '@test/support/audio-measures';
 import { bank, playDry } from '@test/support/play-notes';
 
@@ -27,7 +34,9 @@ describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ 
 
   test('is in tune', () => {
     const [from, to] = technique === 'sustain' ? [0.1, 2.5] : [0.03, 0.75];
-    expect(faults(({ key, signal }) => Math.abs(centsFromKey(between(signal, from, to), key)), isEnsemble ? 6 : 3)).toEqual([]);
+    expect(
+      faults(({ key, signal }) => Math.abs(centsFromKey(between(signal, from, to), key)), isEnsemble ? 6 : 3),
+    ).toEqual([]);
   });
 
   if (technique !== 'sustain') {
@@ -38,7 +47,8 @@ describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ 
 
   test.each([0.5, 2])('has neighbouring zones within 2 dB over %f s', (seconds) => {
     const levels = notes.map(({ signal }) => levelDb(between(signal, 0, seconds)));
-    const stepOf = ({ isHard }, index: number) => (notes[index - 1]?.isHard === isHard ? Math.abs(levels[index] - levels[index - 1]) : 0);
+    const stepOf = ({ isHard }, index: number) =>
+      notes[index - 1]?.isHard === isHard ? Math.abs(levels[index] - levels[index - 1]) : 0;
     expect(faults(stepOf, 2)).toEqual([]);
   });
 
@@ -54,7 +64,8 @@ describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ 
 
   if (technique === 'sustain' || parts.includes('bass')) {
     test('still sounds at the end of a long note', () => {
-      const fallDb = ({ signal }) => levelDb(between(signal, 0.2, 1.2)) - levelDb(between(signal, LONG_SECONDS - 1, LONG_SECONDS));
+      const fallDb = ({ signal }) =>
+        levelDb(between(signal, 0.2, 1.2)) - levelDb(between(signal, LONG_SECONDS - 1, LONG_SECONDS));
       expect(faults(fallDb, technique === 'sustain' ? 3 : 33)).toEqual([]);
     });
   }
@@ -66,17 +77,20 @@ describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ 
   }
 });
 
-test.each(SOUNDS.filter(({ parts }) => parts.includes('drums')))('$id has every stroke, prompt and with a clean end', ({ id }) => {
-  const faults = [...Object.entries(DRUMS), ['count-in', [COUNT_IN_KEY]] as const].flatMap(([name, [key]]) =>
-    [40, 100].flatMap((velocity) => {
-      const signal = playDry(id, [{ key, velocity }], 3.5);
-      const end = signal.findLastIndex((sample) => sample !== 0);
-      return [
-        peakOf(signal) < 0.005 && `${name} is faint`,
-        name !== 'stir' && onsetSeconds(signal) > 0.005 && `${name} is ${onsetSeconds(signal)} s late`,
-        peakOf(signal.subarray(end - 20)) > 0.001 && `${name} is cut off`,
-      ];
-    }),
-  );
-  expect(faults.filter(Boolean)).toEqual([]);
-});
+test.each(SOUNDS.filter(({ parts }) => parts.includes('drums')))(
+  '$id has every stroke, prompt and with a clean end',
+  ({ id }) => {
+    const faults = [...Object.entries(DRUMS), ['count-in', [COUNT_IN_KEY]] as const].flatMap(([name, [key]]) =>
+      [40, 100].flatMap((velocity) => {
+        const signal = playDry(id, [{ key, velocity }], 3.5);
+        const end = signal.findLastIndex((sample) => sample !== 0);
+        return [
+          peakOf(signal) < 0.005 && `${name} is faint`,
+          name !== 'stir' && onsetSeconds(signal) > 0.005 && `${name} is ${onsetSeconds(signal)} s late`,
+          peakOf(signal.subarray(end - 20)) > 0.001 && `${name} is cut off`,
+        ];
+      }),
+    );
+    expect(faults.filter(Boolean)).toEqual([]);
+  },
+);

@@ -16,7 +16,10 @@ const STEPS = [
     script: 'scripts/bake/bake.ts',
     news: 'Baking the sound bank, which takes up to a minute…',
     inputs: [
-      'scripts/bake', 'src/lib/band/sounds.ts', 'src/lib/band/drum-keys.ts', 'src/lib/sampler/adpcm.ts',
+      'scripts/bake',
+      'src/lib/band/sounds.ts',
+      'src/lib/band/drum-keys.ts',
+      'src/lib/sampler/adpcm.ts',
       'src/lib/sampler/bank-file.ts',
     ],
   },
@@ -24,8 +27,12 @@ const STEPS = [
     script: 'scripts/level/level.ts',
     news: 'Levelling the sounds for each style…',
     inputs: [
-      'scripts/level', 'scripts/reference-chart.ts', 'src/lib/band', 'src/lib/music/fingering',
-      'src/lib/sampler/levels.ts', 'src/lib/sampler/strokes.ts',
+      'scripts/level',
+      'scripts/reference-chart.ts',
+      'src/lib/band',
+      'src/lib/music/fingering',
+      'src/lib/sampler/levels.ts',
+      'src/lib/sampler/strokes.ts',
     ],
   },
 ];
@@ -40,12 +47,18 @@ function arePackagesStale() {
 }
 
 function sourcesIn(path) {
-  if (statSync(path).isDirectory()) return readdirSync(path).sort().flatMap((name) => sourcesIn(`${path}/${name}`));
+  if (statSync(path).isDirectory())
+    return readdirSync(path)
+      .sort()
+      .flatMap((name) => sourcesIn(`${path}/${name}`));
   return path.endsWith('.ts') && !path.endsWith('.test.ts') ? [path] : [];
 }
 
 function hashOf({ inputs }) {
-  return inputs.flatMap(sourcesIn).reduce((hash, path) => hash.update(readFileSync(path)), createHash('sha256')).digest('hex');
+  return inputs
+    .flatMap(sourcesIn)
+    .reduce((hash, path) => hash.update(readFileSync(path)), createHash('sha256'))
+    .digest('hex');
 }
 
 function prepareBank() {
@@ -60,7 +73,10 @@ function prepareBank() {
     console.error(news);
     execFileSync(process.execPath, ['node_modules/tsx/dist/cli.mjs', script], TO_STDERR);
   }
-  writeFileSync(STAMP, JSON.stringify({ hashes, files: readdirSync(BANK).filter((name) => /\.(bank|ts)$/.test(name)) }));
+  writeFileSync(
+    STAMP,
+    JSON.stringify({ hashes, files: readdirSync(BANK).filter((name) => /\.(bank|ts)$/.test(name)) }),
+  );
 }
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));

@@ -23,6 +23,13 @@ function fitWeights(samples: Float32Array, from: number, bits: AdpcmBits): [numb
   return [clamp(weight1, -128, 127), weight2];
 }
 
+/** Two to a byte: the first signed, the second counted from -8. */
+function inPairs(residuals: Int8Array): Int8Array {
+  const pairs = new Int8Array(residuals.length / 2);
+  for (let i = 0; i < pairs.length; i++) pairs[i] = (residuals[2 * i] << 4) | (residuals[2 * i + 1] + 8);
+  return pairs;
+}
+
 /** Encodes whole blocks of samples on a 16-bit scale. */
 export function encodeAdpcm(signal: Float32Array, bits: AdpcmBits): Int8Array {
   const blocks = signal.length / BLOCK_SAMPLES;
@@ -67,8 +74,7 @@ export function encodeAdpcm(signal: Float32Array, bits: AdpcmBits): Int8Array {
 
     const at = block * blockBytes(bits);
     data.set([heard.code, ...weights], at);
-    if (bits === 8) data.set(residuals, at + BLOCK_HEADER_BYTES);
-    else for (let i = 0; i < BLOCK_SAMPLES; i += 2) data[at + BLOCK_HEADER_BYTES + i / 2] = (residuals[i] << 4) | (residuals[i + 1] + 8);
+    data.set(bits === 8 ? residuals : inPairs(residuals), at + BLOCK_HEADER_BYTES);
   }
   return data;
 }

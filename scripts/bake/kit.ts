@@ -28,7 +28,12 @@ function bakeStroke(source: Source, kit: Sound, key: number, recipe: StrokeRecip
   const played = shaped(struck, curveThrough([framesIn(0.03), framesIn(0.25)], [1, gainOf(washDb)]));
   return (hasSoftLayer ? [SOFT_TREBLE_DB, 0] : [0]).map((layerDb, layer) => {
     const samples = withFadedEnd(withoutLateStart(highShelf(played, 3000, trebleDb + layerDb), 0.28), seconds, -54);
-    return zoneOf(key, layer * HARD_LAYER_VELOCITY, { samples, sampleRate: SAMPLE_RATE, loopSamples: 0, loopGain: 1 }, recipe);
+    return zoneOf(
+      key,
+      layer * HARD_LAYER_VELOCITY,
+      { samples, sampleRate: SAMPLE_RATE, loopSamples: 0, loopGain: 1 },
+      recipe,
+    );
   });
 }
 

@@ -69,7 +69,7 @@ const BY_SOUND: Record<string, Partial<PitchedRecipe>> = {
   accordion: { leadSeconds: 0.02 },
   'twelve-string': { bank: 0, hasPairedStrings: true, driftSeconds: 1 },
   ukulele: { fastestFallDb: 22 },
-  banjo: { driftSeconds: 0.05, fastestFallDb: 25 },
+  banjo: { partials: 3, driftSeconds: 0.05, fastestFallDb: 25 },
   'jazz-guitar': { velocities: TWO_LAYERS },
   'muted-guitar': { seconds: 1, loop: null, releaseSeconds: 0.05, driftSeconds: 0.03, fastestFallDb: 55 },
   'driven-guitar': { lowCutHertz: 140, driftSeconds: 0.08 },

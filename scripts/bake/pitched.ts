@@ -33,10 +33,18 @@ function audibleOnPhones(note: Float32Array): Float32Array {
 
 function playNote(source: Source, sound: Sound, recipe: PitchedRecipe, key: number, velocity: number): Float32Array {
   const { seconds, transposition = 0, bank = sound.bank, lowCutHertz, trebleDb, tailHertz, isLeftOnly } = recipe;
-  const played = source({ bank, program: sound.program, key: key + transposition, velocity, seconds: seconds + 0.4, isLeftOnly });
+  const played = source({
+    bank,
+    program: sound.program,
+    key: key + transposition,
+    velocity,
+    seconds: seconds + 0.4,
+    isLeftOnly,
+  });
   // Nothing musical lies this far under the note: only thumps and rumble, which chords would pile up.
   let note = highPass(played, lowCutHertz ?? 0.4 * Math.min(hertzOf(key), 300));
-  if (sound.technique !== 'sustain' && key < LOWEST_THIN_STRING_KEY) note = withAlignedFundamental(note, hertzOf(key), recipe.partials);
+  if (sound.technique !== 'sustain' && key < LOWEST_THIN_STRING_KEY)
+    note = withAlignedFundamental(note, hertzOf(key), recipe.partials);
   if (trebleDb) note = highShelf(note, 1500, trebleDb);
   if (tailHertz) note = withDarkTail(note, tailHertz);
   if (sound.parts.includes('bass')) note = audibleOnPhones(note);

@@ -10,10 +10,16 @@ const PHASES = 1024;
 
 /** The lowest rate at which what is cut off, and the images that playback's cubic adds, stay under `errorDb`. */
 export function fittingRate(signal: Float32Array, errorDb: number): number {
-  const spectrum = powerSpectrum(signal.slice(0, SPECTRUM_SIZE).map((sample, i) => sample * (1 - i / SPECTRUM_SIZE)), SPECTRUM_SIZE);
+  const spectrum = powerSpectrum(
+    signal.slice(0, SPECTRUM_SIZE).map((sample, i) => sample * (1 - i / SPECTRUM_SIZE)),
+    SPECTRUM_SIZE,
+  );
   const total = spectrum.reduce((sum, power) => sum + power, 0);
   const errorAt = (rate: number): number =>
-    spectrum.reduce((sum, power, bin) => sum + power * Math.min(1, ((2 * bin * SAMPLE_RATE) / SPECTRUM_SIZE / rate) ** 7), 0);
+    spectrum.reduce(
+      (sum, power, bin) => sum + power * Math.min(1, ((2 * bin * SAMPLE_RATE) / SPECTRUM_SIZE / rate) ** 7),
+      0,
+    );
   return RATES.find((rate) => errorAt(rate) < total * 10 ** (errorDb / 10)) ?? RATES[RATES.length - 1];
 }
 

@@ -50,7 +50,9 @@ function readPitch(signal: Float32Array, hertz: number, partials: number): Readi
  * The playing speed at each frame that puts a note in tune. It follows drift that is slower than `smoothingSeconds`,
  * such as a sharp attack or a mistuned loop, and leaves vibrato alone.
  */
-export function tuningSpeed(signal: Float32Array, hertz: number, partials: number, smoothingSeconds: number): (frame: number) => number {
+export function tuningSpeed(
+  signal: Float32Array, hertz: number, partials: number, smoothingSeconds: number,
+): (frame: number) => number {
   const readings = readPitch(signal, hertz, partials);
   const reach = framesIn(smoothingSeconds);
   const speeds = readings.map(({ frame }) => {

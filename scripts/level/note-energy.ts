@@ -26,7 +26,8 @@ function curveOf(clip: Clip): EnergyCurve {
       frame -= loopFrames;
       scale *= zone.loopGain ** 2;
     }
-    totals[step + 1] = totals[step] + scale * (sums[Math.min(pcm.length, frame + STEP_FRAMES)] - sums[Math.min(pcm.length, frame)]);
+    totals[step + 1] =
+      totals[step] + scale * (sums[Math.min(pcm.length, frame + STEP_FRAMES)] - sums[Math.min(pcm.length, frame)]);
   }
   return (seconds) => totals[Math.min(STEPS, Math.round((seconds * SAMPLE_RATE) / STEP_FRAMES))];
 }

@@ -30,19 +30,22 @@ export function heardNotes({ plan, style, setup }: Arrangement): Note[] {
 
   const ringing = new Map<string, Note[]>();
   const cut = (note: Note, pulse: number): void => void (note.pulses = Math.min(note.pulses, pulse - note.startPulse));
-  return notes.sort((a, b) => a.startPulse - b.startPulse).filter((note) => {
-    const stroke = note.part === 'drums' ? STROKES.get(note.key) : undefined;
-    const earlier = ringing.get(note.part + note.key) ?? [];
-    if (note.isTied && earlier.length) {
-      earlier[0].pulses = note.startPulse + note.pulses - earlier[0].startPulse;
-      return false;
-    }
-    if (stroke && !stroke.isHeld) note.pulses = Infinity;
-    for (const silenced of earlier.splice(stroke?.overlap ?? 0)) cut(silenced, note.startPulse);
-    if (stroke?.chokedKey) for (const choked of ringing.get(note.part + stroke.chokedKey) ?? []) cut(choked, note.startPulse);
-    ringing.set(note.part + note.key, [note, ...earlier]);
-    return true;
-  });
+  return notes
+    .sort((a, b) => a.startPulse - b.startPulse)
+    .filter((note) => {
+      const stroke = note.part === 'drums' ? STROKES.get(note.key) : undefined;
+      const earlier = ringing.get(note.part + note.key) ?? [];
+      if (note.isTied && earlier.length) {
+        earlier[0].pulses = note.startPulse + note.pulses - earlier[0].startPulse;
+        return false;
+      }
+      if (stroke && !stroke.isHeld) note.pulses = Infinity;
+      for (const silenced of earlier.splice(stroke?.overlap ?? 0)) cut(silenced, note.startPulse);
+      if (stroke?.chokedKey)
+        for (const choked of ringing.get(note.part + stroke.chokedKey) ?? []) cut(choked, note.startPulse);
+      ringing.set(note.part + note.key, [note, ...earlier]);
+      return true;
+    });
 }
 
 /**
@@ -68,9 +71,11 @@ export function partLoudness(notes: Note[], curves: EnergyCurve[], releaseSecond
   // The room fills short rests, which decides whether the loudness gate counts them.
   const share = ROOM_SHARES[notes[0].part] * (1 - ROOM_DECAY);
   let room = 0;
-  return gatedLoudness(powers.map((power) => {
-    const heard = power + room;
-    room = room * ROOM_DECAY + power * share;
-    return heard;
-  }));
+  return gatedLoudness(
+    powers.map((power) => {
+      const heard = power + room;
+      room = room * ROOM_DECAY + power * share;
+      return heard;
+    }),
+  );
 }

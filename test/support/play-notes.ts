@@ -36,6 +36,19 @@ export function renderSeconds(mixer: Mixer, seconds: number): Int16Array {
 /** One sound alone, dry and in the middle, as a mono signal. */
 export function playDry(soundId: string, notes: Omit<TimedNote, 'part'>[], seconds: number): Float32Array {
   const [part] = soundOf(soundId).parts;
-  const setup = withPart(plainSetup({ chords: null, layer: null, bass: null, drums: null }), part, { soundId, pan: 0, room: 0 });
-  return channelOf(renderSeconds(mixerWith(setup, notes.map((note) => ({ ...note, part }))), seconds), 0);
+  const setup = withPart(plainSetup({ chords: null, layer: null, bass: null, drums: null }), part, {
+    soundId,
+    pan: 0,
+    room: 0,
+  });
+  return channelOf(
+    renderSeconds(
+      mixerWith(
+        setup,
+        notes.map((note) => ({ ...note, part })),
+      ),
+      seconds,
+    ),
+    0,
+  );
 }

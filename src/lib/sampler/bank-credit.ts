@@ -1,7 +1,7 @@
 /** The source of the band's instruments, whose licence asks for this notice in every copy. */
 export const BANK_CREDIT = {
   name: 'MuseScore General',
-  summary: 'The band’s instruments come from the MuseScore General sound bank by S. Christian Collins, after Frank Wen’s FluidR3.',
+  summary: 'The band plays the MuseScore General sound bank by S. Christian Collins, after Frank Wen’s FluidR3.',
   notice: [
     'MuseScore General SoundFont (MIT; parts in the public domain or CC0)',
     [

@@ -21,7 +21,8 @@ test('has every key of every sound, and keeps under 64 MB when all have been tri
   const bank = nodeBank();
   let askedBytes = 0;
   for (const sound of SOUNDS) {
-    for (const key of keysOf(sound)) for (const velocity of [1, 127]) askedBytes += bank.clip(sound.id, key, velocity).pcm.byteLength;
+    for (const key of keysOf(sound))
+      for (const velocity of [1, 127]) askedBytes += bank.clip(sound.id, key, velocity).pcm.byteLength;
     expect(bank.decodedBytes()).toBeLessThan(64e6);
   }
   expect(askedBytes).toBeGreaterThan(300e6);

@@ -36,7 +36,7 @@ export function createClip(zone: Zone, data: Int8Array, semitones: number): Clip
 }
 
 /** Catmull-Rom interpolation, with `position` counted in the window. */
-function interpolate(window: Float32Array, position: number, stride: number, pcm: Int16Array, from: number, to: number): void {
+function interpolate({ window, stride, pcm }: Clip, position: number, from: number, to: number): void {
   let next = (position | 0) + 2;
   let fraction = position - (position | 0);
   let before = window[next - 3];
@@ -71,7 +71,7 @@ export function decodeClip(clip: Clip, frames: number): void {
     const position = decodedFrames * stride - decodedBlocks * BLOCK_SAMPLES + HISTORY_SAMPLES;
     // Interpolation looks two samples ahead. The margin keeps rounding from reaching past either end of the window.
     const reach = Math.min(length, decodedFrames + Math.ceil((window.length - 2 - 1e-6 - position) / stride));
-    interpolate(window, Math.max(1, position), stride, pcm, decodedFrames, reach);
+    interpolate(clip, Math.max(1, position), decodedFrames, reach);
     decodedFrames = reach;
     decodedBlocks++;
   }

@@ -79,7 +79,8 @@ function settle(lane: Lane, frame: number): number {
   for (let index = 0; index < voices.length; index++) {
     const voice = voices[index];
     if (voice.releaseFrame <= frame) fadeOut(voice, voice.fadeFrames);
-    frames = Math.min(frames, voice.fadeFramesLeft || voice.releaseFrame - frame, voice.clip.pcm.length - voice.position);
+    const untilChange = voice.fadeFramesLeft || voice.releaseFrame - frame;
+    frames = Math.min(frames, untilChange, voice.clip.pcm.length - voice.position);
   }
   return frames;
 }

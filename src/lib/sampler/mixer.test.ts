@@ -12,7 +12,11 @@ const NOTES: TimedNote[] = [
   ...[53, 60, 64, 69, 72].map((key, index) => ({ part: 'chords' as const, key, start: index * 0.01, seconds: 0.4 })),
   { part: 'layer', key: 76, start: 0.2, seconds: 0.2 },
   { part: 'bass', key: 41, seconds: 0.45 },
-  ...[DRUMS.kick, DRUMS.snare, DRUMS.closedHat, DRUMS.sideStick].map(([key], i) => ({ part: 'drums' as const, key, start: i / 10 })),
+  ...[DRUMS.kick, DRUMS.snare, DRUMS.closedHat, DRUMS.sideStick].map(([key], i) => ({
+    part: 'drums' as const,
+    key,
+    start: i / 10,
+  })),
 ];
 
 const play = (setup: BandSetup, notes = NOTES, seconds = 1.2) => renderSeconds(mixerWith(setup, notes), seconds);
@@ -61,7 +65,9 @@ describe.each(PARTS)('the controls of %s', (part) => {
 test.each(DRUM_GROUPS)('the %s level governs its own strokes and no others', (group) => {
   const at = (level: number) => ({ ...SETUP, drumLevels: { ...SETUP.drumLevels, [group]: level } });
   for (const [key, owner] of Object.values(DRUMS)) {
-    const [off, usual, full] = [0, 80, 100].map((level) => levelDb(left(play(at(level), [{ part: 'drums', key, velocity: 60 }], 0.05))));
+    const [off, usual, full] = [0, 80, 100].map((level) =>
+      levelDb(left(play(at(level), [{ part: 'drums', key, velocity: 60 }], 0.05))),
+    );
     if (owner === group) expect([off < -150, Math.round(full - usual)]).toEqual([true, 4]);
     else expect([off, full]).toEqual([usual, usual]);
   }
@@ -69,7 +75,10 @@ test.each(DRUM_GROUPS)('the %s level governs its own strokes and no others', (gr
 
 test('the count-in sounds the same with the drums turned off', () => {
   const count: TimedNote[] = [{ part: 'drums', key: COUNT_IN_KEY }];
-  const off = { ...withPart(SETUP, 'drums', { volume: 0 }), drumLevels: { kick: 0, snare: 0, hiHat: 0, cymbals: 0, percussion: 0 } };
+  const off = {
+    ...withPart(SETUP, 'drums', { volume: 0 }),
+    drumLevels: { kick: 0, snare: 0, hiHat: 0, cymbals: 0, percussion: 0 },
+  };
   expect(peakOf(left(play(off, count)))).toBeGreaterThan(0.1);
   expect(bytes(play(off, count)).equals(bytes(play(SETUP, count)))).toBe(true);
 });
@@ -84,12 +93,21 @@ test('a stir lasts as long as its note, and other strokes ring out', () => {
   const stir = playDry('brush-kit', [{ key: DRUMS.stir[0], seconds: 4 }], 4.5);
   expect(levelDb(between(stir, 3.7, 4)) - levelDb(between(stir, 0.7, 1))).toBeCloseTo(0, -0.6);
   expect(peakOf(between(stir, 4.2, 4.5))).toBe(0);
-  expect(levelDb(between(playDry('jazz-kit', [{ key: DRUMS.ride[0], seconds: 0.05 }], 1), 0.8, 1))).toBeGreaterThan(-60);
+  expect(levelDb(between(playDry('jazz-kit', [{ key: DRUMS.ride[0], seconds: 0.05 }], 1), 0.8, 1))).toBeGreaterThan(
+    -60,
+  );
 });
 
 describe('ties', () => {
   test('lengthen the held note exactly', () => {
-    const tied = playDry('drawbar-organ', [{ key: 60, seconds: 0.5 }, { key: 60, start: 0.5, seconds: 0.5, isTied: true }], 1.2);
+    const tied = playDry(
+      'drawbar-organ',
+      [
+        { key: 60, seconds: 0.5 },
+        { key: 60, start: 0.5, seconds: 0.5, isTied: true },
+      ],
+      1.2,
+    );
     expect(bytes(tied).equals(bytes(playDry('drawbar-organ', [{ key: 60 }], 1.2)))).toBe(true);
   });
 
@@ -101,11 +119,15 @@ describe('ties', () => {
 describe('the stream', () => {
   const LOUD = PARTS.reduce((setup, part) => withPart(setup, part, { volume: 100, tone: 60, pan: 40 }), SETUP);
   const pile = [...NOTES, ...NOTES.map((played) => ({ ...played, key: played.key + 2, velocity: 127 }))];
-  const notes = [...pile, { part: 'drums' as const, key: COUNT_IN_KEY, start: 0.3 }, { part: 'bass' as const, key: 50, seconds: 4 }];
+  const notes = [
+    ...pile,
+    { part: 'drums' as const, key: COUNT_IN_KEY, start: 0.3 },
+    { part: 'bass' as const, key: 50, seconds: 4 },
+  ];
 
   function renderCut(mixer: Mixer, frames: number, nextLength: () => number) {
     const pcm = new Int16Array(2 * frames);
-    for (let at = 0; at < frames; ) mixer.render(pcm.subarray(2 * at, 2 * (at = Math.min(frames, at + nextLength()))));
+    for (let at = 0; at < frames;) mixer.render(pcm.subarray(2 * at, 2 * (at = Math.min(frames, at + nextLength()))));
     return bytes(pcm);
   }
 
@@ -138,7 +160,10 @@ describe('the stream', () => {
 
   test('stays under full scale however much is played', () => {
     const wall = Array.from({ length: 40 }, (_, i) => ({ part: PARTS[i % 4], key: 36 + i, velocity: 127 }));
-    const pcm = play(PARTS.reduce((setup, part) => withPart(setup, part, { pan: -100 }), LOUD), wall);
+    const pcm = play(
+      PARTS.reduce((setup, part) => withPart(setup, part, { pan: -100 }), LOUD),
+      wall,
+    );
     expect(peakOf(left(pcm))).toBeGreaterThan(0.85);
     expect(peakOf(left(pcm))).toBeLessThan(0.95);
   });
@@ -166,9 +191,12 @@ describe('changes while playing', () => {
     return left(pcm);
   }
 
-  test.each([{ volume: 0 }, { volume: 100 }, { pan: 100 }, { tone: 100 }, { tone: -100 }])('%j does not click', (patch) => {
-    expect(clickRatio(around((mixer) => mixer.setSetup(withPart(DRY, 'bass', patch))))).toBeLessThan(1.5);
-  });
+  test.each([{ volume: 0 }, { volume: 100 }, { pan: 100 }, { tone: 100 }, { tone: -100 }])(
+    '%j does not click',
+    (patch) => {
+      expect(clickRatio(around((mixer) => mixer.setSetup(withPart(DRY, 'bass', patch))))).toBeLessThan(1.5);
+    },
+  );
 
   test('a ringing note keeps its sound, and the next takes the new one', () => {
     const swap = (mixer: Mixer) => mixer.setSetup(withPart(DRY, 'bass', { soundId: 'slap-bass' }));
@@ -178,8 +206,24 @@ describe('changes while playing', () => {
   });
 
   test('releasing a part leaves the others ringing', () => {
-    expect(peakOf(between(around((mixer) => mixer.releaseAll('bass')), 0.6, 1))).toBe(0);
-    expect(peakOf(between(around((mixer) => mixer.releaseAll('chords')), 0.6, 1))).toBeGreaterThan(0.05);
+    expect(
+      peakOf(
+        between(
+          around((mixer) => mixer.releaseAll('bass')),
+          0.6,
+          1,
+        ),
+      ),
+    ).toBe(0);
+    expect(
+      peakOf(
+        between(
+          around((mixer) => mixer.releaseAll('chords')),
+          0.6,
+          1,
+        ),
+      ),
+    ).toBeGreaterThan(0.05);
   });
 
   test('unscheduling forgets only what has not begun', () => {

@@ -25,7 +25,7 @@ export interface Mixer {
   releaseAll(part?: Part): void;
   /** The controls glide to their new values. Notes already scheduled keep their sound and drum level. */
   setSetup(setup: BandSetup): void;
-  /** Sounds are played differently in each style, so their levels are matched for the style and tempo of the notes to come. */
+  /** Matches the sounds' loudness for the style and tempo of the notes to come. */
   setStyle(styleId: string, tempo: number): void;
   /** Fills `out` with interleaved stereo. The stream is the same however it is cut into calls. */
   render(out: Int16Array): void;

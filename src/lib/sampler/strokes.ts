@@ -16,8 +16,18 @@ export interface Stroke {
 
 const MIDDLE: Drum[] = ['kick', 'snare', 'sideStick', 'clap', 'stir', 'midTom', 'mutedSurdo', 'openSurdo'];
 const LEFT: Drum[] = [
-  'ride', 'rideBell', 'lowTom', 'mutedConga', 'highConga', 'lowConga', 'cowbell', 'highAgogo', 'lowAgogo',
-  'tambourine', 'shortGuiro', 'longGuiro',
+  'ride',
+  'rideBell',
+  'lowTom',
+  'mutedConga',
+  'highConga',
+  'lowConga',
+  'cowbell',
+  'highAgogo',
+  'lowAgogo',
+  'tambourine',
+  'shortGuiro',
+  'longGuiro',
 ];
 const RINGING: Drum[] = ['ride', 'rideBell', 'crash', 'openTriangle', 'stir'];
 const VARIED: Drum[] = ['ride', 'closedHat', 'snare', 'shaker', 'cabasa', 'maracas', 'tambourine'];
@@ -41,4 +51,6 @@ function strokeOf(drum: Drum): Stroke {
   };
 }
 
-export const STROKES = new Map<number, Stroke>((Object.keys(DRUMS) as Drum[]).map((drum) => [DRUMS[drum][0], strokeOf(drum)]));
+export const STROKES = new Map<number, Stroke>(
+  (Object.keys(DRUMS) as Drum[]).map((drum) => [DRUMS[drum][0], strokeOf(drum)]),
+);
