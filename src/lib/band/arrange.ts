@@ -1,16 +1,34 @@
-import { qualityOf } from '@/lib/music/chord-table';
 import { pulsesInBar } from '@/lib/music/meter';
 import type { PlayedBar } from '@/lib/music/played-bar';
 import type { BandSetup } from './band-setup';
-import { COUNT_IN_KEY, DRUMS } from './drum-keys';
+import { COUNT_IN_KEY } from './drum-keys';
 import type { Note } from './note';
-import type { Style } from './styles';
+import { OPENING_BASS, playBass } from './players/bass';
+import type { BassState } from './players/bass';
+import { OPENING_CHORDS, playChords } from './players/chords';
+import type { ChordsState } from './players/chords';
+import { playDrums } from './players/drums';
+import { playEnding } from './players/ending';
+import type { ChordPart } from './players/seat';
+import { setScene, threadAfter } from './scene';
+import type { Thread } from './scene';
+import { soundOf } from './sounds';
+import type { Style } from './style';
 
+/** All that the players remember from one bar to the next. Never changed in place. */
 export interface BandState {
-  readonly bassKey: number | null;
+  readonly thread: Thread;
+  readonly bass: BassState;
+  readonly chords: ChordsState;
+  readonly layer: ChordsState;
 }
 
-export const OPENING_STATE: BandState = { bassKey: null };
+export const OPENING_STATE: BandState = {
+  thread: { phase: null, harmony: null },
+  bass: OPENING_BASS,
+  chords: OPENING_CHORDS,
+  layer: OPENING_CHORDS,
+};
 
 export interface BarToArrange {
   bar: PlayedBar;
@@ -19,23 +37,39 @@ export interface BarToArrange {
   setup: BandSetup;
 }
 
-export function arrangeBar({ bar, setup }: BarToArrange, state: BandState): { notes: Note[]; state: BandState } {
+function countIn({ meter }: PlayedBar): Note[] {
+  return Array.from({ length: Math.ceil(pulsesInBar(meter)) }, (_, startPulse) => (
+    { part: 'drums', key: COUNT_IN_KEY, velocity: startPulse === 0 ? 112 : 88, startPulse, pulses: 0.125 }
+  ));
+}
+
+/** One bar of the band, in order of time. The same bar and state always give the same notes. */
+export function arrangeBar({ bar, nextBar, style, setup }: BarToArrange, state: BandState): { notes: Note[]; state: BandState } {
+  if (bar.kind === 'count-in') return { notes: countIn(bar), state: OPENING_STATE };
+  const scene = setScene(bar, nextBar, style, state.thread);
   const notes: Note[] = [];
-  const play = (part: Note['part'], key: number, startPulse: number, pulses: number) =>
-    notes.push({ part, key, velocity: 80, startPulse, pulses });
-  for (let pulse = 0; pulse < (bar.kind === 'ending' ? 1 : pulsesInBar(bar.meter)); pulse++) {
-    play('drums', bar.kind === 'count-in' ? COUNT_IN_KEY : DRUMS.ride[0], pulse, 0.25);
+  let next = OPENING_STATE;
+
+  if (bar.kind === 'ending') notes.push(...playEnding(scene, setup, { chords: state.chords.voicing, layer: state.layer.voicing }));
+  else {
+    const { bass, drums } = setup.parts;
+    const comp = (part: ChordPart): ChordsState => {
+      const { soundId } = setup.parts[part];
+      return soundId ? playChords(scene, part, soundOf(soundId), setup, state[part], notes) : OPENING_CHORDS;
+    };
+    if (drums.soundId) playDrums(scene, soundOf(drums.soundId), drums, notes);
+    next = {
+      thread: threadAfter(scene),
+      bass: bass.soundId ? playBass(scene, soundOf(bass.soundId), bass, state.bass, notes) : OPENING_BASS,
+      chords: comp('chords'),
+      layer: comp('layer'),
+    };
   }
-  for (const { harmony, startPulse, pulses } of bar.chords) {
-    if (!harmony) continue;
-    const { intervals } = qualityOf(harmony.quality);
-    for (let pulse = 0; pulse < pulses; pulse++) {
-      play('bass', 36 + (pulse % 2 ? harmony.root + intervals[0] : (harmony.bass ?? harmony.root)), startPulse + pulse, 0.9);
-    }
-    for (const interval of intervals) {
-      play('chords', 60 + ((harmony.root + interval) % 12), startPulse, pulses * 0.6);
-      if (setup.parts.layer.soundId) play('layer', 70 + ((harmony.root + interval + 2) % 12), startPulse, pulses);
-    }
+
+  const speed = scene.tempo / bar.tempo;
+  for (const note of notes) {
+    note.startPulse /= speed;
+    note.pulses /= speed;
   }
-  return { notes, state };
+  return { notes: notes.sort((a, b) => a.startPulse - b.startPulse), state: next };
 }

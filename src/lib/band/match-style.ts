@@ -1,6 +1,6 @@
 import { isCompound } from '@/lib/music/meter';
 import type { Meter } from '@/lib/music/meter';
-import { DEFAULT_STYLE_ID, STYLES, styleOf } from './styles';
+import { DEFAULT_STYLE_ID, plainWords, STYLES, styleOf } from './styles';
 import type { Style } from './styles';
 
 /** The forums' names for accompaniments. A style is shared under the first name that it has here. */
@@ -107,10 +107,6 @@ const IN_THREE: Record<string, string> = { 'medium-swing': 'jazz-waltz', 'medium
 const IN_COMPOUND: Record<string, string> = {
   'rock': 'rock-12-8', 'slow-rock': 'rock-12-8', 'pop': 'rock-12-8', 'soul': 'rock-12-8', 'latin-jazz': 'afro-12-8',
 };
-
-function plainWords(text: string): string {
-  return text.normalize('NFD').replace(/[\u0300-\u036f]/g, '').toLowerCase().replace(/[^a-z0-9]+/g, ' ').trim();
-}
 
 const BY_FORUM_NAME = new Map(Object.entries(FORUM_NAMES).map(([name, id]) => [plainWords(name), styleOf(id)]));
 const BY_NAME = new Map(STYLES.map((style) => [style.name, style]));

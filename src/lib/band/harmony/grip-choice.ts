@@ -1,0 +1,71 @@
+import type { Fretboard } from '@/lib/music/fingering/fretboards';
+import { gripsFor } from '@/lib/music/fingering/grips';
+import { mod12 } from '@/lib/music/pitch';
+import type { Harmony } from '@/lib/music/played-bar';
+import { definingTones } from './shapes';
+import { lowestClearKey, meanKey, movement } from './spacing';
+import type { Seat } from './voicing';
+
+const PULL_TO_CENTRE = 0.12;
+const FLAW_OF_MUD = 100;
+
+/** The lower string of the first muddy pair, or -1. */
+function muddyString(keys: readonly number[]): number {
+  return keys.findIndex((key, string) => string + 1 < keys.length && key < lowestClearKey(Math.abs(keys[string + 1] - key)));
+}
+
+/** Damps strings, as a player would, until the grip is clear and no fuller than the seat asks. */
+function damped(grip: readonly number[], harmony: Harmony, { voices, isLayer, isLush }: Seat): number[] {
+  const keys = [...grip];
+  const needed = definingTones(harmony.quality, voices).map((tone) => mod12(harmony.root + tone));
+  const isDoubled = (string: number): boolean => keys.some((key, other) => other !== string && mod12(key - keys[string]) === 0);
+  const isSpare = (string: number): boolean => isDoubled(string) || !needed.includes(mod12(keys[string]));
+  const dampOneOf = (strings: number[]): boolean => {
+    const string = (isLayer ? undefined : strings.find(isDoubled)) ?? strings.find(isSpare);
+    return string !== undefined && keys.splice(string, 1).length > 0;
+  };
+
+  for (let muddy = muddyString(keys); muddy >= 0 && dampOneOf([muddy + 1, muddy]); ) muddy = muddyString(keys);
+  while (keys.length > voices) {
+    const [lowest, ...upper] = keys.keys();
+    if (!dampOneOf(isLayer ? [lowest, ...upper] : [...(isLush ? upper : upper.reverse()), lowest])) break;
+  }
+  return keys;
+}
+
+interface Choice {
+  keys: number[];
+  mean: number;
+  flaw: number;
+}
+
+const MOST_CHORDS_KNOWN = 2000;
+const known = new Map<string, Choice[]>();
+
+function choicesFor(seat: Seat, fretboard: Fretboard, harmony: Harmony): Choice[] {
+  // Only a guitar reaches low enough for a slash bass to matter.
+  const bass = fretboard === 'guitar' && !seat.isLayer ? harmony.bass : null;
+  const id = `${fretboard} ${harmony.root} ${harmony.quality} ${bass} ${seat.voices} ${seat.isLayer} ${seat.isLush}`;
+  let choices = known.get(id);
+  if (!choices) {
+    choices = gripsFor(fretboard, { ...harmony, bass }).map((grip, rank) => {
+      const keys = damped(grip.keys, harmony, seat);
+      const unfamiliarity = seat.isLayer ? 0 : rank * (seat.isLush ? 0.15 : 0.5);
+      return { keys, mean: meanKey(keys), flaw: unfamiliarity + (muddyString(keys) < 0 ? 0 : FLAW_OF_MUD) };
+    });
+    if (known.size >= MOST_CHORDS_KNOWN) known.clear();
+    known.set(id, choices);
+  }
+  return choices;
+}
+
+/** The strings to strike, in the order of a down-stroke, of the grip that lies nearest the last. */
+export function chooseGrip(
+  seat: Seat, fretboard: Fretboard, harmony: Harmony, previous: readonly number[], isRestless: boolean,
+): readonly number[] {
+  const costOf = ({ keys, mean, flaw }: Choice): number => {
+    const moved = movement(previous, keys);
+    return flaw + PULL_TO_CENTRE * (mean - seat.centre) ** 2 + (isRestless && moved === 0 ? 4 : moved);
+  };
+  return choicesFor(seat, fretboard, harmony).reduce((best, choice) => (costOf(choice) < costOf(best) ? choice : best)).keys;
+}

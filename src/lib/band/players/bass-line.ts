@@ -1,0 +1,122 @@
+import { mod12 } from '@/lib/music/pitch';
+import type { Harmony } from '@/lib/music/played-bar';
+import { pick, seededRandom } from '@/lib/music/random';
+import type { Random } from '@/lib/music/random';
+import { scaleOf } from '../harmony/scale';
+import type { Placed } from '../rhythm/placing';
+import type { Scene } from '../scene';
+import type { Sound } from '../sounds';
+import { chooseTarget, scaleStep, strideTo, walkTo } from './walking';
+import type { Walk } from './walking';
+
+/** Where the line stood at the barline. */
+export interface Heading {
+  key: number | null;
+  /** The note that it was leading to. */
+  aim: number | null;
+  /** 1 is up and -1 is down. */
+  direction: number;
+}
+
+/** Riffs stand on roots in the octave from here, which leaves room for the octave above. */
+const LOWEST_RIFF_ROOT = 30;
+const HIGHEST_WALKING_KEY = 53;
+const TURNING_ROOM = 6;
+
+export function bassNoteOf({ root, bass }: Harmony): number {
+  return bass ?? root;
+}
+
+export function riffRoot(harmony: Harmony, { range }: Sound): number {
+  const lowest = Math.max(LOWEST_RIFF_ROOT, range[0]);
+  return lowest + mod12(bassNoteOf(harmony) - lowest);
+}
+
+/** Semitones above the root for the strokes that name a tone. Over a slash bass, the line stays on that note. */
+function riffInterval(stroke: string, { harmony }: Placed, { scale: { steps, tones } }: Walk): number {
+  if (stroke === '8') return 12;
+  if (bassNoteOf(harmony) !== harmony.root) return 0;
+  const hasFlatSeventh = tones.includes(10);
+  switch (stroke) {
+    case '3': return tones.includes(steps[2]) ? steps[2] : tones.includes(5) ? 5 : steps[4];
+    case '5': return steps[4];
+    case 'v': return steps[4] - 12;
+    case '6': return steps[5] === 9 && steps[4] === 7 ? 9 : hasFlatSeventh ? 10 : 12;
+    case '7': return hasFlatSeventh ? 10 : 12;
+    default: return 0;
+  }
+}
+
+/** Steps that arrive on `target`: from below, unless the line is well above it or the instrument ends. */
+function leadInto(walk: Walk, from: number, target: number, notes: number): number[] {
+  const direction = (from > target + 2 && notes === 1) || target - 2 * notes < walk.lowest ? 1 : -1;
+  const line = [walk.isChromatic ? target + direction : scaleStep(walk, target, direction)];
+  while (line.length < notes) line.unshift(scaleStep(walk, line[0], direction));
+  return line;
+}
+
+function runLength(placed: Placed[], index: number): number {
+  const { stroke, span } = placed[index];
+  let end = index + 1;
+  while (placed[end]?.stroke === stroke && placed[end].span === span) end++;
+  return end - index;
+}
+
+/** On a chord that goes on, a walking line may start the bar from its third or fifth. */
+function restingTone(harmony: Harmony, { scale, random }: Walk): number {
+  const tones = scale.tones.filter((tone) => tone === scale.steps[2] || tone === scale.steps[4]);
+  return harmony.bass ?? mod12(harmony.root + pick(random, [0, 0, ...tones]));
+}
+
+function turned(direction: number, key: number, { lowest, highest }: Walk): number {
+  return key > highest - TURNING_ROOM ? -1 : key < lowest + TURNING_ROOM ? 1 : direction;
+}
+
+/** A key for each hit. Every chord opens on its root or written bass, whatever the figure says. */
+export function bassLine(
+  scene: Scene, placed: Placed[], sound: Sound, heading: Heading, random: Random,
+): { keys: number[]; heading: Heading } {
+  const { bar, groove, spans, coming } = scene;
+  const [lowest, top] = sound.range;
+  const isWalking = placed.some(({ stroke }) => stroke === 'w') || String(groove.bass).includes('w');
+  const highest = isWalking ? Math.min(top, HIGHEST_WALKING_KEY) : top;
+  const keys: number[] = [];
+  let { aim, direction } = heading;
+
+  while (keys.length < placed.length) {
+    const index = keys.length;
+    const hit = placed[index];
+    const { harmony, span } = hit;
+    const scale = scaleOf(harmony, bar.key);
+    const walk: Walk = { root: harmony.root, scale, lowest, highest, isChromatic: groove.isLush === true, random };
+    const home = riffRoot(harmony, sound);
+    const from = keys[index - 1] ?? heading.key ?? home;
+    const isRoot = hit.isOpening || (index === 0 && harmony.bass !== null);
+    const stroke = isRoot ? (hit.stroke === '8' || hit.stroke === '7' ? '8' : 'R') : hit.stroke;
+
+    if (stroke === 'w' || stroke === 'a') {
+      const notes = runLength(placed, index);
+      const after = placed[index + notes]?.span ?? (span === spans[spans.length - 1] ? coming : null);
+      const goal = after?.harmony ?? harmony;
+      const isChanging = !!after?.harmony && after !== span && after.isChange;
+      if (isWalking) {
+        direction = turned(direction, from, walk);
+        aim = chooseTarget(walk, from, isChanging ? bassNoteOf(goal) : restingTone(harmony, walk), notes + 1, direction);
+        const turn = Math.floor(seededRandom(bar.barInPass, index)() * 100) + bar.pass;
+        keys.push(...(hit.end - hit.at > 1.2 ? strideTo : walkTo)(walk, from, aim, notes, turn));
+        direction = Math.sign(aim - from) || direction;
+      } else if (isChanging || notes > 1) keys.push(...leadInto(walk, from, riffRoot(goal, sound), notes));
+      else keys.push(home + riffInterval('5', hit, walk));
+    } else if (stroke === 'g') keys.push(from);
+    else if (isWalking && (stroke === 'R' || stroke === 'x')) {
+      const isAimRight = aim !== null && aim >= lowest && aim <= highest
+        && (isRoot ? mod12(aim) === bassNoteOf(harmony) : scale.tones.includes(mod12(aim - harmony.root)));
+      keys.push(aim !== null && isAimRight ? aim : chooseTarget(walk, from, bassNoteOf(harmony), 1, turned(direction, from, walk)));
+      aim = null;
+    } else {
+      const key = home + riffInterval(stroke, hit, walk);
+      keys.push(key < lowest ? key + 12 : key > top ? key - 12 : key);
+    }
+  }
+  return { keys, heading: { key: keys[keys.length - 1] ?? heading.key, aim, direction } };
+}
