@@ -32,5 +32,6 @@ function toggleLoop({ id, measures }: Song, loop: Loop | null): void {
 
 export function LoopButton({ song }: { song: Song }): ReactElement {
   const { loop } = useSongSettings(song);
-  return <IconButton icon="repeat" label="Loop" look={loop ? 'accent' : 'bare'} isOn={loop !== null} onPress={() => toggleLoop(song, loop)} />;
+  const look = loop ? 'accent' : 'bare';
+  return <IconButton icon="repeat" label="Loop" look={look} isOn={loop !== null} onPress={() => toggleLoop(song, loop)} />;
 }

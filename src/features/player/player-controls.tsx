@@ -38,7 +38,12 @@ export function PlayerControls({ song, recordControl }: { song: Song; recordCont
         <View style={styles.seat}><PlayButton songId={song.id} isLarge /></View>
         <Captioned caption="Record">{recordControl}</Captioned>
         <Captioned caption="Practice">
-          <IconButton icon="trending-up" label="Practice settings" look={hasSteps ? 'accent' : 'bare'} onPress={() => setIsPracticeOpen(true)} />
+          <IconButton
+            icon="trending-up"
+            label="Practice settings"
+            look={hasSteps ? 'accent' : 'bare'}
+            onPress={() => setIsPracticeOpen(true)}
+          />
         </Captioned>
       </View>
       <ScrollView contentContainerStyle={styles.settings}>

@@ -18,6 +18,8 @@ import { PlayButton, StopButton } from './transport';
 
 /** A flick carries the sheet as far as it would travel in this time. */
 const FLICK_SECONDS = 0.15;
+/** A browser follows the end of a mouse drag with a click, which must not count as a tap. */
+const CLICK_AFTER_DRAG_MS = 100;
 
 interface PlayerSheetProps {
   songId: string;
@@ -31,6 +33,7 @@ export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactE
   const { heights, maxWidth, bottom, isBesideChart } = useSheetLayout();
   const stop = useStore(sheetStop);
   const [isDragging, setIsDragging] = useState(false);
+  const hasJustDragged = useSharedValue(false);
   const restingHeight = heights[stop];
   const height = useSharedValue(restingHeight);
   const growth = useAnimatedStyle(() => ({ height: height.get() }));
@@ -48,11 +51,17 @@ export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactE
     .onEnd(({ translationY, velocityY }) => {
       sheetStop.set(nearestStop(heights, restingHeight - translationY - velocityY * FLICK_SECONDS));
       setIsDragging(false);
+      hasJustDragged.set(true);
+      setTimeout(() => hasJustDragged.set(false), CLICK_AFTER_DRAG_MS);
     });
 
   if (!song) return null;
   const isOpen = stop !== 'docked' || isDragging;
-  const surface = { backgroundColor: isOpen ? colors.page : colors.bar, borderColor: colors.hairline, boxShadow: `0 4px 22px ${colors.shadow}` };
+  const surface = {
+    backgroundColor: isOpen ? colors.page : colors.bar,
+    borderColor: colors.hairline,
+    boxShadow: `0 4px 22px ${colors.shadow}`,
+  };
 
   return (
     <View style={[styles.place, { bottom, alignItems: isBesideChart ? 'flex-end' : 'center' }]}>
@@ -62,7 +71,7 @@ export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactE
             <View style={[styles.handle, { backgroundColor: colors.track }]} />
             <Touchable
               label={isOpen ? 'Close player' : 'Open player'}
-              onPress={() => sheetStop.set(isOpen ? 'docked' : 'half')}
+              onPress={() => hasJustDragged.get() || sheetStop.set(isOpen ? 'docked' : 'half')}
               style={styles.toggle}>
               <View style={styles.readout}><Readout song={song} /></View>
               <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} tone="muted" />
@@ -81,7 +90,12 @@ export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactE
 const styles = StyleSheet.create({
   place: { position: 'absolute', left: DOCK.gap, right: DOCK.gap, pointerEvents: 'box-none' },
   sheet: { width: '100%', overflow: 'hidden', borderRadius: DOCK.miniPlayerHeight / 2, borderWidth: StyleSheet.hairlineWidth },
-  head: { height: DOCK.miniPlayerHeight - 2 * StyleSheet.hairlineWidth, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.sm },
+  head: {
+    height: DOCK.miniPlayerHeight - 2 * StyleSheet.hairlineWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: SPACE.sm,
+  },
   handle: { position: 'absolute', top: 3, left: '50%', width: 36, height: 4, marginLeft: -18, borderRadius: RADIUS.pill },
   toggle: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', paddingRight: SPACE.xs },
   readout: { flex: 1 },

@@ -16,6 +16,9 @@ import { useStore } from '@/lib/state/store';
 import { playhead, useSoundingTransposition } from './store';
 import { useSongSettings, useTempo } from './use-song-settings';
 
+/** Two lines have to fit the bar's fixed height. */
+const LARGEST_SCALE = 1.2;
+
 function passText(bar: PlayedBar | undefined, repeats: number): string {
   if (!bar) return repeats === 1 ? '1 pass' : `${repeats} passes`;
   return bar.kind === 'count-in' ? 'Count-in' : `Pass ${bar.pass + 1} of ${bar.passCount}`;
@@ -43,13 +46,19 @@ export function Readout({ song, showsTitle }: ReadoutProps): ReactElement {
   return (
     <View style={styles.row}>
       <View style={[styles.disc, { backgroundColor: colors.wash }]}>
-        <Text testID="player-key" variant={key.length > 2 ? 'button' : 'title'} tone="accent" maxFontSizeMultiplier={1}>{key}</Text>
+        <Text testID="player-key" variant={key.length > 2 ? 'button' : 'title'} tone="accent" maxFontSizeMultiplier={1}>
+          {key}
+        </Text>
       </View>
       <View style={styles.lines}>
-        <Text variant="row" isTabular numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>{showsTitle ? song.title : progress}</Text>
+        <Text variant="row" isTabular numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>
+          {showsTitle ? song.title : progress}
+        </Text>
         {nextKey && !showsTitle ? (
           <View style={[styles.notice, { backgroundColor: colors.accent }]}>
-            <Text role="status" variant="button" tone="onAccent" maxFontSizeMultiplier={LARGEST_SCALE}>Next key: {nextKey}</Text>
+            <Text role="status" variant="button" tone="onAccent" maxFontSizeMultiplier={LARGEST_SCALE}>
+              Next key: {nextKey}
+            </Text>
           </View>
         ) : (
           <View style={styles.detail}>
@@ -76,9 +85,6 @@ export function PassProgress({ songId }: { songId: string }): ReactElement {
     </View>
   );
 }
-
-/** Two lines have to fit the bar's fixed height. */
-const LARGEST_SCALE = 1.2;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },

@@ -15,7 +15,9 @@ export function StyleRow({ song }: { song: Song }): ReactElement {
   const { style, lockedStyle } = useSongSettings(song);
   return (
     <>
-      {lockedStyle && <Banner kind="warning" title={`${lockedStyle.name} is locked`} detail={`The band plays ${style.name} instead.`} />}
+      {lockedStyle && (
+        <Banner kind="warning" title={`${lockedStyle.name} is locked`} detail={`The band plays ${style.name} instead.`} />
+      )}
       <XStack alignItems="center" gap={SPACE.sm}>
         <Card flex={1} paddingVertical={0} paddingLeft={SPACE.lg}>
           <ActionRow

@@ -45,7 +45,12 @@ export function PracticeSheet({ song, isOpen, onClose }: PracticeSheetProps): Re
           <Stepper label="repeats in all" value={practice.repeats} min={1} max={MAX_REPEATS} onChange={setRepeats} />
         </SettingRow>
         {allKeysRepeats !== null && (
-          <ActionRow label="Go through all 12 keys" value={`${allKeysRepeats} repeats`} icon="sync" onPress={() => setRepeats(allKeysRepeats)} />
+          <ActionRow
+            label="Go through all 12 keys"
+            value={`${allKeysRepeats} repeats`}
+            icon="sync"
+            onPress={() => setRepeats(allKeysRepeats)}
+          />
         )}
       </SettingsCard>
     </Sheet>
@@ -57,7 +62,8 @@ function TempoSteps({ song }: { song: Song }): ReactElement {
   const { tempoStep, tempoEvery, tempoMax } = practice;
   const isOn = tempoStep > 0;
   const setStep = (step: number): void => setPractice(song.id, { tempoStep: step });
-  const ceiling = { value: tempoMax, min: MIN_TEMPO, max: MAX_TEMPO, onChange: (max: number) => setPractice(song.id, { tempoMax: max }) };
+  const setCeiling = (max: number): void => setPractice(song.id, { tempoMax: max });
+  const ceiling = { value: tempoMax, min: MIN_TEMPO, max: MAX_TEMPO, onChange: setCeiling };
   return (
     <SettingsCard title="Tempo" note={isOn ? tempoSummary(practice, practice.tempo ?? song.tempo) : undefined}>
       <SwitchRow label="Raise the tempo" isOn={isOn} onChange={(turnsOn) => setStep(turnsOn ? USUAL_TEMPO_STEP : 0)} />
