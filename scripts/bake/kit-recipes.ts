@@ -19,7 +19,7 @@ const STANDARD_KIT = 0;
 
 const STROKES: Record<Drum, StrokeRecipe> = {
   kick: { loudnessDb: -21, seconds: 0.5 },
-  sideStick: { loudnessDb: -28, seconds: 0.35 },
+  sideStick: { loudnessDb: -28, seconds: 0.22 },
   snare: { loudnessDb: -21, seconds: 0.7, hasSoftLayer: true },
   clap: { loudnessDb: -24, seconds: 0.5 },
   stir: { loudnessDb: -31, seconds: 1.6 },

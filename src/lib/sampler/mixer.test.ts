@@ -93,9 +93,9 @@ test('a stir lasts as long as its note, and other strokes ring out', () => {
   const stir = playDry('brush-kit', [{ key: DRUMS.stir[0], seconds: 4 }], 4.5);
   expect(levelDb(between(stir, 3.7, 4)) - levelDb(between(stir, 0.7, 1))).toBeCloseTo(0, -0.6);
   expect(peakOf(between(stir, 4.2, 4.5))).toBe(0);
-  expect(levelDb(between(playDry('jazz-kit', [{ key: DRUMS.ride[0], seconds: 0.05 }], 1), 0.8, 1))).toBeGreaterThan(
-    -60,
-  );
+  const [brief, long] = [0.05, 4].map((seconds) => playDry('jazz-kit', [{ key: DRUMS.ride[0], seconds }], 1));
+  expect(peakOf(between(brief, 0.8, 1))).toBeGreaterThan(0.001);
+  expect(bytes(brief).equals(bytes(long))).toBe(true);
 });
 
 describe('ties', () => {

@@ -9,7 +9,7 @@ import { addStrike, copyLane, createLane, type Lane, playLane, type Strike } fro
 import { levelGain, trimGain, velocityGain } from './levels';
 import { joinSend, joinSides, mixDown } from './master';
 import { BLOCK_FRAMES, copyRoom, createRoom, reverberate, type Room, ROOM_TAIL_FRAMES } from './room';
-import { BUSY_SEATS, isCountIn, SEAT_PARTS, seatsOf, SHARED_GAIN, stripsOf } from './seats';
+import { BUSY_SEATS, isCountIn, SEAT_PARTS, seatOf, stripsOf } from './seats';
 import { blendStrips, type Strip, tilt } from './strip';
 import { STROKES } from './strokes';
 import { fadeOut } from './voice';
@@ -84,14 +84,13 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
     const clip = bank.clip(soundId, key, velocity, detuneCents);
     if (!clip) return;
     const { releaseSeconds, trims } = bank.sound(soundId);
-    const seats = seatsOf(note);
     const trim = isCountIn(note) ? 1 : trimGain(trims[state.styleId]?.[part], state.tempo);
     const level = stroke ? levelGain(state.setup.drumLevels[stroke.group]) : 1;
     const strike: Strike = {
       soundId,
       key,
       clip,
-      gain: clip.zone.gain * velocityGain(velocity) * trim * level * (seats.length > 1 ? SHARED_GAIN : 1),
+      gain: clip.zone.gain * velocityGain(velocity) * trim * level,
       startFrame,
       releaseFrame: part === 'drums' && !stroke?.isHeld ? Infinity : Math.round(start + durationFrames),
       fadeFrames: Math.round(releaseSeconds * SAMPLE_RATE),
@@ -99,7 +98,7 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
       overlap: stroke?.overlap ?? 0,
       chokedKey: stroke?.chokedKey ?? null,
     };
-    for (const seat of seats) addStrike(state.lanes[seat], strike);
+    addStrike(state.lanes[seatOf(note)], strike);
   }
 
   /** Takes the buses through their strips and into `out`. */
@@ -125,7 +124,9 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
   /** Renders a stretch that lies within one block, and wholly inside or outside a glide. */
   function renderStretch(from: number, to: number, out: Int16Array, outIndex: number): void {
     for (let seat = 0; seat < SEAT_PARTS.length; seat++) {
-      playLane(state.lanes[seat], buses[seat].fill(0), state.frame - from, from, to);
+      const lane = state.lanes[seat];
+      const bus = buses[seat].fill(0);
+      if (lane.voices.length || lane.waiting.length) playLane(lane, bus, state.frame - from, from, to);
     }
     if (state.glideFramesLeft > 0) {
       for (let at = from; at < to; at++) {

@@ -14,7 +14,7 @@ export interface Strip {
 }
 
 /** The room is dark, so cymbals must send more for the same effect. */
-const FULL_ROOM_SENDS: Record<Part, number> = { chords: 0.26, layer: 0.26, bass: 0.26, drums: 0.38 };
+const FULL_ROOM_SENDS: Record<Part, number> = { chords: 0.17, layer: 0.17, bass: 0.17, drums: 0.25 };
 
 /** Each part's tone tilts about the middle of its spectrum, and gives back the loudness that either extreme adds. */
 const TILTS: Record<Part, { pivotHz: number; lowsDb: number; highsDb: number; excessDb: number }> = {
@@ -60,7 +60,7 @@ export function tilt(bus: Float32Array, from: number, to: number, part: Part, st
   for (let i = from; i < to; i++) {
     const sample = bus[i];
     // The tiny constant spares the processor denormal numbers in a rest.
-    low += pull * (sample - low) + 1e-9;
+    low += pull * (sample - low) + 1e-25;
     bus[i] = sample * highs + low * extraLows;
   }
   return low;

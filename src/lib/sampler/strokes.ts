@@ -3,8 +3,8 @@ import { type Drum, type DrumGroup, DRUMS } from '@/lib/band/drum-keys';
 /** How the mixer treats one key of a kit. */
 export interface Stroke {
   group: DrumGroup;
-  /** Where it stands in the kit, seen from the audience's seat. */
-  side: 'left' | 'middle' | 'right';
+  /** It stands to one side of the kick and the snare. */
+  isAside: boolean;
   /** How many earlier strokes ring on under a new one: metal does, while a stick damps a head. */
   overlap: number;
   chokedKey: number | null;
@@ -14,21 +14,7 @@ export interface Stroke {
   isVaried: boolean;
 }
 
-const MIDDLE: Drum[] = ['kick', 'snare', 'sideStick', 'clap', 'stir', 'midTom', 'mutedSurdo', 'openSurdo'];
-const LEFT: Drum[] = [
-  'ride',
-  'rideBell',
-  'lowTom',
-  'mutedConga',
-  'highConga',
-  'lowConga',
-  'cowbell',
-  'highAgogo',
-  'lowAgogo',
-  'tambourine',
-  'shortGuiro',
-  'longGuiro',
-];
+const ASIDE: Drum[] = ['ride', 'rideBell', 'crash', 'lowTom', 'tambourine', 'cowbell', 'shaker', 'cabasa', 'maracas'];
 const RINGING: Drum[] = ['ride', 'rideBell', 'crash', 'openTriangle', 'stir'];
 const VARIED: Drum[] = ['ride', 'closedHat', 'snare', 'shaker', 'cabasa', 'maracas', 'tambourine'];
 const CHOKES: Partial<Record<Drum, Drum>> = {
@@ -43,7 +29,7 @@ function strokeOf(drum: Drum): Stroke {
   const choked = CHOKES[drum];
   return {
     group: DRUMS[drum][1],
-    side: MIDDLE.includes(drum) ? 'middle' : LEFT.includes(drum) ? 'left' : 'right',
+    isAside: ASIDE.includes(drum),
     overlap: RINGING.includes(drum) ? 1 : 0,
     chokedKey: choked ? DRUMS[choked][0] : null,
     isHeld: drum === 'stir',
