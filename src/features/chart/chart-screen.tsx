@@ -9,6 +9,8 @@ import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/notices';
 import { Header, Screen } from '@/components/ui/screen';
 import { DOCK, SPACE, TOUCH_SIZE } from '@/constants/metrics';
+import { PlayerSheet } from '@/features/player/player-sheet';
+import { usePlayerClearance } from '@/features/player/sheet-layout';
 import { playerActions } from '@/features/player/store';
 import { feelOf } from '@/features/songs/describe';
 import { getSongSummary, useSong } from '@/features/songs/store';
@@ -52,7 +54,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
   const [isSharing, setIsSharing] = useState(false);
   const { isPhoneLandscape } = useWindowShape();
   const restingHeight = useRestingHeight();
-  const clearance = { bottom: 74, right: 0 };
+  const clearance = usePlayerClearance();
   const gestures = useMeasureGestures(song);
   const { picked } = gestures;
   useFocusEffect(useCallback(() => playerActions.prepare(id), [id]));
@@ -79,6 +81,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
         </View>
         <SongAids song={song} pickedMeasure={picked?.measure} />
       </View>
+      <PlayerSheet songId={id} recordControl={null} />
     </Screen>
   );
 }

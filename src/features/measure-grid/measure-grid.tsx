@@ -7,7 +7,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { usePreference } from '@/features/preferences/store';
 import { useColors } from '@/hooks/use-colors';
-import { fitSheet } from '@/lib/formats/lead-sheet/row-layout';
+import { fitSheet } from '@/lib/formats/lead-sheet/fit-sheet';
 import { planRows } from '@/lib/formats/lead-sheet/rows';
 import type { Cell, Row } from '@/lib/formats/lead-sheet/rows';
 import type { Key } from '@/lib/music/key';
@@ -20,7 +20,7 @@ import { MeasureRow, ROW_MARGIN } from './measure-row';
 import { reveal, useFollow } from './use-follow';
 
 const NOTHING_PLAYING = createStore<number | null>(null);
-const READING_SIZES = { minSize: 26, maxSize: 68 };
+const READING_SIZES = { minSize: 26, maxSize: 76 };
 const EDITING_SIZES = { minSize: 26, maxSize: 40 };
 const PAPER_PADDING = { paddingTop: SPACE.xs, paddingBottom: SPACE.md };
 const NO_ANCHORING = { disabled: true };

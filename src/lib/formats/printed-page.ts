@@ -4,9 +4,11 @@ import type { Chart } from '@/lib/music/song';
 import type { Notation } from './lead-sheet/chord-figure';
 import { pathsByInk, roundLength } from './lead-sheet/drawing';
 import type { Face, Ink, Run } from './lead-sheet/drawing';
+import { fitSheet } from './lead-sheet/fit-sheet';
+import type { Page } from './lead-sheet/fit-sheet';
 import { FONT_FAMILIES, TYPEFACES } from './lead-sheet/lettering';
-import { fitSheet, layOutRow } from './lead-sheet/row-layout';
-import type { Page, RowLayout } from './lead-sheet/row-layout';
+import { layOutRow } from './lead-sheet/row-layout';
+import type { RowLayout } from './lead-sheet/row-layout';
 import { planRows } from './lead-sheet/rows';
 import { escapeMarkup } from './markup';
 

@@ -14,8 +14,8 @@ export interface SheetStyle extends Notation {
   width: number;
   /** The size of a chord's root; every other length follows from it. */
   size: number;
-  /** The height of a row of plain chords, as a multiple of the size. */
-  staffHeight: number;
+  /** Spare height, shared out above each row. */
+  extraGap: number;
 }
 
 export interface PlacedMeasure {
@@ -33,10 +33,13 @@ export interface Staff extends Drawing {
   measures: PlacedMeasure[];
 }
 
+/** Lengths are multiples of the size. */
+export const STAFF_HEIGHT = 1.45;
+const BASS_CLEARANCE = 0.12;
 const LEFT_PADDING = 0.1;
 const RIGHT_PADDING = 0.05;
 /** Barlines stay in columns unless a measure's chords would shrink below this share of their size. */
-const SHRINK_BEFORE_WIDENING = 0.88;
+const SHRINK_BEFORE_WIDENING = 0.85;
 const WIDEST_IN_COLUMNS = 2.2;
 
 /** Crowded measures take width from the others, which stay equal. */
@@ -64,7 +67,7 @@ function drawSimile({ cell, x, width, room }: PlacedMeasure, straddles: boolean,
 export function layOutStaff({ cells, indent }: Row, style: SheetStyle): Staff {
   const { size } = style;
   const descent = descentOf(cells.flatMap(({ measure }) => measure.chords));
-  const height = Math.max(style.staffHeight, FIGURE_ASCENT + descent + (style.staffHeight - 1) / 3) * size;
+  const height = Math.max(STAFF_HEIGHT, FIGURE_ASCENT + descent + BASS_CLEARANCE) * size;
   const baseline = (height + (FIGURE_ASCENT - descent - 0.04) * size) / 2;
 
   const frames = cells.map((cell, place) => {
