@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { DOCK, SPACE } from '@/constants/metrics';
+import { MiniPlayer } from '@/features/player/mini-player';
 import { usePlayerStatus } from '@/features/player/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
 
@@ -37,7 +38,7 @@ export function Dock({ tabBar }: { tabBar?: ReactNode }): ReactElement | null {
   const slot = [styles.slot, isPhoneLandscape && styles.shared];
   return (
     <View style={[styles.dock, isPhoneLandscape && styles.sideBySide, { bottom: bottom + DOCK.gap, left: side, right: side }]}>
-      {isPlaying && <View style={slot}>{/*MINI*/}</View>}
+      {isPlaying && <View style={slot}><MiniPlayer /></View>}
       {tabBar && <View style={slot}>{tabBar}</View>}
     </View>
   );
