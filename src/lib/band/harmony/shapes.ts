@@ -30,7 +30,7 @@ export function definingTones(qualityId: string, voices: number): number[] {
   const tones = chordTones(qualityId).defining.map(mod12);
   const { degrees, family } = qualityOf(qualityId);
   const needsRoot = degrees.length <= 2 || family === 'diminished';
-  return needsRoot && tones.length < voices ? [0, ...tones] : tones;
+  return needsRoot && tones.length < Math.min(4, voices) ? [0, ...tones] : tones;
 }
 
 /** Tones that may fill the remaining voices, each with its flaw. */

@@ -6,7 +6,7 @@ import { scaleOf } from '../harmony/scale';
 import type { Placed } from '../rhythm/placing';
 import type { Scene } from '../scene';
 import type { Sound } from '../sounds';
-import { chooseTarget, scaleStep, strideTo, walkTo } from './walking';
+import { chooseTarget, isInScale, scaleStep, strideTo, walkTo } from './walking';
 import type { Walk } from './walking';
 
 /** Where the line stood at the barline. */
@@ -47,8 +47,9 @@ function riffInterval(stroke: string, { harmony }: Placed, { scale: { steps, ton
   }
 }
 
-/** Steps that arrive on `target`: from below, unless the line is well above it or the instrument ends. */
+/** Steps that arrive on `target`: from below where there is room, and by way of its fifth from far above. */
 function leadInto(walk: Walk, from: number, target: number, notes: number): number[] {
+  if (notes === 1 && from > target + 9 && isInScale(walk, target + 7)) return [target + 7];
   const direction = (from > target + 2 && notes === 1) || target - 2 * notes < walk.lowest ? 1 : -1;
   const line = [walk.isChromatic ? target + direction : scaleStep(walk, target, direction)];
   while (line.length < notes) line.unshift(scaleStep(walk, line[0], direction));
@@ -80,6 +81,8 @@ export function bassLine(
   const [lowest, top] = sound.range;
   const isWalking = placed.some(({ stroke }) => stroke === 'w') || String(groove.bass).includes('w');
   const highest = isWalking ? Math.min(top, HIGHEST_WALKING_KEY) : top;
+  // Low in one chorus and higher in the next, the line takes another way through the same changes.
+  const middle = bar.pass % 2 === 0 ? 36 : 43;
   const keys: number[] = [];
   let { aim, direction } = heading;
 
@@ -88,7 +91,7 @@ export function bassLine(
     const hit = placed[index];
     const { harmony, span } = hit;
     const scale = scaleOf(harmony, bar.key);
-    const walk: Walk = { root: harmony.root, scale, lowest, highest, isChromatic: groove.isLush === true, random };
+    const walk: Walk = { root: harmony.root, scale, lowest, highest, middle, isChromatic: groove.isLush === true, random };
     const home = riffRoot(harmony, sound);
     const from = keys[index - 1] ?? heading.key ?? home;
     const isRoot = hit.isOpening || (index === 0 && harmony.bass !== null);

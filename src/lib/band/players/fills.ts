@@ -20,7 +20,7 @@ const FILLS: Record<FillKind, { short: string[]; long: string[] }> = {
   sixteenths: { short: ['ssss', 's.hl', 'sgsl'], long: ['ssss hhll', 's.ss h.ll', '.sgs hmlk', 'sgks .hll'] },
   latin: { short: ['tb', '.t', 't.tt'], long: ['.t tb', 'tttt t.', 'tb .t', 't.tt bb'] },
   soft: { short: ['gm', '.h', 'hl'], long: ['.g hl', 'gh ml', 'r. ml', '.h .l'] },
-  march: { short: ['gggs', 'gs', 'ss'], long: ['gggg sk', 's.gg sk', 'gs .s', 'gggs .k'] },
+  march: { short: ['ggsl', 'hl', 'sk'], long: ['gggg sl', 's.gg hk', 'gs .l', 'gggs .k'] },
 };
 
 const FILL_DRUMS: Record<string, [Drum, level: number]> = {

@@ -8,6 +8,8 @@ export interface Walk {
   scale: ChordScale;
   lowest: number;
   highest: number;
+  /** The key that it tends towards. */
+  middle: number;
   isChromatic: boolean;
   random: Random;
 }
@@ -24,7 +26,7 @@ function leapFlaw(from: number, to: number): number {
   return LEAP_FLAWS[Math.abs(to - from)] ?? 12;
 }
 
-function isInScale({ root, scale }: Pick<Walk, 'root' | 'scale'>, key: number): boolean {
+export function isInScale({ root, scale }: Pick<Walk, 'root' | 'scale'>, key: number): boolean {
   return scale.steps.includes(mod12(key - root));
 }
 
@@ -40,14 +42,13 @@ export function scaleStep(walk: Pick<Walk, 'root' | 'scale'>, key: number, direc
 
 /** The octave of the next chord's note that carries the line on in its direction, by about a step a note. */
 export function chooseTarget(walk: Walk, from: number, pitchClass: number, notes: number, direction: number): number {
-  const { lowest, highest, random } = walk;
+  const { lowest, highest, middle, random } = walk;
   const ideal = from + direction * notes * 1.6;
-  const middle = (lowest + highest) / 2 - 2;
   let best = from;
   let bestFlaw = Infinity;
   for (let key = lowest + mod12(pitchClass - lowest); key <= highest; key += 12) {
     const isOutOfReach = Math.abs(key - from) > 5 + notes * 2;
-    const flaw = Math.abs(key - ideal) + 0.5 * Math.abs(key - middle) + random() * 5 + (isOutOfReach ? 12 : 0);
+    const flaw = Math.abs(key - ideal) + 0.6 * Math.abs(key - middle) + random() * 5 + (isOutOfReach ? 12 : 0);
     if (flaw < bestFlaw) [best, bestFlaw] = [key, flaw];
   }
   return best;
@@ -87,7 +88,7 @@ function choosePassing(walk: Walk, before: number, from: number, approach: numbe
     const flaw = leapFlaw(from, key) + 0.25 * Math.abs(key - ideal) + walk.random() * 2.4
       + (isTone ? 0 : isLeavingPassingTone ? 1.5 : 0.4)
       + (isLeavingPassingTone && !isStep ? 3 : 0)
-      + (key === before ? 1.5 : 0)
+      + (key === before ? 2.2 : 0)
       + (key === target ? 1 : 0)
       + (notesLeft > 0 ? 0 : leapFlaw(key, approach) + (isTone || Math.abs(key - approach) <= 2 ? 0 : 4));
     if (flaw < bestFlaw) [best, bestFlaw] = [key, flaw];

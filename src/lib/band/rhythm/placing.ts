@@ -40,7 +40,7 @@ function spanFor(scene: Scene, hit: Hit, nextAt: number, duty: Duty): Span {
   const isMarked = hit.overhang !== undefined;
   const isLeading = duty === 'within-the-chord' && target - hit.at <= 0.5 && nextAt > target + SLACK && target < scene.pulses;
   const isOnChange = own.isChange && hit.at < own.start + SLACK;
-  if (!(isMarked || isLeading) || isOnChange || Math.abs(own.end - target) > SLACK) return own;
+  if (!(isMarked || isLeading) || !own.harmony || isOnChange || Math.abs(own.end - target) > SLACK) return own;
   const ahead = spanAt(scene, target);
   return ahead?.harmony && (ahead !== scene.coming || !scene.isLastBar) ? ahead : own;
 }

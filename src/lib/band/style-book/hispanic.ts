@@ -54,7 +54,10 @@ export const HISPANIC: StyleEntry[] = [
       drums: { claves: reversed(SON_CLAVE), closedHat: reversed(CASCARA), midTom: '.. .. .. s.', kick: '.. .s .. o.' },
       hands: { ...MARTILLO, claves: reversed(SON_CLAVE), maracas: 'xs ss xs ss' },
     },
-    lift: { hands: { ...CONGA_TUMBAO, claves: reversed(SON_CLAVE), cowbell: 'x. ss x. ss | x. s. x. ss' } },
+    lift: {
+      drums: { claves: reversed(SON_CLAVE), cowbell: reversed(MAMBO_BELL), midTom: '.. .. .. ss', kick: '.. .s .. o.' },
+      hands: { ...CONGA_TUMBAO, claves: reversed(SON_CLAVE), cowbell: 'x. ss x. ss | x. s. x. ss' },
+    },
   },
   {
     name: 'Tango', tempo: 120, sounds: ['accordion', 'upright-bass', 'brush-kit'],

@@ -120,6 +120,6 @@ export const POP_ROCK: StyleEntry[] = [
       hands: { shaker: 'so xo so xo', lowConga: 's. .. o. ..', tambourine: '.. .. .. s.' },
       inThree: { ...BALLAD_IN_THREE, bass: 'R- -- -- | v- -- --' },
     },
-    lift: { chords: 'x- xu -u xu', hands: { shaker: 'xs xs xs xs', lowConga: 'x. .s x. ..', tambourine: '.. x. .. x.' } },
+    lift: { chords: 'x- xu -u xu', hands: { shaker: 'so xo so xo', lowConga: 's. .o o. ..', tambourine: '.. s. .. s.' } },
   },
 ];
