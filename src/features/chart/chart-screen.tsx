@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/notices';
 import { Header, Screen } from '@/components/ui/screen';
 import { DOCK, SPACE, TOUCH_SIZE } from '@/constants/metrics';
+import { ExportSheet } from '@/features/export/export-sheet';
 import { PlayerSheet } from '@/features/player/player-sheet';
 import { usePlayerClearance } from '@/features/player/sheet-layout';
 import { playerActions } from '@/features/player/store';
@@ -82,6 +83,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
         <SongAids song={song} pickedMeasure={picked?.measure} />
       </View>
       <PlayerSheet songId={id} recordControl={null} />
+      <ExportSheet songId={id} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Screen>
   );
 }
