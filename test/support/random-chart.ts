@@ -53,7 +53,7 @@ export function randomCommands(random: Random, { chart }: Desk): Command[] {
   const measure = below(random, chart.measures.length + 1);
   const point: Command = { type: 'point', cursor: { measure, beat: 1 + below(random, 10) / 2 } };
   const sign: Command = { type: 'sign', sign: randomSign(random) };
-  const select: Command[] = [{ type: 'select', measure }, { type: 'point', cursor: { measure: measure + below(random, 4), beat: 1 } }];
+  const select: Command[] = [{ type: 'select', measure }, { type: 'touch', cursor: { measure: measure + below(random, 4), beat: 1 } }];
   const barKeys = ['insert-before', 'insert-after', 'copy', 'cut', 'paste', 'duplicate', 'clear', 'delete'] as const;
   const otherKeys = ['bass', 'bass-alone', 'no-chord', 'slash', 'same-bar', 'erase', 'next-bar', 'toggle-selection'] as const;
   const rare: Command[][] = [

@@ -1,3 +1,4 @@
+import { draftRecords } from '@/features/editor/drafts';
 import { packRecords } from '@/features/packs/store';
 import { playlistRecords } from '@/features/playlists/store';
 import { practiceRecords } from '@/features/practice/store';
@@ -13,4 +14,5 @@ export const RECORD_LOADERS: (() => Promise<unknown>)[] = [
   practiceRecords.load,
   loadSongs,
   playlistRecords.load,
+  draftRecords.load,
 ];

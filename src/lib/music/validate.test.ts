@@ -14,9 +14,13 @@ const SIGNS = {
   j: { jump: { from: 'D.C.', to: 'coda' } },
 };
 
-function faultyBars(form) {
+function chartOf(form) {
   const measures = form.split(' ').map((bar) => Object.assign({ chords: [] }, ...[...bar].map((sign) => SIGNS[sign])));
-  return validateChart({ ...CHART, measures }).map(({ place }) => place + 1);
+  return { ...CHART, measures };
+}
+
+function faultyBars(form, openedForm = '.') {
+  return validateChart(chartOf(form), chartOf(openedForm)).map(({ place }) => place + 1);
 }
 
 test.each([
@@ -46,4 +50,9 @@ test('a title, a playable tempo and a bar are required', () => {
 
 test('every blank form can be saved', () => {
   expect(BLANK_FORMS.flatMap(({ id }) => validateChart({ ...CHART, measures: blankMeasures(id) }))).toEqual([]);
+});
+
+test('a song may keep the oddities that it came with, but not a lone ending 2 or a repeat with no start at all', () => {
+  expect(faultyBars('% { } } t', '% { } }')).toEqual([5]);
+  expect(faultyBars('} 2', '} 2')).toEqual([1, 2]);
 });

@@ -17,6 +17,9 @@ function fieldProblems({ title, tempo, measures }: Chart): Problem[] {
   return rules.filter(([isBroken]) => isBroken).map(([, place, message]) => ({ place, message }));
 }
 
+const NO_REPEAT_START = 'This repeat end needs a repeat start before it.';
+const NO_FIRST_ENDING = 'Ending 2 needs an ending 1 before it.';
+
 function repeatProblems(measures: readonly Measure[]): Problem[] {
   const problems: Problem[] = [];
   let isOpen = false;
@@ -26,9 +29,11 @@ function repeatProblems(measures: readonly Measure[]): Problem[] {
     if (repeatStart) hasStart = true;
     // A later ending may close the same repeat again.
     if (repeatStart || (ending && hasStart)) isOpen = true;
-    if (repeatEnd && !isOpen) problems.push({ place, message: 'This repeat end needs a repeat start before it.' });
+    if (repeatEnd && !isOpen) {
+      problems.push({ place, message: hasStart ? 'This repeat end needs a repeat start of its own.' : NO_REPEAT_START });
+    }
     if (repeatEnd) isOpen = false;
-    if (ending === 2 && !hasFirstEnding) problems.push({ place, message: 'Ending 2 needs an ending 1 before it.' });
+    if (ending === 2 && !hasFirstEnding) problems.push({ place, message: NO_FIRST_ENDING });
     if (ending === 1 || ending === 2) hasFirstEnding = ending === 1;
     if (repeatBar && place < repeatBar) problems.push({ place, message: 'This sign has no earlier bars to repeat.' });
   });
@@ -52,8 +57,17 @@ function codaProblems(measures: readonly Measure[]): Problem[] {
   });
 }
 
-/** What keeps a chart from being saved: the fields first, then the measures in order. */
-export function validateChart(chart: Chart): Problem[] {
-  const inMeasures = [...repeatProblems(chart.measures), ...codaProblems(chart.measures)];
-  return [...fieldProblems(chart), ...inMeasures.sort((a, b) => Number(a.place) - Number(b.place))];
+function measureProblems(measures: readonly Measure[]): Problem[] {
+  return [...repeatProblems(measures), ...codaProblems(measures)].sort((a, b) => Number(a.place) - Number(b.place));
+}
+
+/**
+ * What keeps a chart from being saved: the fields first, then the measures in order. Forum charts bend the finer
+ * rules and still play, so a song is not held to one that it broke when it was `opened`.
+ */
+export function validateChart(chart: Chart, opened?: Chart): Problem[] {
+  const inherited = new Set(measureProblems(opened?.measures ?? []).map(({ message }) => message));
+  const counts = ({ message }: Problem): boolean =>
+    message === NO_REPEAT_START || message === NO_FIRST_ENDING || !inherited.has(message);
+  return [...fieldProblems(chart), ...measureProblems(chart.measures).filter(counts)];
 }

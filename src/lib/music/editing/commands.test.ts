@@ -8,13 +8,14 @@ import { noteKeys } from './note-keys';
 
 const BLANK = { title: 'Tune', composer: '', styleId: 'medium-swing', keyRoot: 'C', keyMode: 'major', tempo: 120, timeSig: '4/4' };
 
-/** `Dm7` is a root and a quality, `E` after `bass` is one note, `@2:3` points at bar 2, beat 3, and `[2` starts a selection. */
+/** `Dm7` is a root and a quality, `@2:3` is bar 2, beat 3, `^2:3` a touch there, `[2` a long press. */
 function commandsOf(word) {
   if (typeof word !== 'string') return [word];
   const [, root, quality] = /^([A-G][b#]?)(.*)$/.exec(word) ?? [];
   if (root) return [{ type: 'note', note: root }, ...(quality ? [{ type: 'quality', quality: qualityFromText(quality).id }] : [])];
   const [measure, beat = 1] = word.slice(1).split(':').map(Number);
   if (word[0] === '@') return [{ type: 'point', cursor: { measure: measure - 1, beat } }];
+  if (word[0] === '^') return [{ type: 'touch', cursor: { measure: measure - 1, beat } }];
   if (word[0] === '[') return [{ type: 'select', measure: measure - 1 }];
   if (word[0] === '%') return [{ type: 'repeat-bar', bars: word.length }];
   return [word === '<' || word === '>' ? { type: 'step', direction: word === '<' ? -1 : 1 } : { type: word }];
@@ -49,6 +50,8 @@ test.each([
   ['Dm7 same-bar G7 @1 Em7 A7 Dmaj', 'E-7 A7@3|D'],
   ['Dm7 same-bar G7 Cmaj erase erase', 'D-7|'],
   ['Cmaj % erase', 'C|'],
+  ['Cmaj Dm7 ^1:3 F7', 'F7|D-7'],
+  ['Cmaj Dm7 ^1:3 ^1:3 F7', 'C F7@3|D-7'],
 ])('%s writes %s', (keys, bars) => {
   expect(edit({}, keys).bars).toBe(bars);
 });
@@ -89,30 +92,30 @@ test('an imported bar keeps its fifth chord through an edit', () => {
 
 describe('selected bars', () => {
   test.each([
-    ['[2 @3 delete', 'C7|F7'],
-    ['[3 @2 duplicate', 'C7|D7|E7|D7|E7|F7'],
-    ['[1 @2 copy @4 paste', 'C7|D7|E7|C7|D7|F7'],
-    ['[1 @2 copy [3 @4 paste', 'C7|D7|C7|D7'],
+    ['[2 ^3 delete', 'C7|F7'],
+    ['[3 ^2 duplicate', 'C7|D7|E7|D7|E7|F7'],
+    ['[1 ^2 copy @4 paste', 'C7|D7|E7|C7|D7|F7'],
+    ['[1 ^2 copy [3 ^4 paste', 'C7|D7|C7|D7'],
     ['[1 cut @4 paste', 'D7|E7|F7|C7'],
-    ['[2 @3 erase', 'C7|||F7'],
-    ['[2 @4 %', 'C7|%|%|%'],
-    ['[2 @3 insert-after', 'C7|D7|E7||F7'],
+    ['[2 ^3 erase', 'C7|||F7'],
+    ['[2 ^4 %', 'C7|%|%|%'],
+    ['[2 ^3 insert-after', 'C7|D7|E7||F7'],
     ['select-all delete', ''],
   ])('%s leaves %s and dismisses the selection', (keys, bars) => {
     expect(edit({}, 'C7 D7 E7 F7', keys)).toMatchObject({ bars, selection: null });
   });
 
   test('the cursor stays when a key dismisses them', () => {
-    expect(edit({}, 'C7 D7 E7 F7 [2 @4 copy').cursor).toEqual({ measure: 1, beat: 1 });
+    expect(edit({}, 'C7 D7 E7 F7 [2 ^4 copy').cursor).toEqual({ measure: 1, beat: 1 });
   });
 
   test('one repeat sign encloses them', () => {
-    const { measures } = edit({}, 'C7 D7 E7 F7 [2 @3', sign('repeatStart'));
+    const { measures } = edit({}, 'C7 D7 E7 F7 [2 ^3', sign('repeatStart'));
     expect([placesOf(measures, 'repeatStart'), placesOf(measures, 'repeatEnd')]).toEqual([[2], [3]]);
   });
 
   test('pasting fills a blank form without bringing signs along', () => {
-    const { bars, measures } = edit({ measures: blankMeasures('aaba') }, 'C7 D7 [1 @2 copy @19 paste');
+    const { bars, measures } = edit({ measures: blankMeasures('aaba') }, 'C7 D7 [1 ^2 copy @19 paste');
     expect(bars.split('|').slice(17, 21)).toEqual(['', 'C7', 'D7', '']);
     expect([measures.length, placesOf(measures, 'repeatStart')]).toEqual([26, [1]]);
   });

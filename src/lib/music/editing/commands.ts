@@ -3,7 +3,7 @@ import type { BlankFormId } from '../blank-forms';
 import type { Key } from '../key';
 import type { Meter } from '../meter';
 import type { NoteName } from '../pitch';
-import { barStart, placeCursor, rangeOf, stepCursor } from './desk';
+import { barStart, placeCursor, rangeOf, stepCursor, touchedPlace } from './desk';
 import type { Cursor, Desk } from './desk';
 import { setDetails, setKey } from './details';
 import type { Details } from './details';
@@ -23,7 +23,7 @@ export type Command =
   | { type: 'repeat-bar'; bars: 1 | 2 }
   | { type: 'bass' | 'bass-alone' | 'no-chord' | 'slash' | 'alternates' | 'same-bar' | 'erase' }
   | { type: 'step'; direction: 1 | -1 }
-  | { type: 'point'; cursor: Cursor }
+  | { type: 'point' | 'touch'; cursor: Cursor }
   | { type: 'select'; measure: number }
   | { type: 'next-bar' | 'toggle-selection' | 'select-all' | 'dismiss' }
   | { type: 'insert-before' | 'insert-after' | 'copy' | 'cut' | 'paste' | 'duplicate' | 'clear' | 'delete' }
@@ -89,7 +89,10 @@ function run(desk: Desk, command: Command, before: Desk): Desk {
     case 'next-bar':
       return { ...desk, cursor: barStart(cursor.measure + 1) };
     case 'point':
-      return desk.selection ? select(desk, desk.selection.anchor, command.cursor.measure) : { ...desk, cursor: command.cursor };
+      return { ...desk, cursor: command.cursor };
+    case 'touch':
+      if (desk.selection) return select(desk, desk.selection.anchor, command.cursor.measure);
+      return { ...desk, cursor: touchedPlace(desk, command.cursor) };
     case 'select':
       return select({ ...desk, cursor: barStart(command.measure) }, command.measure, command.measure);
     case 'toggle-selection':

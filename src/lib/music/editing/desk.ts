@@ -61,6 +61,13 @@ export function placeCursor(desk: Desk, cursor: Cursor): Desk {
   return { ...desk, cursor: { measure, beat } };
 }
 
+/** A finger is wider than a beat, so a first touch on a bar means the symbol under it, and only a second means the beat. */
+export function touchedPlace(desk: Desk, touch: Cursor): Cursor {
+  if (touch.measure === desk.cursor.measure) return touch;
+  const begun = slotsIn(desk, touch.measure).filter(({ beat }) => beat < touch.beat + 1);
+  return { measure: touch.measure, beat: begun[begun.length - 1]?.beat ?? 1 };
+}
+
 export function stepCursor(desk: Desk, direction: 1 | -1): Desk {
   const { measure, beat } = desk.cursor;
   const stops = stopsIn(desk, measure);

@@ -1,6 +1,6 @@
 import { keySignature, transposeKey, transposeNote } from '../key';
 import type { Key } from '../key';
-import { mod12, pitchClassOf, spellPitch } from '../pitch';
+import { mod12, spellPitch } from '../pitch';
 import type { NoteName, Spelling } from '../pitch';
 
 export interface NoteKey {
@@ -8,7 +8,6 @@ export interface NoteKey {
   shown: NoteName;
   /** As the song stores it. */
   concert: NoteName;
-  isInScale: boolean;
 }
 
 /** The twelve names along the line of fifths that suit a key: from ♭2 to ♯4 in major, and to the leading note in minor. */
@@ -29,12 +28,10 @@ const RESPELLED: Partial<Record<NoteName, NoteName>> = {
  */
 export function noteKeys(key: Key, hornSemitones: number, isRespelled: boolean): NoteKey[] {
   const shownKey = transposeKey(key, hornSemitones);
-  const majorTonic = pitchClassOf(key.root) + (key.mode === 'minor' ? 3 : 0);
   return Array.from({ length: 12 }, (_, shownPitch) => {
     const pitch = mod12(shownPitch - hornSemitones);
     const usual = spellPitch(pitch, spellingIn(key, pitch));
     const concert = isRespelled && hornSemitones === 0 ? (RESPELLED[usual] ?? usual) : usual;
-    const isInScale = [0, 2, 4, 5, 7, 9, 11].includes(mod12(pitch - majorTonic));
-    return { shown: transposeNote(concert, hornSemitones, shownKey), concert, isInScale };
+    return { shown: transposeNote(concert, hornSemitones, shownKey), concert };
   });
 }

@@ -12,7 +12,7 @@ export const REPEAT_COUNTS = [2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12, 16, 24, 32];
 const OPENING_SIGNS: readonly SignName[] = ['sectionMark', 'repeatStart', 'doubleBarStart', 'ending', 'segno', 'coda', 'texts'];
 
 /** An opening sign belongs to the first bar of a range, and a closing sign to the last one that the song has. */
-export function signPlace(chart: Chart, { start, end }: MeasureRange, name: SignName): number {
+function signPlace(chart: Chart, { start, end }: MeasureRange, name: SignName): number {
   return OPENING_SIGNS.includes(name) ? start : Math.max(0, Math.min(end, chart.measures.length - 1));
 }
 
