@@ -5,14 +5,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { XStack, YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
-import { SettingsCard } from '@/components/ui/card';
+import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { Icon } from '@/components/ui/icon';
 import { ScrollBody } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { ActionRow } from '@/components/ui/setting-row';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
-import { SPACE } from '@/constants/metrics';
+import { Touchable } from '@/components/ui/touchable';
+import { RADIUS, SPACE } from '@/constants/metrics';
 import { usePreference } from '@/features/preferences/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import { styleOf } from '@/lib/band/styles';
@@ -115,9 +116,12 @@ export function DetailsForm({ chart, isNew, problems, send, onDone }: DetailsFor
         <XStack gap={SPACE.md}>
           <YStack flex={1} minWidth={0}>
             <Field label="Style">
-              <SettingsCard>
-                <ActionRow label="Style" value={style.name} endIcon="chevron-forward" onPress={() => setIsPickingStyle(true)} />
-              </SettingsCard>
+              <Touchable label={`Style: ${style.name}`} onPress={() => setIsPickingStyle(true)}>
+                <Card flexDirection="row" alignItems="center" minHeight={46} borderRadius={RADIUS.input}>
+                  <Text flex={1} numberOfLines={1}>{style.name}</Text>
+                  <Icon name="chevron-forward" tone="muted" size="small" />
+                </Card>
+              </Touchable>
             </Field>
           </YStack>
           <YStack width={96}>

@@ -6,7 +6,7 @@ export const BLANK_FORMS = [
   { id: 'free', name: 'Free', description: 'Four bars that grow as you type' },
   { id: '12-bar', name: '12-bar', description: 'Three rows, as in a blues' },
   { id: '16-bar', name: '16-bar', description: 'Sections A and B, eight bars each' },
-  { id: 'aaba', name: 'AABA', description: '32 bars: A with two endings, the bridge, the last A' },
+  { id: 'aaba', name: 'AABA', description: '32 bars, with two endings' },
 ] as const;
 
 export type BlankFormId = (typeof BLANK_FORMS)[number]['id'];

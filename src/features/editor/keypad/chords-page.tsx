@@ -33,7 +33,7 @@ function NoteKey({ shown, concert, isOn, send }: NoteKeyProps): ReactElement {
       label={withMusicSigns(shown)}
       look="note"
       isOn={isOn}
-      picture={(color) => <ChordSymbol slot={slot} size={KEY_SYMBOL_SIZE + 3} color={color} />}
+      picture={(color) => <ChordSymbol slot={slot} size={KEY_SYMBOL_SIZE} color={color} />}
       onPress={() => send({ type: 'note', note: concert })}
     />
   );
@@ -97,7 +97,7 @@ export function ChordRows({ isBass, isAlternate, send, setPage }: ChordRowsProps
         <Key label="No chord" text="N.C." onPress={() => send({ type: 'no-chord' })} />
         <Key
           label="Repeat the previous bar"
-          picture={(color) => <SignSymbol name="simile" size={KEY_SYMBOL_SIZE + 6} color={color} />}
+          picture={(color) => <SignSymbol name="simile" size={KEY_SYMBOL_SIZE} color={color} />}
           onPress={() => send({ type: 'repeat-bar', bars: 1 })}
         />
         <Key label="Same bar" icon="add" caption="Same bar" look="tool" span={1.5} onPress={() => send({ type: 'same-bar' })} />

@@ -9,7 +9,7 @@ import { RADIUS, TYPE } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
 
 /** The size of a chord's root on a key. */
-export const KEY_SYMBOL_SIZE = 23;
+export const KEY_SYMBOL_SIZE = 26;
 /** A key cannot grow, so its words follow large system text only a little. */
 const KEY_FONT_SCALE = 1.15;
 

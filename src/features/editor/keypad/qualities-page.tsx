@@ -50,7 +50,7 @@ export function QualitiesPage({ send, setPage }: PageProps): ReactElement {
         <Key label="Bass note alone" text="/E" caption="Bass only" onPress={finish({ type: 'bass-alone' })} />
         <Key
           label="Repeat the previous two bars"
-          picture={(color) => <SignSymbol name="doubleSimile" size={KEY_SYMBOL_SIZE + 6} color={color} />}
+          picture={(color) => <SignSymbol name="doubleSimile" size={KEY_SYMBOL_SIZE} color={color} />}
           caption="Two bars"
           onPress={finish({ type: 'repeat-bar', bars: 2 })}
         />
