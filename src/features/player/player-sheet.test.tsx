@@ -65,7 +65,7 @@ test('check 7: the tempo reads 100, 105, 110, 110 and is back at 100 after the s
   await press('Close');
   await press('Play');
   expect(await watchToEnd(() => screen.queryByText(/BPM · (Pass|Count)/)?.props.children)).toEqual([
-    '100 BPM · Count-in', '100 BPM · Pass 1 of 4', '105 BPM · Pass 2 of 4', '110 BPM · Pass 3 of 4', '110 BPM · Pass 4 of 4',
+    '100 BPM · Count-in', '100 BPM · Pass 1/4', '105 BPM · Pass 2/4', '110 BPM · Pass 3/4', '110 BPM · Pass 4/4',
   ]);
   expect(screen.getByText('100 BPM · 4 passes')).toBeTruthy();
   expect(getSong(song.id).tempo).toBe(100);

@@ -30,7 +30,7 @@ interface PlayerSheetProps {
 export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactElement | null {
   const song = useSong(songId);
   const colors = useColors();
-  const { heights, maxWidth, bottom, isBesideChart } = useSheetLayout();
+  const { heights, maxWidth, bottom, isBesideChart, isNarrow } = useSheetLayout();
   const stop = useStore(sheetStop);
   const [isDragging, setIsDragging] = useState(false);
   const hasJustDragged = useSharedValue(false);
@@ -74,7 +74,7 @@ export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactE
               onPress={() => hasJustDragged.get() || sheetStop.set(isOpen ? 'docked' : 'half')}
               style={styles.toggle}>
               <View style={styles.readout}><Readout song={song} /></View>
-              <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} tone="muted" />
+              {(isOpen || !isNarrow) && <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} tone="muted" />}
             </Touchable>
             {!isOpen && <StopButton songId={songId} look="bare" />}
             {!isOpen && <PlayButton songId={songId} />}

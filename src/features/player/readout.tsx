@@ -21,7 +21,7 @@ const LARGEST_SCALE = 1.2;
 
 function passText(bar: PlayedBar | undefined, repeats: number): string {
   if (!bar) return repeats === 1 ? '1 pass' : `${repeats} passes`;
-  return bar.kind === 'count-in' ? 'Count-in' : `Pass ${bar.pass + 1} of ${bar.passCount}`;
+  return bar.kind === 'count-in' ? 'Count-in' : `Pass ${bar.pass + 1}/${bar.passCount}`;
 }
 
 interface ReadoutProps {
@@ -51,7 +51,7 @@ export function Readout({ song, showsTitle }: ReadoutProps): ReactElement {
         </Text>
       </View>
       <View style={styles.lines}>
-        <Text variant="row" isTabular numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>
+        <Text variant="row" textAlign="left" isTabular numberOfLines={1} maxFontSizeMultiplier={LARGEST_SCALE}>
           {showsTitle ? song.title : progress}
         </Text>
         {nextKey && !showsTitle ? (

@@ -14,7 +14,11 @@ const HALF_SHARE = 0.48;
 /** About the height of everything in the sheet. */
 const TALLEST = 820;
 /** The chart's header and a row of measures stay in view above the full sheet. */
-const CHART_GLIMPSE = 180;
+const CHART_GLIMPSE = 196;
+/** In landscape the chart's tools are in its header, which the panel leaves free. */
+const LANDSCAPE_HEADER = 48;
+/** Narrower than this, the docked bar needs all its room for tempo and pass. */
+const ROOMY_WIDTH = 380;
 
 interface SheetLayout {
   heights: Record<SheetStop, number>;
@@ -22,19 +26,21 @@ interface SheetLayout {
   /** From the bottom of the screen. */
   bottom: number;
   isBesideChart: boolean;
+  isNarrow: boolean;
 }
 
 export function useSheetLayout(): SheetLayout {
-  const { height, isPhoneLandscape } = useWindowShape();
+  const { width, height, isPhoneLandscape } = useWindowShape();
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + DOCK.gap;
   const room = height - insets.top - bottom;
-  const full = isPhoneLandscape ? room - DOCK.gap : Math.min(TALLEST, room - CHART_GLIMPSE);
+  const full = isPhoneLandscape ? room - LANDSCAPE_HEADER : Math.min(TALLEST, room - CHART_GLIMPSE);
   return {
     heights: { docked: DOCK.miniPlayerHeight, half: isPhoneLandscape ? full : Math.min(full, room * HALF_SHARE), full },
     maxWidth: isPhoneLandscape ? SIDE_PANEL_WIDTH : MAX_WIDTH.bar,
     bottom,
     isBesideChart: isPhoneLandscape,
+    isNarrow: isPhoneLandscape || width < ROOMY_WIDTH,
   };
 }
 
