@@ -50,8 +50,9 @@ export function arrangeBar({ bar, nextBar, style, setup }: BarToArrange, state: 
   const notes: Note[] = [];
   let next = OPENING_STATE;
 
-  if (bar.kind === 'ending') notes.push(...playEnding(scene, setup, { chords: state.chords.voicing, layer: state.layer.voicing }));
-  else {
+  if (bar.kind === 'ending') {
+    notes.push(...playEnding(scene, setup, { chords: state.chords.voicing, layer: state.layer.voicing }));
+  } else {
     const { bass, drums } = setup.parts;
     const comp = (part: ChordPart): ChordsState => {
       const { soundId } = setup.parts[part];

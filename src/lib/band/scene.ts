@@ -2,7 +2,7 @@ import { isCompound, pulsesInBar } from '@/lib/music/meter';
 import type { Harmony, PlayedBar, SoundingChord } from '@/lib/music/played-bar';
 import { pick, seededRandom } from '@/lib/music/random';
 import type { Random } from '@/lib/music/random';
-import { playableAt } from './rhythm/density';
+import { playableAt, threeToTheBeat } from './rhythm/density';
 import { hitsOf, phaseAfter, PHASES } from './rhythm/pattern';
 import type { BarShape, Hit } from './rhythm/pattern';
 import { jazzSwingRatio, swung, TRIPLET_SWING } from './rhythm/swing';
@@ -128,5 +128,6 @@ export function chooseHits(scene: Scene, figures: Figures, random: Random): read
   const pattern = typeof figures === 'string' ? figures
     : scene.groove.isImprovised ? pick(random, figures)
       : random() < chance ? pick(random, figures.slice(1)) : figures[0];
-  return playableAt(scene.tempo, hitsOf(pattern, scene));
+  const hits = playableAt(scene.tempo, hitsOf(pattern, scene));
+  return isCompound(scene.bar.meter) ? threeToTheBeat(hits) : hits;
 }

@@ -135,7 +135,8 @@ export function writeMidi({ plan, style, setup }: Arrangement, title: string): U
     const following: PlayedBar | null = nextBar(plan, bar);
     const before = signatures;
     signatures = signaturesOf(bar);
-    conductor.push(...signatures.filter((bytes, index) => String(bytes) !== String(before[index])).map((bytes) => ({ tick: barTick, bytes })));
+    const changed = signatures.filter((bytes, index) => String(bytes) !== String(before[index]));
+    conductor.push(...changed.map((bytes) => ({ tick: barTick, bytes })));
 
     const ticksPerPulse = TICKS_PER_QUARTER * quartersPerPulse(bar.meter);
     const arranged = arrangeBar({ bar, nextBar: following, style, setup }, state);

@@ -34,14 +34,16 @@ export function definingTones(qualityId: string, voices: number): number[] {
 }
 
 /** Tones that may fill the remaining voices, each with its flaw. */
-function fillers(qualityId: string, defining: number[], { hasNinth, hasThirteenth }: Colours): [tone: number, flaw: number][] {
+function fillers(
+  qualityId: string, defining: number[], { hasNinth, hasThirteenth }: Colours,
+): [tone: number, flaw: number][] {
   const { degrees } = qualityOf(qualityId);
   if (degrees.length <= 2) return defining.map((tone) => [tone, tone === 0 || tone === 7 ? 0 : 0.35]);
   const options: [number, number][] = [[0, hasNinth ? 0.7 : defining.includes(1) ? 1 : 0]];
   for (const tone of chordTones(qualityId).optional) options.push([mod12(tone), 0.1]);
   if (hasNinth) options.push([2, 0]);
   if (hasThirteenth) options.push([9, 0]);
-  const others = options.filter(([tone], index) => !defining.includes(tone) && options.findIndex(([other]) => other === tone) === index);
+  const others = [...new Map(options)].filter(([tone]) => !defining.includes(tone));
   return others.length > 0 ? others : defining.map((tone) => [tone, 0.5]);
 }
 

@@ -37,7 +37,9 @@ function coloursOf(harmony: Harmony, key: Key): Colours {
  * The voicing that moves least from `previous` while staying near the seat's register; for a fretted
  * instrument, in string order. `isRestless` asks for another voicing than the one that is held.
  */
-export function voiceChord(seat: Seat, harmony: Harmony, key: Key, previous: readonly number[], isRestless = false): readonly number[] {
+export function voiceChord(
+  seat: Seat, harmony: Harmony, key: Key, previous: readonly number[], isRestless = false,
+): readonly number[] {
   const { sound, centre } = seat;
   if (sound.fretboard) return chooseGrip(seat, sound.fretboard, harmony, previous, isRestless);
 

@@ -114,7 +114,8 @@ export function bassLine(
     else if (isWalking && (stroke === 'R' || stroke === 'x')) {
       const isAimRight = aim !== null && aim >= lowest && aim <= highest
         && (isRoot ? mod12(aim) === bassNoteOf(harmony) : scale.tones.includes(mod12(aim - harmony.root)));
-      keys.push(aim !== null && isAimRight ? aim : chooseTarget(walk, from, bassNoteOf(harmony), 1, turned(direction, from, walk)));
+      direction = turned(direction, from, walk);
+      keys.push(aim !== null && isAimRight ? aim : chooseTarget(walk, from, bassNoteOf(harmony), 1, direction));
       aim = null;
     } else {
       const key = home + riffInterval(stroke, hit, walk);

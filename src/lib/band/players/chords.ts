@@ -1,4 +1,5 @@
 import { mod12 } from '@/lib/music/pitch';
+import type { Random } from '@/lib/music/random';
 import type { BandSetup } from '../band-setup';
 import { definingTones } from '../harmony/shapes';
 import { voiceChord } from '../harmony/voicing';
@@ -30,7 +31,9 @@ const HELD_LEVEL = 64;
 const CHANCE_OF_REVOICING = 0.5;
 
 /** Plays one chord's hits. Where its broken strokes would miss a defining tone, the first plays the whole chord. */
-function compChord(scene: Scene, seat: Seat, hits: Placed[], voicing: readonly number[], random: () => number, notes: Note[]): void {
+function compChord(
+  scene: Scene, seat: Seat, hits: Placed[], voicing: readonly number[], random: Random, notes: Note[],
+): void {
   const { harmony, span, isOpening } = hits[0];
   const struck = hits.map(({ stroke }) => keysStruck(stroke, voicing, seat));
   const isSounded = (tone: number): boolean => (
@@ -42,8 +45,9 @@ function compChord(scene: Scene, seat: Seat, hits: Placed[], voicing: readonly n
   hits.forEach(({ stroke, at, end }, index) => {
     const keys = struck[index];
     const isWhole = keys === voicing && (isSingleNote(stroke) || stroke === 'm');
+    const chordEnd = Math.max(end, Math.min(span.end, scene.pulses));
     const restrike = isSingleNote(stroke) && !isWhole
-      ? hits.find((_, later) => later > index && struck[later].includes(keys[0]))?.at ?? Math.max(end, Math.min(span.end, scene.pulses))
+      ? hits.find((_, later) => later > index && struck[later].includes(keys[0]))?.at ?? chordEnd
       : end;
     strike(scene, seat, { stroke: isWhole ? 'o' : stroke, keys, at, end: restrike }, random, notes);
   });
@@ -80,7 +84,8 @@ function hold(scene: Scene, seat: Seat, isBusy: boolean, state: ChordsState, not
       for (const key of voicing) {
         const common = isBusy ? undefined : before.find((note) => note.key === key);
         const velocity = velocityOf(seat.isLayer ? HELD_LEVEL * 0.85 : HELD_LEVEL, scene, random);
-        const note = common ?? { part, key, velocity, startPulse: at, pulses: 0, ...(tiedOver.includes(key) && { isTied: true }) };
+        const note: Note = common ?? { part, key, velocity, startPulse: at, pulses: 0 };
+        if (tiedOver.includes(key)) note.isTied = true;
         note.pulses += pulses;
         sounding.push(note);
         if (!common) notes.push(note);
@@ -90,9 +95,12 @@ function hold(scene: Scene, seat: Seat, isBusy: boolean, state: ChordsState, not
   return { seatId: state.seatId, voicing, isHeld: sounding.length > 0 && !isBusy, carried: null };
 }
 
-export function playChords(scene: Scene, part: ChordPart, sound: Sound, setup: BandSetup, state: ChordsState, notes: Note[]): ChordsState {
+export function playChords(
+  scene: Scene, part: ChordPart, sound: Sound, setup: BandSetup, state: ChordsState, notes: Note[],
+): ChordsState {
   const seat = seatOf(scene, part, sound, setup);
   const seatId = `${sound.id} ${seat.centre}`;
   const from = state.seatId === seatId ? state : { ...OPENING_CHORDS, seatId, carried: state.carried };
-  return isHolding(scene, sound) ? hold(scene, seat, setup.parts[part].density === 'busy', from, notes) : comp(scene, seat, setup, from, notes);
+  const isBusy = setup.parts[part].density === 'busy';
+  return isHolding(scene, sound) ? hold(scene, seat, isBusy, from, notes) : comp(scene, seat, setup, from, notes);
 }

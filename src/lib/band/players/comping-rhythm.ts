@@ -15,7 +15,9 @@ function atDensity(scene: Scene, hits: readonly Hit[], density: Density): readon
   if (density === 'sparse') return thinned(hits, scene.pulses);
   // Where the tempo leaves no room for another stroke, fuller ones still make it busier.
   const isPartial = (stroke: string): boolean => isSingleNote(stroke) || 'ubci8'.includes(stroke);
-  const fuller = hits.map((hit, index) => (isPartial(hit.stroke) && (index === 0 || hit.at % 2 === 0) ? { ...hit, stroke: 'x' } : hit));
+  const fuller = hits.map((hit, index) => (
+    isPartial(hit.stroke) && (index === 0 || hit.at % 2 === 0) ? { ...hit, stroke: 'x' } : hit
+  ));
   return thickened(fuller, 'u', scene);
 }
 

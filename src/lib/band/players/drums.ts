@@ -22,6 +22,7 @@ const TIMEKEEPERS: Drum[] = ['ride', 'closedHat', 'shaker', 'maracas', 'cabasa',
 const LEFT_FOR_FILLS: Drum[] = [
   'ride', 'rideBell', 'closedHat', 'openHat', 'snare', 'highTom', 'midTom', 'lowTom', 'highBongo', 'lowBongo',
 ];
+const BUSY_PICKUPS: Partial<Record<Drum, string>> = { kick: 's', snare: 'o' };
 const SPREAD_SECONDS = 0.004;
 const STROKE_PULSES = 0.125;
 
@@ -38,8 +39,9 @@ function keepTime(scene: Scene, kit: Kit, density: Density, random: Random): Blo
   const lanes = Object.entries(density === 'busy' ? { snare: '.. .. .. ..', ...kit } : kit) as [Drum, Figures][];
   for (const [drum, figures] of lanes) {
     const written = chooseHits(scene, figures, random);
+    const pickup = density === 'busy' ? BUSY_PICKUPS[drum] : undefined;
     const hits = density === 'sparse' ? sparser(drum, written, scene.pulses)
-      : density === 'busy' && (drum === 'snare' || drum === 'kick') ? thickened(written, drum === 'kick' ? 's' : 'o', scene) : written;
+      : pickup ? thickened(written, pickup, scene) : written;
     for (const { stroke, at } of hits) {
       if (stroke !== '?' || random() < ghostChance) blows.push({ drum, at, level: LEVELS[stroke] });
     }

@@ -18,8 +18,12 @@ const SWELL_STROKES = 6;
 
 /** A crash, or in a quiet style a short cymbal roll that dies away. */
 function lastBlows({ groove, pulses }: Scene): Blow[] {
-  if (groove.fills !== 'soft') return [{ drum: 'crash', at: 0, level: groove.isLush ? 84 : 100 }, { drum: 'kick', at: 0, level: 92 }];
-  const roll = Array.from({ length: SWELL_STROKES }, (_, index): Blow => ({ drum: 'ride', at: (index + 1) / 3, level: 52 - 5 * index }));
+  if (groove.fills !== 'soft') {
+    return [{ drum: 'crash', at: 0, level: groove.isLush ? 84 : 100 }, { drum: 'kick', at: 0, level: 92 }];
+  }
+  const roll = Array.from({ length: SWELL_STROKES }, (_, index): Blow => (
+    { drum: 'ride', at: (index + 1) / 3, level: 52 - 5 * index }
+  ));
   return [{ drum: 'crash', at: 0, level: 54 }, { drum: 'kick', at: 0, level: 60 }, ...roll.filter(({ at }) => at < pulses - 0.1)];
 }
 

@@ -58,7 +58,9 @@ export function stirPulses({ tempo, pulses }: Scene): number {
 /** The left hand stirs, and the right taps the snare where it would ride. */
 export function withBrushes(blows: Blow[], scene: Scene): Blow[] {
   const brushed = blows.map((blow): Blow => (
-    blow.drum === 'snare' && blow.level >= SLAP_LEVEL ? { ...blow, drum: 'clap', level: blow.level * 0.85 } : translated(blow, BRUSHED)
+    blow.drum === 'snare' && blow.level >= SLAP_LEVEL
+      ? { ...blow, drum: 'clap', level: blow.level * 0.85 }
+      : translated(blow, BRUSHED)
   ));
   for (let at = 0; at < scene.pulses; at += stirPulses(scene)) brushed.push({ drum: 'stir', at, level: STIR_LEVEL });
   return brushed;

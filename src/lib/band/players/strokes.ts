@@ -28,7 +28,9 @@ export function keysStruck(stroke: string, voicing: readonly number[], { sound }
     case 'u': case 'm': return voicing.slice(-3);
     case 'c': return voicing.slice(1);
     case 'i': return voicing.slice(0, top);
-    case '8': return sound.fretboard || voicing[top] + 12 > sound.range[1] ? [voicing[0], voicing[top]] : [voicing[top], voicing[top] + 12];
+    case '8': return sound.fretboard || voicing[top] + 12 > sound.range[1]
+      ? [voicing[0], voicing[top]]
+      : [voicing[top], voicing[top] + 12];
     default: return voicing;
   }
 }
@@ -46,7 +48,9 @@ export function strike(scene: Scene, seat: Seat, { stroke, keys, at, end }: Stri
   const isUpstroke = isStrummed && (stroke === 'u' || (at * 2) % 1 === 0.5);
   const start = at + (isStrummed ? looseness(0.002, 0.002, scene, random) : looseness(0.01, 0.006, scene, random));
   const stringPulses = isStrummed ? pulsesOf(STRUM_SECONDS, scene) / Math.max(2, keys.length - 1) : 0;
-  const length = stroke === 'm' ? Math.min(end - at, pulsesOf(SCRATCH_SECONDS, scene)) : end - start - pulsesOf(LIFT_SECONDS, scene);
+  const length = stroke === 'm'
+    ? Math.min(end - at, pulsesOf(SCRATCH_SECONDS, scene))
+    : end - start - pulsesOf(LIFT_SECONDS, scene);
   const level = (LEVELS[stroke] ?? USUAL_LEVEL) * (seat.isLayer ? 0.85 : 1) * (0.96 + 0.08 * random());
   keys.forEach((key, voice) => {
     const delay = stringPulses * (isUpstroke ? keys.length - 1 - voice : voice);

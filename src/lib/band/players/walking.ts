@@ -75,7 +75,9 @@ function chooseApproach(walk: Walk, from: number, target: number, notes: number,
 }
 
 /** One note on the way from `from` to `approach`, with `notesLeft` more to come between. */
-function choosePassing(walk: Walk, before: number, from: number, approach: number, target: number, notesLeft: number): number {
+function choosePassing(
+  walk: Walk, before: number, from: number, approach: number, target: number, notesLeft: number,
+): number {
   const ideal = from + (approach - from) / (notesLeft + 2);
   const isLeavingPassingTone = !isChordTone(walk, from);
   let best = from;
@@ -83,7 +85,8 @@ function choosePassing(walk: Walk, before: number, from: number, approach: numbe
   for (let key = Math.max(walk.lowest, from - 7); key <= Math.min(walk.highest, from + 12); key++) {
     const isTone = isChordTone(walk, key);
     const isStep = Math.abs(key - from) <= 2;
-    const isChromaticRun = walk.isChromatic && notesLeft === 0 && key - approach === approach - target && Math.abs(key - approach) === 1;
+    const isChromaticRun = walk.isChromatic && notesLeft === 0
+      && key - approach === approach - target && Math.abs(key - approach) === 1;
     if (!isTone && !(isStep && (isChromaticRun || isInScale(walk, key)))) continue;
     const flaw = leapFlaw(from, key) + 0.25 * Math.abs(key - ideal) + walk.random() * 2.4
       + (isTone ? 0 : isLeavingPassingTone ? 1.5 : 0.4)

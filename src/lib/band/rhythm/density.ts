@@ -14,20 +14,28 @@ export function playableAt(tempo: number, hits: readonly Hit[]): readonly Hit[] 
   });
 }
 
+/** A compound beat has room for three of a running four. */
+export function threeToTheBeat(hits: readonly Hit[]): Hit[] {
+  return hits.filter(({ at }, index) => at % 1 !== 0.75 || hits[index - 1]?.at !== at - 0.25);
+}
+
 /** About half the strokes. One that was held up to a stroke left out holds on through it. */
 export function thinned(hits: readonly Hit[], barPulses: number): Hit[] {
   const gap = hits.length > 4 ? 1.5 : hits.length > 2 ? 2 : barPulses;
   const kept: Hit[] = [];
   for (const hit of hits) {
     const last = kept[kept.length - 1];
-    if (!last || (hit.at - last.at >= gap && (hits.length <= 4 || hit.at % 1 === 0 || hit.at - last.at >= 2))) kept.push({ ...hit });
+    const rest = last ? hit.at - last.at : Infinity;
+    if (rest >= gap && (hits.length <= 4 || hit.at % 1 === 0 || rest >= 2)) kept.push({ ...hit });
     else if (last.end >= hit.at && last.overhang === undefined) last.end = hit.end;
   }
   return kept;
 }
 
 /** Adds a pickup to the ends of the longest gaps. */
-export function thickened(hits: readonly Hit[], stroke: string, { pulses, tempo }: { pulses: number; tempo: number }): Hit[] {
+export function thickened(
+  hits: readonly Hit[], stroke: string, { pulses, tempo }: { pulses: number; tempo: number },
+): Hit[] {
   const gaps = hits.length === 0 ? [{ from: 0, to: pulses }] : hits.flatMap(({ at, overhang }, index) => (
     overhang === undefined ? [{ from: at, to: hits[index + 1]?.at ?? pulses }] : []
   ));

@@ -88,5 +88,6 @@ export function placeHits(
   });
 
   const last = placed[placed.length - 1];
-  return { placed, carried: last && last.span === coming ? { harmony: last.harmony, pulses: Math.max(0, last.end - pulses) } : null };
+  const isCarried = last !== undefined && last.span === coming;
+  return { placed, carried: isCarried ? { harmony: last.harmony, pulses: Math.max(0, last.end - pulses) } : null };
 }

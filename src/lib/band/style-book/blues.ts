@@ -2,7 +2,9 @@ import type { Kit, StyleEntry } from '../style';
 import { BACKBEAT, EIGHTHS, onTheRide, PIANO_BAND, TRIPLETS } from './backbeat-figures';
 import { TWO_FEEL, WALK } from './swing-figures';
 
-const SHUFFLE_BEAT: Kit = { closedHat: EIGHTHS, snare: ['.. X. .. X.', '.? X. .? Xo'], kick: ['X. .. X. ..', 'X. .s X. .s'] };
+const SHUFFLE_BEAT: Kit = {
+  closedHat: EIGHTHS, snare: ['.. X. .. X.', '.? X. .? Xo'], kick: ['X. .. X. ..', 'X. .s X. .s'],
+};
 const DOUBLE_SHUFFLE: Kit = { closedHat: EIGHTHS, snare: 'oo Xo oo Xo', kick: 'x. .. x. ..' };
 
 export const BLUES: StyleEntry[] = [
@@ -24,7 +26,9 @@ export const BLUES: StyleEntry[] = [
       swing: 2, isLush: true, fills: 'triplets',
       bass: ['R-R 3-- 5-- 6-5', 'R-- --R 5-- 5aa', 'R-R 3-3 5-5 8-a'],
       chords: ['x-- --o --- 234 | x-- o.. x-u uuu', 'x-- -34 c-- --x>'],
-      drums: { ride: ['xoo xoo xoo xoo', 'xoo xoo xoo xos'], snare: '... x.. ... x.?', kick: 'x.. ..s x.. ..o', pedalHat: '.. s. .. s.' },
+      drums: {
+        ride: ['xoo xoo xoo xoo', 'xoo xoo xoo xos'], snare: '... x.. ... x.?', kick: 'x.. ..s x.. ..o', pedalHat: '.. s. .. s.',
+      },
     },
     lift: { chords: 'xuu Xuu xuu Xuu', drums: { ride: TRIPLETS, snare: BACKBEAT, kick: 'X.s ..s X.s ..s' } },
   },
@@ -49,7 +53,9 @@ export const BLUES: StyleEntry[] = [
       drums: { closedHat: 'x. xs x. xs', snare: '.. x. .. X.', kick: 'X. .s x. ..', tambourine: '.. x. .. xs' },
       inThree: { bass: ['R-- --- 5-a', 'R-- 3-- 5-a'] },
     },
-    lift: { drums: { ride: EIGHTHS, snare: BACKBEAT, clap: '.. x. .. x.', kick: 'X. .s X. .s', tambourine: 'soo xoo soo xoo' } },
+    lift: {
+      drums: { ride: EIGHTHS, snare: BACKBEAT, clap: '.. x. .. x.', kick: 'X. .s X. .s', tambourine: 'soo xoo soo xoo' },
+    },
   },
 ];
 
@@ -83,7 +89,9 @@ export const ROADHOUSE_BLUES: StyleEntry[] = [
       isLush: true, fills: 'sixteenths',
       bass: ['R--R ..5- 7-8- .75.', 'R--R ..3- 5-7- 8.a-'],
       chords: ['X-.. x..u ..x- -.m. | X-.. x..u .m.. X-mu', 'X-.. ..x- -... xux.'],
-      drums: { closedHat: EIGHTHS, snare: '.... X..s .s.. ..X. | .o.. X..s .s.. X..?', kick: 'X.x. .... ..x. .... | X.x. .... ..xs ..s.' },
+      drums: {
+        closedHat: EIGHTHS, snare: '.... X..s .s.. ..X. | .o.. X..s .s.. X..?', kick: 'X.x. .... ..x. .... | X.x. .... ..xs ..s.',
+      },
     },
   },
 ];

@@ -50,7 +50,9 @@ export const BRAZILIAN: StyleEntry[] = [
       swing: 1.08, isLush: true, fills: 'eighths',
       bass: ['R- .g v- -g', 'R- .g v- -a'],
       chords: ['x- c. x- .x> | -c .c .c c.', 'x- c. xc .x> | -c .x -. c.'],
-      drums: { closedHat: 'xs sx xs sx', sideStick: 'x. x. x. sx | .x .x .s x.', kick: 's. .o x. .o', lowTom: '.. .. s. ..' },
+      drums: {
+        closedHat: 'xs sx xs sx', sideStick: 'x. x. x. sx | .x .x .s x.', kick: 's. .o x. .o', lowTom: '.. .. s. ..',
+      },
       hands: {
         shaker: 'xs sx xs sx', highBongo: 'x. x. x. sx | .x .x .s x.', mutedSurdo: 'x. .. .. .o', openSurdo: '.. .. X. ..',
       },
@@ -72,7 +74,9 @@ export const BRAZILIAN_ROOTS: StyleEntry[] = [
       fills: 'eighths', pulsedSounds: ['accordion'],
       bass: ['R- -5 -- ..', 'R- -5 -- 8-', 'R- -5 -- a-'],
       chords: ['x- .x -. u. | x- .x -u x.', 'xu ux uu xu'],
-      drums: { closedHat: 'xs .s xs .s', openHat: '.. s. .. s.', kick: 'x. .X .. ..', sideStick: '.. s. .. x. | .s .. .s x.' },
+      drums: {
+        closedHat: 'xs .s xs .s', openHat: '.. s. .. s.', kick: 'x. .X .. ..', sideStick: '.. s. .. x. | .s .. .s x.',
+      },
       hands: {
         mutedTriangle: 'xs .s xs .s', openTriangle: '.. x. .. x.', mutedSurdo: 'x. .. .. ..', openSurdo: '.. .X .. ..',
         woodBlock: '.. o. .. s. | .o .. .o s.',

@@ -11,7 +11,9 @@ export const HISPANIC: StyleEntry[] = [
       isLush: true, fills: 'soft',
       bass: ['R- -- 3- 5-', 'R- -- 5- a-'],
       chords: ['x-uu cc 1c 2c', '1c -c 1c 2c'],
-      drums: { closedHat: 'x.ss ss xs ss', sideStick: '.. s. .. ..', highTom: '.. .. .s ..', midTom: '.. .. .. ss', kick: 's. .. o. o.' },
+      drums: {
+        closedHat: 'x.ss ss xs ss', sideStick: '.. s. .. ..', highTom: '.. .. .s ..', midTom: '.. .. .. ss', kick: 's. .. o. o.',
+      },
       hands: { maracas: 'x.ss ss xs ss', highBongo: 'so oo s. ..', highConga: '.. .. .s .s', lowConga: '.. .. .. x.' },
     },
   },

@@ -114,7 +114,9 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
       ...MAMBO,
       bass: ['R- -5 -- 8- | R- -5 -- a-', 'R- -5 8- 5-'],
       chords: ['x- -x -- .. | .x -. x- ..', 'x- -x -. .x> | -- -x -. x.'],
-      drums: { ride: CASCARA, sideStick: '.. x. .. ..', highTom: '.. .. .. ss', kick: 's. .s .. ..', pedalHat: TWO_AND_FOUR },
+      drums: {
+        ride: CASCARA, sideStick: '.. x. .. ..', highTom: '.. .. .. ss', kick: 's. .s .. ..', pedalHat: TWO_AND_FOUR,
+      },
     },
     bridge: SWING,
   },

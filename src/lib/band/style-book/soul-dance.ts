@@ -5,8 +5,12 @@ const SOUL_BEAT: Kit = {
   closedHat: EIGHTHS, snare: '.... X..? .?.. X...', kick: ['X. .x x. ..', 'X. .x .x .x'], tambourine: '.. s. .. s.',
 };
 const SMOOTH_BEAT: Kit = { closedHat: 'sooo sooo sooo sooo', sideStick: '.. X. .. X.', kick: 'x... ...s x... ..o.' };
-const DISCO_BEAT: Kit = { kick: FOUR_ON_THE_FLOOR, snare: BACKBEAT, closedHat: 'xo.. xo.. xo.. xo..', openHat: '.s .s .s .s' };
-const HOUSE_BEAT: Kit = { kick: FOUR_ON_THE_FLOOR, clap: '.. x. .. x.', openHat: '.x .x .x .x', closedHat: 's..o s..o s..o so.o' };
+const DISCO_BEAT: Kit = {
+  kick: FOUR_ON_THE_FLOOR, snare: BACKBEAT, closedHat: 'xo.. xo.. xo.. xo..', openHat: '.s .s .s .s',
+};
+const HOUSE_BEAT: Kit = {
+  kick: FOUR_ON_THE_FLOOR, clap: '.. x. .. x.', openHat: '.x .x .x .x', closedHat: 's..o s..o s..o so.o',
+};
 
 export const SOUL_DANCE: StyleEntry[] = [
   {
@@ -28,7 +32,9 @@ export const SOUL_DANCE: StyleEntry[] = [
       sixteenthSwing: 1.45, isLush: true, fills: 'soft',
       bass: ['R--- ...R ..R- -.5a', 'R--R .... 5-8- ..a-'],
       chords: ['x--- ---o ---- ..o. | x--- --.. o--- -.x>-', 'x--- -..x --.. 234-'],
-      drums: { closedHat: ['x.s. x.so x.s. x.so', 'x.so x.s. xoso x.so'], clap: '.. x. .. x.', kick: 'X... ...s ..x. ....' },
+      drums: {
+        closedHat: ['x.s. x.so x.s. x.so', 'x.so x.s. xoso x.so'], clap: '.. x. .. x.', kick: 'X... ...s ..x. ....',
+      },
       inThree: BALLAD_IN_THREE,
     },
   },
