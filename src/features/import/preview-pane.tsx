@@ -76,14 +76,22 @@ export function PreviewPane({ preview, playlistId }: PreviewPaneProps): ReactEle
       <FoundSongs songs={songs} picked={picked} onToggle={toggle}>
         <ProblemBanner kind="error" title={`${countOf(skipped.length, 'song')} cannot be imported`} problems={describeSkipped(skipped)} />
         <ProblemBanner kind="warning" title={`${countOf(warnedCount, 'song')} with warnings`} problems={describeWarnings(songs)} />
-        {knownCount > 0 && <Banner kind="note" title={`${countOf(knownCount, 'song')} already in your library`} detail="Nothing is added twice." />}
+        {knownCount > 0 && (
+          <Banner kind="note" title={`${countOf(knownCount, 'song')} already in your library`} detail="Nothing is added twice." />
+        )}
         <TargetChips offeredName={playlistName} target={target} onChange={setTarget} />
       </FoundSongs>
       <YStack gap={SPACE.sm} paddingHorizontal={SPACE.lg} paddingTop={SPACE.sm} paddingBottom={bottom + SPACE.sm}>
         {failure !== undefined && <Banner title="The import did not finish" detail={failure} />}
         {isImporting && <ProgressBar label="Importing" fraction={progress} />}
         <XStack gap={SPACE.sm}>
-          <Button label="Import all" look={picked.size > 0 ? 'secondary' : 'primary'} grows isDisabled={isImporting} onPress={() => start(songs)} />
+          <Button
+            label="Import all"
+            look={picked.size > 0 ? 'secondary' : 'primary'}
+            grows
+            isDisabled={isImporting}
+            onPress={() => start(songs)}
+          />
           {picked.size > 0 && (
             <Button
               label={`Import ${countOf(picked.size, 'song')}`}

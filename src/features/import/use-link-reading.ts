@@ -44,7 +44,8 @@ function startReading(loadText: LoadText, latest: { current: number }, setReadin
   readingOf(loadText, show).then(show, (error: unknown) => {
     const retry = (): void => startReading(loadText, latest, setReading);
     const message = messageOf(error);
-    show(error instanceof OfflineError ? { status: 'failed', title: OFFLINE_MESSAGE, detail: message, retry } : { status: 'failed', title: message });
+    if (error instanceof OfflineError) show({ status: 'failed', title: OFFLINE_MESSAGE, detail: message, retry });
+    else show({ status: 'failed', title: message });
   });
 }
 

@@ -17,12 +17,13 @@ export interface BarGrid {
   beats: readonly number[];
   cellCount: number;
   beatCount: number;
+  alternateCount: number;
 }
 
 /** An alternate chord starts with the symbol under it, or else where its cell falls. */
-export function beatOfAlternate(cell: number, { cells, beats, cellCount, beatCount }: BarGrid): number {
+export function beatOfAlternate(cell: number, { cells, beats, cellCount, beatCount, alternateCount }: BarGrid): number {
   const under = cells.indexOf(cell);
   if (under >= 0) return beats[under];
   const offset = (cell * beatCount) / cellCount;
-  return cells.length > beatCount ? 1 + offset : Math.min(beatCount, 1 + Math.ceil(offset));
+  return Math.max(cells.length, alternateCount) > beatCount ? 1 + offset : Math.min(beatCount, 1 + Math.ceil(offset));
 }

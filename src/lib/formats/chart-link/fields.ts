@@ -25,11 +25,12 @@ export interface LinkFields {
   playlistName: string;
 }
 
-export const CUT_SHORT = 'The link is cut short in this song';
+const CUT_SHORT = 'The link is cut short in this song';
 const DAMAGED = 'Its part of the link is damaged';
 
 const KEY = /^\s*[A-G][b#]?[-m]?\s*$/;
 const NUMBER = /^[\s\d.]*$/;
+const NO_TAIL = { accompaniment: '', tempo: '', repeats: '' };
 const CHART_FIELD = 6;
 const OLD_FIELD_COUNT = 6;
 
@@ -70,7 +71,8 @@ function splitSongs(pieces: string[]): LinkFields {
   const songs: LinkFields['songs'] = [];
   const count = pieces.length;
   const isChart = (index: number): boolean =>
-    pieces[index]?.startsWith(CHART_PREFIX) || (pieces[index - 4] === '' && isKey(pieces[index - 2]) && NUMBER.test(pieces[index - 1]));
+    pieces[index]?.startsWith(CHART_PREFIX) ||
+    (pieces[index - 4] === '' && isKey(pieces[index - 2]) && NUMBER.test(pieces[index - 1]));
   const isTail = (index: number): boolean =>
     index + 2 < count && NUMBER.test(pieces[index + 1]) &&
     (index + 3 === count || (NUMBER.test(pieces[index + 2]) && (!pieces[index + 3] || isChart(index + 3 + CHART_FIELD))));
@@ -89,10 +91,11 @@ function splitSongs(pieces: string[]): LinkFields {
     const tailAt = firstFrom(chartAt + 1, tailLimit, isTail);
     if (tailAt < tailLimit) {
       const [accompaniment, tempo, repeats] = pieces.slice(tailAt, tailAt + 3);
-      songs.push({ title, composer, label, key, targetKey, chart: pieces.slice(chartAt, tailAt).join('='), accompaniment, tempo, repeats, isOpenEnded: false });
+      const chart = pieces.slice(chartAt, tailAt).join('=');
+      songs.push({ title, composer, label, key, targetKey, chart, accompaniment, tempo, repeats, isOpenEnded: false });
       start = tailAt + 3;
     } else if (pieces[chartAt + 1] === '' && pieces[chartAt + 2] === '') {
-      songs.push({ title, composer, label, key, targetKey, chart: pieces[chartAt], accompaniment: '', tempo: '', repeats: '', isOpenEnded: false });
+      songs.push({ title, composer, label, key, targetKey, chart: pieces[chartAt], ...NO_TAIL, isOpenEnded: false });
       start = chartAt + 1;
     } else {
       songs.push({ title, reason: nextChartAt < count ? DAMAGED : CUT_SHORT });
@@ -109,7 +112,8 @@ function splitOldSongs(pieces: string[]): LinkFields {
   const songs: LinkFields['songs'] = [];
   const lastStart = pieces.length - OLD_FIELD_COUNT;
   const isSong = (start: number): boolean =>
-    pieces[start + 4] === 'n' || (pieces[start + 3] === 'n' && isKey(pieces[start + 4])) || (isKey(pieces[start + 3]) && pieces[start + 4] === '');
+    pieces[start + 4] === 'n' || (pieces[start + 3] === 'n' && isKey(pieces[start + 4])) ||
+    (isKey(pieces[start + 3]) && pieces[start + 4] === '');
   let start = 0;
   while (start <= lastStart) {
     const songAt = firstFrom(start, lastStart + 1, isSong);
@@ -118,7 +122,7 @@ function splitOldSongs(pieces: string[]): LinkFields {
     if (stray) songs.push({ title: stray, reason: DAMAGED });
     const [title, composer, label, fourth, fifth, chart] = pieces.slice(songAt, songAt + OLD_FIELD_COUNT);
     const key = fourth === 'n' ? fifth : fourth;
-    songs.push({ title, composer, label, key, targetKey: '', chart, accompaniment: '', tempo: '', repeats: '', isOpenEnded: songAt === lastStart });
+    songs.push({ title, composer, label, key, targetKey: '', chart, ...NO_TAIL, isOpenEnded: songAt === lastStart });
     start = songAt + OLD_FIELD_COUNT;
   }
   return withLeftover(songs, pieces.slice(start));

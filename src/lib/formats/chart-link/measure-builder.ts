@@ -123,7 +123,7 @@ function placeOnBeats(builder: MeasureBuilder, { chords, alternates }: Measure):
   if (!alternates) return;
   for (let index = 0; index < alternates.length; index++) {
     const cell = Math.min(cellCount - 1, Math.max(0, builder.alternateCells[index] - indent));
-    alternates[index].beat = beatOfAlternate(cell, { cells, beats, cellCount, beatCount });
+    alternates[index].beat = beatOfAlternate(cell, { cells, beats, cellCount, beatCount, alternateCount: alternates.length });
   }
   alternates.sort((one, other) => one.beat - other.beat);
 }
@@ -143,7 +143,8 @@ function placeSymbols(builder: MeasureBuilder, measure: Measure): void {
   if (builder.repeatBar) applyRepeatBar(builder, measure, builder.repeatBar);
   if (builder.symbolCount > 1 || builder.hasAlternates) placeOnBeats(builder, measure);
   if (builder.opensInvisibly) measure.chords.shift();
-  if (builder.newBarText) builder.knownBars[builder.beatCount].set(builder.newBarText, { chords: measure.chords, lastChord: builder.lastChord });
+  const { newBarText, knownBars, beatCount, lastChord } = builder;
+  if (newBarText) knownBars[beatCount].set(newBarText, { chords: measure.chords, lastChord });
   builder.symbolCount = builder.repeatBar = 0;
   builder.opensInvisibly = false;
   builder.newBarText = '';

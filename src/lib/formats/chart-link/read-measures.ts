@@ -4,7 +4,7 @@ import type { Chart, Measure } from '@/lib/music/song';
 import { noChordSlot, readChord, slashSlot } from './chords';
 import { addAlternate, addBarline, addSymbol, createBuilder, warn } from './measure-builder';
 import type { KnownBar, KnownBars, MeasureBuilder } from './measure-builder';
-import { METERS_BY_TOKEN, SECTIONS_BY_TOKEN, UNWRITTEN_SLASH } from './tokens';
+import { LONE_CODA, METERS_BY_TOKEN, SECTIONS_BY_TOKEN, UNWRITTEN_SLASH } from './tokens';
 
 export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
   warnings: string[];
@@ -13,6 +13,8 @@ export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
 const SPACE = 32;
 const CHORD_START = /[A-GW]/;
 const CHORDS_ALONE = /[A-G][A-G\dabdhlnopstu^+#/, -]{0,40}(?=[|[\]{}Z])/y;
+/** It would swallow the bars up to the next comment. */
+const UNCLOSED_COMMENT = /<[^<>|]*\|[^<>]*</y;
 const UNKNOWN_ROOT = /[H-Z][\dbmo^+#-]*(?:\/[A-G][b#]?)?/y;
 const LONGEST_ALTERNATE = 120;
 
@@ -47,8 +49,8 @@ function readAlternates(builder: MeasureBuilder, text: string, start: number): n
   while (at < limit && !')|[]{}<('.includes(text[at])) {
     if (CHORD_START.test(text[at])) {
       const { slot, end, isKnown } = readChord(text, at);
-      if (isKnown) addAlternate(builder, slot, cell++);
-      else warn(builder, `unknown alternate chord "${text.slice(at, end)}" was left out`);
+      if (slot.root ?? slot.bass) addAlternate(builder, slot, cell++);
+      else if (!isKnown) warn(builder, `unknown alternate chord "${text.slice(at, end)}" was left out`);
       at = end;
     } else if (text[at++] === 'n') addAlternate(builder, noChordSlot(), cell++);
   }
@@ -56,9 +58,10 @@ function readAlternates(builder: MeasureBuilder, text: string, start: number): n
 }
 
 function readComment(builder: MeasureBuilder, text: string, start: number, lastClose: number): number {
-  if (start > lastClose) return readUnknown(builder, text, start);
+  UNCLOSED_COMMENT.lastIndex = start;
+  if (start > lastClose || UNCLOSED_COMMENT.test(text)) return readUnknown(builder, text, start);
   const close = text.indexOf('>', start);
-  builder.comments.push(text.slice(start + 1, close).replace(/^\*\d\d/, '').trim());
+  builder.comments.push(text.slice(start + 1, close).replace(/^\*\d\d|</g, '').replaceAll('=', ' ').trim());
   return close + 1;
 }
 
@@ -145,12 +148,13 @@ function readTokens(builder: MeasureBuilder, text: string): void {
 }
 
 /** The last coda sign starts the coda and earlier ones lead to it. So does a lone sign before its "al Coda". */
-function placeCodaSigns(measures: Measure[], signs: number[]): void {
+function placeCodaSigns(measures: Measure[], signs: number[], isLoneCoda: boolean): void {
   const places = signs.filter((index) => index < measures.length);
   const last = places.pop();
   if (last === undefined) return;
   const leadsToCoda =
-    places.length === 0 && measures.some(({ jump }, index) => jump?.to === 'coda' && jumpMeasure(measures, index) >= last);
+    places.length === 0 && !isLoneCoda &&
+    measures.some(({ jump }, index) => jump?.to === 'coda' && jumpMeasure(measures, index) >= last);
   for (const index of places) measures[index].toCoda = true;
   measures[last][leadsToCoda ? 'toCoda' : 'coda'] = true;
 }
@@ -171,7 +175,7 @@ export function readMeasures(text: string, knownBars: KnownBars = []): ReadMeasu
   const builder = createBuilder(knownBars);
   readTokens(builder, text);
   const { timeSig, measures, warnings } = builder;
-  placeCodaSigns(measures, builder.codaSigns);
+  placeCodaSigns(measures, builder.codaSigns, builder.codaSigns.length === 1 && text.includes(LONE_CODA));
   if (text.includes('}') || text.includes('N0')) completeRepeats(measures);
   return { timeSig, measures, warnings };
 }

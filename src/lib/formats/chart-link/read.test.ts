@@ -75,6 +75,7 @@ describe('bars', () => {
     ['C|D7b9b11|E', 'C | NC | E', 'Measure 2: unknown chord "D7b9b11" became N.C.'],
     ['C|H7|E', 'C | NC | E', 'Measure 2: unknown chord "H7" became N.C.'],
     ['C ?|E', 'C | E', 'Measure 1: unknown symbol "?" was skipped'],
+    ['C<|E<Solos>', 'C | E', 'Measure 1: unknown symbol "<" was skipped'],
     ['C|    |E', 'C | E', 'Measure 2: a blank bar before it is not played'],
     ['x|E', 'NC | E', 'Measure 1: there is nothing to repeat, so it is N.C.'],
   ])('warns of %s', (text, bars, warning) => {

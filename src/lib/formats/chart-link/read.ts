@@ -66,7 +66,9 @@ function readSong(fields: SongFields, index: number, { readStyle, knownBars }: M
   if (fields.isOpenEnded && !/[Z\]}]$/.test(plainChart.trimEnd())) {
     warnings.push(`The chart stops in measure ${measures.length} with no final barline: the link may be cut short`);
   }
-  if (`${fields.title}${fields.composer}`.includes('\ufffd')) warnings.push('Some letters are unreadable: save the file as UTF-8');
+  if (`${fields.title}${fields.composer}`.includes('\ufffd')) {
+    warnings.push('Some letters are unreadable: save the file as UTF-8');
+  }
   const writtenKey = readKey(fields.key.trim());
   if (!writtenKey) warnings.push(`Unknown key "${shortened(fields.key)}" became C`);
   const key = writtenKey ?? { root: 'C', mode: 'major' };

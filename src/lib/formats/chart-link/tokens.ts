@@ -9,6 +9,9 @@ import type { SectionMark } from '@/lib/music/song';
  */
 export const UNWRITTEN_SLASH = 'p,,';
 
+/** A coda's start that no sign leads to. Without the commas, a lone sign before an "al Coda" is the place to leave. */
+export const LONE_CODA = 'Q,,';
+
 export function meterToken(meter: Meter): string {
   return meter === '12/8' ? 'T12' : `T${meter.replace('/', '')}`;
 }

@@ -7,7 +7,7 @@ import { writeChord } from './chords';
 import { instructionOf, jumpText } from './instructions';
 import { MAX_BAR_SYMBOLS } from './limits';
 import { verbatim, writeChartText } from './text';
-import { meterToken, sectionToken, UNWRITTEN_SLASH } from './tokens';
+import { LONE_CODA, meterToken, sectionToken, UNWRITTEN_SLASH } from './tokens';
 
 const USUAL_CELLS = 4;
 const FINE_CELL_COUNTS = Array.from({ length: MAX_BAR_SYMBOLS * 2 }, (_, index) => index + 2);
@@ -20,7 +20,7 @@ function cellOfBeat(beat: number, cellCount: number, beatCount: number): number 
 function readsBack(beats: number[], alternates: readonly ChordSlot[], cellCount: number, beatCount: number): boolean {
   const cells = beats.map((beat) => cellOfBeat(beat, cellCount, beatCount));
   const isSame = (one: number, other: number): boolean => Math.abs(one - other) < ROUNDING_ERROR;
-  const grid = { cells, beats, cellCount, beatCount };
+  const grid = { cells, beats, cellCount, beatCount, alternateCount: alternates.length };
   return (
     beatsOfCells(cells, cellCount, beatCount).every((beat, index) => isSame(beat, beats[index]) && cells[index] !== cells[index - 1]) &&
     alternates.every(({ beat }) => isSame(beatOfAlternate(cellOfBeat(beat, cellCount, beatCount), grid), beat))
@@ -57,13 +57,13 @@ function writeComment(text: string): string {
   return `<${comment.startsWith('*') || instructionOf(comment) ? verbatim(comment) : comment}>`;
 }
 
-function openingSigns(measure: Measure, meter: Meter | undefined, endingToken: string): string {
+function openingSigns(measure: Measure, meter: Meter | undefined, endingToken: string, codaToken: string): string {
   return [
     measure.sectionMark && sectionToken(measure.sectionMark),
     meter && meterToken(meter),
     endingToken,
     measure.segno && 'S',
-    measure.coda && 'Q',
+    measure.coda && codaToken,
     measure.end && 'U',
     measure.fermata && 'f',
     measure.texts?.map(writeComment).join(''),
@@ -86,6 +86,7 @@ function barlines(before: Measure | undefined, after: Measure | undefined): stri
 export function writeMeasures(chart: Pick<Chart, 'timeSig' | 'measures'>): string {
   const { measures } = chart;
   const meters = metersOf(chart);
+  const codaToken = measures.some(({ toCoda }) => toCoda) ? 'Q' : LONE_CODA;
   let lastEnding = 0;
   const bars = measures.map((measure, index) => {
     const { ending } = measure;
@@ -96,7 +97,7 @@ export function writeMeasures(chart: Pick<Chart, 'timeSig' | 'measures'>): strin
     lastEnding = ending ?? lastEnding;
     const cells = writeCells(measure, beatsInBar(meters[index]), measures[index - 1]?.repeatBar === 2);
     const lastCell = cells.pop();
-    const opening = openingSigns(measure, index === 0 ? meters[0] : measure.timeSigChange, endingToken);
+    const opening = openingSigns(measure, index === 0 ? meters[0] : measure.timeSigChange, endingToken, codaToken);
     return barlines(measures[index - 1], measure) + opening + cells.join('') + closingSigns(measure) + lastCell;
   });
   return `${bars.join('')}${barlines(measures[measures.length - 1], undefined)} `;

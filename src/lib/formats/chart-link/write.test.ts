@@ -37,6 +37,14 @@ test('text that looks like a sign or a token stays text, and loses only =, < and
   expect(throughLink(withTexts([...texts, '<a=b>']))).toEqual(withTexts([...texts, 'ab']));
 });
 
+test.each([
+  ['a lone coda before its jump', [{ chords: [], coda: true }, { chords: [], jump: { from: 'D.C.', to: 'coda' } }]],
+  ['more alternates than beats', [{ chords: [], alternates: [1, 2, 2.5].map((beat) => ({ ...chartOf('C').measures[0].chords[0], beat })) }]],
+])('%s survives', (_, measures) => {
+  const chart = chartOf('T24C', { measures });
+  expect(throughLink(chart)).toEqual(chart);
+});
+
 test('the transposition and passes survive', () => {
   const song = { chart: chartOf('[CZ', { keyRoot: 'G', keyMode: 'minor' }), storedTitle: 'Paper Lantern', transposition: 7, repeats: 4 };
   expect(readChartLinks(writeLinkSongs([song])).songs[0]).toMatchObject(song);

@@ -61,7 +61,8 @@ function pitchXml(role: 'root' | 'bass', note: NoteName): string {
 /** A chord symbol, `offset` divisions after the note that follows it. Null is N.C. */
 export function harmonyXml(chord: Chord | null, offset: number, isAlternate: boolean): string {
   const quality = chord && QUALITY_XML[chord.quality];
-  const symbol = quality ? pitchXml('root', chord.root) + quality.kind + (chord.bass ? pitchXml('bass', chord.bass) : '') + quality.degrees : NO_CHORD;
+  const bass = chord?.bass ? pitchXml('bass', chord.bass) : '';
+  const symbol = quality ? pitchXml('root', chord.root) + quality.kind + bass + quality.degrees : NO_CHORD;
   const attributes = isAlternate ? ' type="alternate" font-size="small" relative-y="25"' : '';
   return `      <harmony${attributes}>${symbol}${offset ? `<offset sound="yes">${offset}</offset>` : ''}</harmony>\n`;
 }
