@@ -3,11 +3,7 @@ import { readFileSync, writeFileSync } from 'node:fs';
 import { create } from 'fontkit';
 import type { Font } from 'fontkit';
 
-const FILES = {
-  hand: '@vexflow-fonts/musejazztext/musejazztext.otf',
-  clean: '@expo-google-fonts/barlow-condensed/600SemiBold/BarlowCondensed_600SemiBold.ttf',
-  signs: '@vexflow-fonts/leland/leland.otf',
-};
+import { FONT_FILES } from './font-files';
 
 const range = (first: number, last: number) =>
   Array.from({ length: last - first + 1 }, (_, offset) => String.fromCodePoint(first + offset));
@@ -19,8 +15,8 @@ const CHARACTERS = {
   signs: [...range(0xe080, 0xe089), ...'\ue047\ue048\ue260\ue262\ue4c0\ue500\ue501\ue870\ue871\ue873'],
 };
 
-const lines = (Object.keys(FILES) as (keyof typeof FILES)[]).map((face) => {
-  const font = create(readFileSync(`node_modules/${FILES[face]}`)) as Font;
+const lines = (Object.keys(FONT_FILES) as (keyof typeof FONT_FILES)[]).map((face) => {
+  const font = create(readFileSync(`node_modules/${FONT_FILES[face]}`)) as Font;
   const widths = CHARACTERS[face]
     .filter((character) => font.hasGlyphForCodePoint(character.charCodeAt(0)))
     .map((character) => [character, font.glyphForCodePoint(character.charCodeAt(0)).advanceWidth / font.unitsPerEm]);

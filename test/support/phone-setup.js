@@ -18,6 +18,7 @@ jest.mock('expo-audio', () => require('../doubles/expo-audio'));
 jest.mock('expo-document-picker', () => require('../doubles/system').documentPicker);
 jest.mock('expo-file-system', () => require('../doubles/expo-file-system'));
 jest.mock('expo-font', () => ({ loadAsync: async () => undefined, isLoaded: () => true }));
+jest.mock('expo-print', () => require('../doubles/expo-print'));
 jest.mock('expo-sharing', () => require('../doubles/system').sharing);
 
 // Every test starts on a new phone.

@@ -34,10 +34,10 @@ function runMarkup({ text, face, x, y, size, squeeze, outline, ink }: Run): stri
   return `<text ${place} ${font} fill="${INKS[ink]}"${stroke}>${escapeMarkup(text)}</text>`;
 }
 
-function rowMarkup({ height, boxes, runs }: RowLayout): string {
+function rowMarkup({ height, boxes, runs }: RowLayout, width: number): string {
   const paths = pathsByInk(boxes).map(([ink, path]) => `<path d="${path}" fill="${INKS[ink]}"/>`);
   const drawing = [...paths, ...runs.map(runMarkup)].join('');
-  return `<div class="row"><svg viewBox="0 0 ${PAGE.width} ${height}">${drawing}</svg></div>`;
+  return `<div class="row"><svg viewBox="0 0 ${width} ${height}">${drawing}</svg></div>`;
 }
 
 function styleSheet({ font, fontFiles }: PrintOptions): string {
@@ -58,15 +58,15 @@ svg { display: block; width: 100%; overflow: visible; }`;
 const LONG_TITLE_LENGTH = 40;
 
 /** A page that needs nothing from outside itself, for the system to print or to turn into a PDF. */
-export function writePrintedPage(chart: Chart, options: PrintOptions): string {
+export function writePrintedPage(chart: Chart, options: PrintOptions, page = PAGE): string {
   const rows = planRows(chart);
-  const style = fitSheet(rows, PAGE, { font: options.font, numberKey: options.numberKey });
+  const style = fitSheet(rows, page, { font: options.font, numberKey: options.numberKey });
   const title = escapeMarkup(chart.title);
   const details = [options.part, `Key of ${keyLabel(keyOf(chart))}`, options.feel].filter(Boolean).join(' · ');
   return `<!doctype html>
 <html><head><meta charset="utf-8"><title>${title}</title><style>${styleSheet(options)}</style></head><body>
 <header><h1${chart.title.length > LONG_TITLE_LENGTH ? ' class="long"' : ''}>${title}</h1>
 <p><span>${escapeMarkup(details)}</span><span>${escapeMarkup(chart.composer)}</span></p></header>
-${rows.map((row) => rowMarkup(layOutRow(row, style))).join('\n')}
+${rows.map((row) => rowMarkup(layOutRow(row, style), page.width)).join('\n')}
 </body></html>`;
 }

@@ -39,7 +39,7 @@ type Deck = keyof typeof DECKS;
 const PART_GAP = 0.03;
 const BASS_INDENT = 0.2;
 /** How far the extension reaches back over the minor sign. */
-const MINOR_TUCK = 0.07;
+const MINOR_TUCK = 0.03;
 
 export function descentOf(chords: readonly ChordName[]): number {
   return chords.some(({ root, bass }) => root && bass) ? BASS_DESCENT : PLAIN_DESCENT;

@@ -1,0 +1,116 @@
+import { speaker } from '@test/doubles/expo-audio/speaker';
+import { disk } from '@test/doubles/expo-file-system';
+import { system } from '@test/doubles/system';
+import { defaultArrangement, renderOffline, secondsAlike, secondsOf } from '@test/support/offline-audio';
+import { loadStores, press, renderApp, settle } from '@test/support/render-app';
+import { writtenChart } from '@test/support/written-chart';
+import { printAsync } from 'expo-print';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+
+import { exportPdf, printChart } from '@/features/export/pdf';
+import * as measureCell from '@/features/measure-grid/measure-cell';
+import { playerActions, playhead } from '@/features/player/store';
+import { getPractice, setPractice } from '@/features/practice/store';
+import { setPreferences } from '@/features/preferences/store';
+import { getSong, saveSong, songList } from '@/features/songs/store';
+import { EXERCISES } from '@/lib/music/exercises/exercises';
+
+const TWO_SECTIONS = '[A] C | F | G7 | C | [B] Am | Dm7 | G7 | C';
+
+async function open(chart, practice = {}) {
+  await loadStores();
+  const song = await saveSong(chart);
+  speaker.reset();
+  await renderApp(`/song/${song.id}`);
+  act(() => setPractice(song.id, { countIn: false, ...practice }));
+  return song;
+}
+
+const measures = () => screen.getAllByLabelText(/^Measure \d+:/).map(({ props }) => props.accessibilityLabel.split(': ')[1]);
+
+afterEach(() => act(playerActions.stop));
+
+test('check 4: with B♭ set, F7 shows as G7, sounds as F7 and is stored as it was', async () => {
+  const random = jest.spyOn(Math, 'random').mockReturnValue(0);
+  const song = await open(writtenChart('F7', { keyRoot: 'F', tempo: 240 }), { repeats: 1 });
+  await press('Transpose: Key F');
+  fireEvent.press(screen.getByLabelText('B♭'));
+  await press('Close');
+  expect(measures()).toEqual(['G7']);
+  expect(screen.getByText('Key G · B♭ part')).toBeTruthy();
+
+  await press('Play');
+  await settle(3000);
+  random.mockRestore();
+  const played = speaker.played();
+  expect(secondsOf(played)).toBeGreaterThan(1);
+  expect(secondsAlike(played, renderOffline(defaultArrangement(song, { seed: 0 })))).toBeGreaterThan(1);
+  expect(secondsAlike(played, renderOffline(defaultArrangement(song, { seed: 0, transposition: 2 })))).toBeLessThan(0.1);
+  await renderApp(`/song/${song.id}`);
+  expect(getSong(song.id)).toEqual(song);
+});
+
+test('check 5: Dm7 G7 C shows as 2m7 57 1, in any key', async () => {
+  await open(writtenChart('Dm7 | G7 | C'));
+  await press('Number notation', 'switch');
+  expect(measures()).toEqual(['2m7', '57', '1']);
+  await press('Transpose: Key C');
+  await press('Key of E♭', 'radio');
+  expect(measures()).toEqual(['2m7', '57', '1']);
+  await press('Number notation', 'switch');
+  expect(measures()).toEqual(['Fm7', 'B♭7', 'E♭']);
+});
+
+test('a section mark loops its section, a long press any stretch, and playing from outside clears the loop', async () => {
+  const { id } = await open(writtenChart(TWO_SECTIONS));
+  await press(/^Loop section B/);
+  expect(getPractice(id)).toMatchObject({ loopStart: 4, loopEnd: 7 });
+  fireEvent(screen.getByLabelText(/^Measure 4:/), 'longPress');
+  expect(screen.getByLabelText('Play')).toBeTruthy();
+  await press(/^Measure 2:/);
+  expect(screen.getAllByTestId('looped-measure')).toHaveLength(3);
+
+  await press(/^Measure 6:/);
+  await press('Play from here');
+  await settle(500);
+  expect(playhead.get().bar.measureIndex).toBe(5);
+  expect(getPractice(id).loopStart).toBeNull();
+});
+
+test('moving the highlight redraws two measures, and a key step shows the new key', async () => {
+  const drawn = jest.spyOn(measureCell, 'MeasureCell');
+  await open(writtenChart('C | F | G7', { tempo: 240 }), { keyChange: 'half-up', keyEvery: 1 });
+  await press('Play');
+  await settle(500);
+  expect(playhead.get().bar.measureIndex).toBe(0);
+  drawn.mockClear();
+  await settle(1000);
+  expect(drawn.mock.calls.map(([{ placed }]) => placed.cell.index)).toEqual([0, 1]);
+  await settle(2000);
+  expect(measures()).toEqual(['D♭', 'G♭', 'A♭7']);
+});
+
+test('an exercise is read-only until it is copied, and a missing song says so', async () => {
+  await renderApp(`/song/${EXERCISES[0].id}`);
+  expect(screen.queryByLabelText('Edit')).toBeNull();
+  await press('Copy to my songs');
+  expect(songList.get()).toMatchObject([{ title: EXERCISES[0].title }]);
+  expect(screen.getByLabelText('Edit')).toBeTruthy();
+  await renderApp('/song/gone');
+  expect(screen.getByText('This song is not in your library')).toBeTruthy();
+});
+
+test('the PDF is the chart as shown, under a safe name, and closing the print dialog is no failure', async () => {
+  await loadStores();
+  const { id } = await saveSong(writtenChart('F7', { keyRoot: 'F', title: '<b>&"../x' }));
+  setPreferences({ globalTransposition: 'Bb' });
+  await exportPdf(id);
+  const [{ name, bytes }] = system.sharedFiles;
+  expect(name).toMatch(/^[^<>"/]+\.pdf$/);
+  expect(String(bytes)).toMatch(/ChordHand; src: url\(data:font\/otf;base64,T1RUTw.*B♭ part · Key of G.*>G<\/text>/s);
+  expect(disk.files.has('file:///cache/Print/page.pdf')).toBe(false);
+
+  printAsync.mockRejectedValueOnce(Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }));
+  await expect(printChart(id)).resolves.toBeUndefined();
+  await settle(1000);
+});
