@@ -52,7 +52,10 @@ export function bassOnChanges({ notes, stretches }: Performance): { isSlash: boo
 
 /** Chords that lack a defining tone, notes that contradict their chord or ring into the next, and notes on N.C. */
 export function harmonyFaults({ notes, stretches }: Performance, part: 'chords' | 'layer'): string[] {
+  let held: HeardNote[] = [];
   return byStretch(notes[part], stretches).flatMap(({ stretch, early, own }, index) => {
+    const sounded = [...held, ...early, ...own];
+    held = [...held, ...own].filter((note) => note.end > stretch.end);
     const { harmony, end } = stretch;
     const next = stretches[index + 1];
     const place = `${placeOf(stretch)}, ${part} on ${JSON.stringify(harmony)}`;
@@ -67,8 +70,7 @@ export function harmonyFaults({ notes, stretches }: Performance, part: 'chords' 
       const ringsOn = next && stroke.some((note) => note.end > end + SWING_SLACK && !(next.harmony && fits(note.key, next.harmony)));
       return ringsOn ? [`${place}: rings into the next chord`] : [];
     });
-    const held = notes[part].filter((note) => note.start < stretch.start && note.end > stretch.start);
-    const heard = new Set([...held, ...early, ...own].map(({ key }) => mod12(key - harmony.root)));
+    const heard = new Set(sounded.map(({ key }) => mod12(key - harmony.root)));
     const missing = chordTones(harmony.quality).defining.filter((tone) => !heard.has(mod12(tone)));
     return missing.length > 0 ? [...faults, `${place}: lacks ${missing}`] : faults;
   });

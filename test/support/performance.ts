@@ -63,7 +63,7 @@ export function perform(chart: Chart, style: Style, plan: Partial<PerformancePla
   played.forEach((bar, index) => {
     const arranged = arrangeBar({ bar, nextBar: played[index + 1] ?? null, style, setup }, state);
     const notes = arranged.notes.map((note) => (
-      { ...note, bar, start: start + note.startPulse, end: start + note.startPulse + note.pulses }
+      Object.assign(note, { bar, start: start + note.startPulse, end: start + note.startPulse + note.pulses })
     ));
     performance.bars.push({ bar, start, notes });
     for (const note of notes) performance.notes[note.part].push(note);
