@@ -60,12 +60,14 @@ test('a 32-bar AABA tune with two endings and 30 changes takes at most 100 taps 
   }
 });
 
-test('unsaved work outlives a reload', async ({ page }) => {
-  await page.goto('/edit');
+test("unsaved work outlives the browser's Back button and a reload", async ({ page }) => {
+  await page.goto('/');
+  await press(page, 'Create a song');
   await control(page, 'Title', 'textbox').fill('Half Done');
   for (const key of ['Enter chords', 'D', 'm7']) await press(page, key);
+  await page.goBack();
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/Half Done.*D-7/);
-  await page.reload();
+  await page.goto('/edit');
   await expect(shown(page, 'Unsaved changes restored')).toBeVisible();
   await expect(control(page, 'Measure 1: Dm7')).toBeVisible();
 });

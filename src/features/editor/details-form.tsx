@@ -118,7 +118,7 @@ export function DetailsForm({ chart, isNew, problems, send, onDone }: DetailsFor
             <Field label="Style">
               <Touchable label={`Style: ${style.name}`} onPress={() => setIsPickingStyle(true)}>
                 <Card flexDirection="row" alignItems="center" minHeight={46} borderRadius={RADIUS.input}>
-                  <Text flex={1} numberOfLines={1}>{style.name}</Text>
+                  <Text flex={1} textAlign="left" numberOfLines={1}>{style.name}</Text>
                   <Icon name="chevron-forward" tone="muted" size="small" />
                 </Card>
               </Touchable>

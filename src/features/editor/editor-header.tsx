@@ -28,7 +28,7 @@ export function EditorHeader({ editor }: { editor: Editor }): ReactElement {
     <View style={styles.header}>
       <IconButton icon="chevron-back" label="Back" onPress={goBack} />
       <Touchable label="Song details" aria-expanded={showsDetails} onPress={toggleDetails} style={styles.title}>
-        <Text role="heading" variant="title" numberOfLines={1}>{title}</Text>
+        <Text role="heading" variant="title" textAlign="left" numberOfLines={1}>{title}</Text>
         <View style={styles.disclosure}>
           <Text variant="detail" tone="accent" numberOfLines={1} flexShrink={1}>Song details</Text>
           <Icon name={showsDetails ? 'chevron-up' : 'chevron-down'} tone="accent" size="small" />

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_SIZE } from '@/constants/metrics';
 import { useWindowShape } from '@/hooks/use-window-shape';
@@ -46,18 +46,13 @@ function TopRow({ page, setPage, send }: PageProps & { page: KeypadPage }): Reac
 }
 
 /** Pages take plain values rather than the desk, so that typing redraws only the keys that change. */
-function Page({ desk, horn, page, send, setPage }: KeypadProps): ReactElement {
+function Page({ desk, page, send, setPage }: KeypadProps): ReactElement | null {
   const { chart, selection, clipboard } = desk;
   const range = rangeOf(desk);
   const actions = { send, setPage };
   switch (page) {
     case 'chords':
-      return (
-        <>
-          <NoteRows keyRoot={chart.keyRoot} keyMode={chart.keyMode} horn={horn} root={slotAtCursor(desk)?.root ?? null} send={send} />
-          <ChordRows isBass={desk.noteRole === 'bass'} isAlternate={desk.line === 'alternates'} {...actions} />
-        </>
-      );
+      return null;
     case 'qualities':
       return <QualitiesPage {...actions} />;
     case 'signs':
@@ -71,14 +66,22 @@ function Page({ desk, horn, page, send, setPage }: KeypadProps): ReactElement {
   }
 }
 
-/** Every page has the same height, so the grid holds still. */
+/** Every page has the same height, so the grid holds still. The chords stay mounted, to come back at once. */
 export function Keypad(props: KeypadProps): ReactElement {
+  const { desk, horn, page, setPage, send } = props;
+  const { keyRoot, keyMode } = desk.chart;
   const { width, height } = useWindowShape();
   const rowHeight = Math.min(TALLEST_ROW, Math.max(TOUCH_SIZE + 2, Math.floor(height / (width > height ? 7 : 17))));
   return (
     <View role="toolbar" aria-label="Keypad" style={{ height: ROW_COUNT * rowHeight }}>
-      <TopRow page={props.page} setPage={props.setPage} send={props.send} />
+      <TopRow page={page} setPage={setPage} send={send} />
+      <View style={page === 'chords' ? styles.chords : styles.hidden}>
+        <NoteRows keyRoot={keyRoot} keyMode={keyMode} horn={horn} root={slotAtCursor(desk)?.root ?? null} send={send} />
+        <ChordRows isBass={desk.noteRole === 'bass'} isAlternate={desk.line === 'alternates'} send={send} setPage={setPage} />
+      </View>
       <Page {...props} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({ chords: { flex: ROW_COUNT - 1 }, hidden: { display: 'none' } });
