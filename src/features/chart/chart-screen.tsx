@@ -90,7 +90,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
 
 const styles = StyleSheet.create({
   tools: { marginTop: -SPACE.xs, marginBottom: SPACE.xs },
-  toolsInHeader: { maxWidth: '58%' },
+  toolsInHeader: { maxWidth: '64%' },
   stage: { flex: 1 },
   paper: { flex: 1, paddingHorizontal: SPACE.sm },
 });

@@ -26,7 +26,7 @@ export function MeasureBar({ picked, gestures }: { picked: PickedMeasure; gestur
         </>
       ) : (
         <>
-          <Chip label="Play from here" icon="play" onPress={() => gestures.playFrom(measure)} />
+          <Chip label="Play from here" text="Play here" icon="play" onPress={() => gestures.playFrom(measure)} />
           <Chip label="Loop from here" text="Loop" icon="repeat" onPress={() => gestures.beginLoop(measure)} />
           <IconButton icon="close" label="Deselect" look="bare" onPress={gestures.dismiss} />
         </>

@@ -62,8 +62,8 @@ export function TransposeSheet({ song, isOpen, onClose }: TransposeSheetProps): 
         })}
       </View>
       <XStack gap={SPACE.sm}>
-        <Button grows icon="arrow-down" label="Half step down" onPress={() => transposeBy(transposition - 1)} />
-        <Button grows icon="arrow-up" label="Half step up" onPress={() => transposeBy(transposition + 1)} />
+        <Button grows icon="arrow-down" label="Half step down" text="Half step" onPress={() => transposeBy(transposition - 1)} />
+        <Button grows icon="arrow-up" label="Half step up" text="Half step" onPress={() => transposeBy(transposition + 1)} />
       </XStack>
       <GroupTitle>Your instrument, in every song</GroupTitle>
       <Segments

@@ -24,7 +24,7 @@ export interface PrintOptions extends Notation {
 export const PAGE_MARGIN_POINTS = 40;
 
 /** Rows stretch to the paper's width. This shape, with the heading, fits both Letter and A4. */
-const PAGE: Page = { width: 720, height: 810, minSize: 30, maxSize: 48 };
+const PAGE: Page = { width: 720, height: 810, minSize: 30, maxSize: 44 };
 const INKS: Record<Ink, string> = { chord: '#000', barline: '#000', sign: '#000', remark: '#333', paper: '#fff' };
 
 function runMarkup({ text, face, x, y, size, squeeze, outline, ink }: Run): string {
