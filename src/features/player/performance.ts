@@ -16,6 +16,7 @@ export interface Performance extends Scheduler {
 export function createPerformance(opening: Arrangement, events: SchedulerEvents): Performance {
   let wanted = opening;
   let scheduler: Scheduler | null = null;
+  let loaded: Arrangement | null = null;
   let state: 'waiting' | 'playing' | 'closed' = 'waiting';
 
   function close(): void {
@@ -41,6 +42,7 @@ export function createPerformance(opening: Arrangement, events: SchedulerEvents)
     Promise.all([loadBank(arrangement.setup), beginAudioSession()])
       .then(([bank]) => {
         if (state === 'closed' || arrangement !== wanted) return;
+        loaded = arrangement;
         if (scheduler) scheduler.change(arrangement);
         else scheduler = createScheduler(bank, arrangement, audioDevice, ownEvents);
         if (state === 'playing') scheduler.play();
@@ -56,7 +58,9 @@ export function createPerformance(opening: Arrangement, events: SchedulerEvents)
     play() {
       if (state === 'closed') return;
       state = 'playing';
-      catchUp();
+      // Waiting for a promise would put the sound behind the redraw that the same tap causes.
+      if (loaded === wanted) scheduler?.play();
+      else catchUp();
     },
     pause() {
       if (state === 'closed') return;
