@@ -5,7 +5,7 @@ export interface Stroke {
   group: DrumGroup;
   /** It stands to one side of the kick and the snare. */
   isAside: boolean;
-  /** How many earlier strokes ring on under a new one: metal does, while a stick damps a head. */
+  /** How many earlier strokes ring on under a new one: a cymbal's wash does, while a stick damps a head. */
   overlap: number;
   chokedKey: number | null;
   /** It lasts as long as its note, where every other stroke rings out. */
@@ -15,7 +15,7 @@ export interface Stroke {
 }
 
 const ASIDE: Drum[] = ['ride', 'rideBell', 'crash', 'lowTom', 'tambourine', 'cowbell', 'shaker', 'cabasa', 'maracas'];
-const RINGING: Drum[] = ['ride', 'rideBell', 'crash', 'openTriangle', 'stir'];
+const RINGING: Drum[] = ['ride', 'crash', 'openTriangle', 'stir'];
 const VARIED: Drum[] = ['ride', 'closedHat', 'snare', 'shaker', 'cabasa', 'maracas', 'tambourine'];
 const CHOKES: Partial<Record<Drum, Drum>> = {
   closedHat: 'openHat',
