@@ -1,3 +1,4 @@
+import { removeDraft } from '@/features/editor/drafts';
 import { removeFromAllPlaylists } from '@/features/playlists/store';
 import { removePractice } from '@/features/practice/store';
 import { removeSong } from '@/features/songs/store';
@@ -6,6 +7,7 @@ import { removeSong } from '@/features/songs/store';
 export async function deleteSong(id: string): Promise<void> {
   await removeFromAllPlaylists(id);
   await removePractice([id]);
+  await removeDraft(id);
   //RECORDINGS
   await removeSong(id);
 }
