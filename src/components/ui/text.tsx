@@ -19,6 +19,7 @@ export function Text({ variant = 'body', tone = 'text', isTabular, ...props }: T
   return (
     <TamaguiText
       fontFamily="$body"
+      textAlign="left"
       color={useColors()[tone]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={isTabular ? TABULAR : undefined}

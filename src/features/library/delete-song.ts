@@ -1,6 +1,7 @@
 import { removeDraft } from '@/features/editor/drafts';
 import { removeFromAllPlaylists } from '@/features/playlists/store';
 import { removePractice } from '@/features/practice/store';
+import { removeRecordingsOf } from '@/features/recordings/store';
 import { removeSong } from '@/features/songs/store';
 
 /** The song goes last: wherever this is cut short, nothing points at a missing song and it can be tried again. */
@@ -8,6 +9,6 @@ export async function deleteSong(id: string): Promise<void> {
   await removeFromAllPlaylists(id);
   await removePractice([id]);
   await removeDraft(id);
-  //RECORDINGS
+  await removeRecordingsOf([id]);
   await removeSong(id);
 }

@@ -4,6 +4,7 @@ import { confirmDestructive } from '@/components/ui/dialog';
 import { showError, showToast } from '@/components/ui/toast';
 import { addToPlaylist, moveInPlaylist, playlistRecords, removeFromPlaylist } from '@/features/playlists/store';
 import type { Playlist } from '@/features/playlists/store';
+import { recordingRecords } from '@/features/recordings/store';
 import { shareCharts } from '@/features/share/share-charts';
 import { countOf } from '@/features/songs/describe';
 import { getSong, saveSong } from '@/features/songs/store';
@@ -43,7 +44,7 @@ export async function removeSongFrom({ id, name, songIds }: Playlist, songId: st
 
 export async function askToDeleteSong({ id, title }: SongSummary): Promise<void> {
   const playlistCount = playlistRecords.get().filter(({ songIds }) => songIds.includes(id)).length;
-  const takeCount = 0; //TAKES
+  const takeCount = recordingRecords.get().filter(({ songId }) => songId === id).length;
   const consequences = [
     playlistCount > 0 && `It leaves ${countOf(playlistCount, 'playlist')}.`,
     takeCount > 0 && `Its ${countOf(takeCount, 'recording')} will be deleted too.`,

@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
+import { BackupReminder } from '@/features/backup/backup-reminder';
 import { setPreferences, usePreference } from '@/features/preferences/store';
 import { countOf } from '@/features/songs/describe';
 import { searchSongs, sortSongs } from '@/features/songs/search';
@@ -63,6 +64,7 @@ function SongList({ songs, onMore }: { songs: readonly SongSummary[]; onMore: (s
         ref={list}
         data={found}
         renderItem={({ item }) => <SongRow song={item} onMore={onMore} />}
+        ListHeaderComponent={query === '' ? <BackupReminder /> : null}
         ListEmptyComponent={
           <EmptyState icon="search-outline" title="No songs found" detail="Try part of a title, a composer or a style." />
         }

@@ -39,8 +39,12 @@ export function usePlayableStyle(styleId: string): PlayableStyle {
   return playableWith(useStore(packRecords), styleId);
 }
 
-async function whileOnline<T>(request: () => Promise<T>): Promise<T> {
+export async function checkOnline(): Promise<void> {
   if (!(await isOnline())) throw new Error(OFFLINE_MESSAGE);
+}
+
+async function whileOnline<T>(request: () => Promise<T>): Promise<T> {
+  await checkOnline();
   return request().catch((error: unknown) => {
     throw messageOf(error) === 'offline' ? new Error(OFFLINE_MESSAGE) : error;
   });
@@ -68,4 +72,8 @@ export async function restorePurchases(): Promise<string> {
   await own(await whileOnline(billing.restore), null);
   const count = packRecords.get().length;
   return count === 0 ? 'No purchases to restore' : `${count} ${count === 1 ? 'pack is' : 'packs are'} unlocked`;
+}
+
+export function useOwnedPackIds(): string[] {
+  return useStore(packRecords).map(({ id }) => id);
 }

@@ -8,6 +8,7 @@ import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { ActionRow, SettingRow } from '@/components/ui/setting-row';
 import { Stepper } from '@/components/ui/stepper';
 import { showToast } from '@/components/ui/toast';
+import { BackupCard } from '@/features/backup/backup-card';
 import { restorePurchases } from '@/features/packs/store';
 import { MAX_RECORDING_DELAY_MS, setPreferences, usePreference } from '@/features/preferences/store';
 import { messageOf } from '@/lib/state/errors';
@@ -70,7 +71,7 @@ export function SettingsScreen(): ReactElement {
             onPress={() => router.push('/lookup')}
           />
         </SettingsCard>
-        {/*BACKUP*/}
+        <BackupCard />
         <RecordingCard />
         <SettingsCard title="About">
           <ActionRow label="Restore purchases" icon="bag-check-outline" isBusy={isRestoring} onPress={restore} />

@@ -1,8 +1,10 @@
+import { backupHistory } from '@/features/backup/store';
 import { draftRecords } from '@/features/editor/drafts';
 import { packRecords } from '@/features/packs/store';
 import { playlistRecords } from '@/features/playlists/store';
 import { practiceRecords } from '@/features/practice/store';
 import { preferenceRecords } from '@/features/preferences/store';
+import { recordingRecords } from '@/features/recordings/store';
 import { loadSongs } from '@/features/songs/shelves';
 import { stylePrefRecords } from '@/features/style-prefs/store';
 
@@ -15,4 +17,6 @@ export const RECORD_LOADERS: (() => Promise<unknown>)[] = [
   loadSongs,
   playlistRecords.load,
   draftRecords.load,
+  backupHistory.load,
+  recordingRecords.load,
 ];

@@ -6,7 +6,7 @@ import { styleOf } from '@/lib/band/styles';
 import { createRecordStore } from '@/lib/state/record-store';
 import { useStore } from '@/lib/state/store';
 
-import { prefFrom, setupFrom, stylePrefSchema } from './style-pref';
+import { prefFrom, setupFrom, stylePrefSchema, withPart } from './style-pref';
 import type { StylePref } from './style-pref';
 
 export const stylePrefRecords = createRecordStore<StylePref[]>({
@@ -41,6 +41,5 @@ export function setBandSetups(byStyleId: Record<string, BandSetup>): void {
 }
 
 export function setPart(styleId: string, part: Part, patch: Partial<PartSetup>): void {
-  const setup = getBandSetup(styleId);
-  setBandSetups({ [styleId]: { ...setup, parts: { ...setup.parts, [part]: { ...setup.parts[part], ...patch } } } });
+  setBandSetups({ [styleId]: withPart(getBandSetup(styleId), part, patch) });
 }

@@ -66,7 +66,15 @@ export function prefFrom(style: Style, setup: BandSetup, updatedAt: number): Sty
   };
 }
 
+export function withPart(setup: BandSetup, part: Part, patch: Partial<PartSetup>): BandSetup {
+  return { ...setup, parts: { ...setup.parts, [part]: { ...setup.parts[part], ...patch } } };
+}
+
+export function differingParts(a: BandSetup, b: BandSetup): Part[] {
+  const controls = ({ parts, drumLevels }: BandSetup, part: Part): object => ({ ...parts[part], ...(part === 'drums' && drumLevels) });
+  return PARTS.filter((part) => Object.keys(differences(controls(a, part), controls(b, part))).length > 0);
+}
+
 export function customisedParts(style: Style, setup: BandSetup): Part[] {
-  const { parts, drumLevels } = prefFrom(style, setup, 0);
-  return PARTS.filter((part) => Object.keys({ ...parts[part], ...(part === 'drums' && drumLevels) }).length > 0);
+  return differingParts(setup, defaultSetup(style));
 }

@@ -4,13 +4,9 @@ interface MovableFile extends FileSystemFileHandle {
   move: (directory: FileSystemDirectoryHandle, name: string) => Promise<void>;
 }
 
-interface ListableDirectory extends FileSystemDirectoryHandle {
-  keys: () => AsyncIterableIterator<string>;
-}
-
-async function directoryOf(folder: Folder): Promise<ListableDirectory> {
+async function directoryOf(folder: Folder): Promise<FileSystemDirectoryHandle> {
   const root = await navigator.storage.getDirectory();
-  return (await root.getDirectoryHandle(folder, { create: true })) as ListableDirectory;
+  return root.getDirectoryHandle(folder, { create: true });
 }
 
 async function handleOf(folder: Folder, name: string, create = false): Promise<MovableFile> {

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import type { ReactElement } from 'react';
+import { XStack, YStack } from 'tamagui';
+
+import { Button } from '@/components/ui/button';
+import { GroupTitle, SettingsCard } from '@/components/ui/card';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { Header, Screen } from '@/components/ui/screen';
+import { ActionRow, SwitchRow } from '@/components/ui/setting-row';
+import { SPACE } from '@/constants/metrics';
+import { usePlayableStyle } from '@/features/packs/store';
+import { isSilenced } from '@/features/player/arrangement';
+import { useIsChangePending, usePlayerStatus } from '@/features/player/store';
+import { usePractice } from '@/features/practice/store';
+import { customisedParts } from '@/features/style-prefs/style-pref';
+import { useWindowShape } from '@/hooks/use-window-shape';
+import { PARTS } from '@/lib/band/sounds';
+import type { Part } from '@/lib/band/sounds';
+import { BANK_CREDIT } from '@/lib/sampler/bank-credit';
+
+import { AuditionBody } from './audition-body';
+import { LINE_UPS, isLineUp, withLineUp } from './line-ups';
+import { PartCard } from './part-card';
+import { SoundSheet } from './sound-sheet';
+import { useBandEditor } from './use-band-editor';
+
+const TWO_COLUMN_WIDTH = 720;
+
+export function SoundsScreen({ styleId, songId }: { styleId: string; songId: string | null }): ReactElement {
+  const { style } = usePlayableStyle(styleId);
+  const editor = useBandEditor(style, songId);
+  const { setup } = editor;
+  const practice = usePractice(songId ?? '');
+  const isPending = useIsChangePending();
+  const isPlaying = usePlayerStatus() === 'playing';
+  const [openPart, setOpenPart] = useState<Part | null>(null);
+  const isCustomised = customisedParts(style, setup).length > 0;
+  const columns = useWindowShape().width >= TWO_COLUMN_WIDTH ? [PARTS.slice(0, 2), PARTS.slice(2)] : [PARTS];
+
+  return (
+    <Screen>
+      <Header title="Sounds" subtitle={`For every ${style.name} song`}>
+        {!isPlaying && <Button label="Listen" icon="play" onPress={editor.listen} />}
+      </Header>
+      <AuditionBody>
+        <YStack>
+          <GroupTitle>Line-ups</GroupTitle>
+          <YStack marginHorizontal={-SPACE.lg}>
+            <ChipRow gutter={SPACE.lg}>
+              {LINE_UPS.map((lineUp) => (
+                <Chip key={lineUp.name} label={lineUp.name} isOn={isLineUp(setup, lineUp)} onPress={() => editor.choose(withLineUp(setup, lineUp))} />
+              ))}
+            </ChipRow>
+          </YStack>
+          <XStack gap={SPACE.md} paddingTop={SPACE.sm}>
+            {columns.map((parts) => (
+              <YStack key={parts[0]} flex={1} gap={SPACE.sm}>
+                {parts.map((part) => (
+                  <PartCard
+                    key={part}
+                    part={part}
+                    editor={editor}
+                    isPending={isPending && editor.changedParts.includes(part)}
+                    isMuted={setup.parts[part].soundId !== null && isSilenced(part, practice, setup)}
+                    onOpenSounds={() => setOpenPart(part)}
+                  />
+                ))}
+              </YStack>
+            ))}
+          </XStack>
+        </YStack>
+        <SettingsCard>
+          <SwitchRow
+            icon="swap-horizontal"
+            label="Compare with the default"
+            detail={editor.isHearingDefault ? 'You are hearing the default band. Yours is kept.' : undefined}
+            isOn={editor.isHearingDefault}
+            onChange={editor.hearDefault}
+          />
+          <ActionRow icon="copy-outline" label={`Apply to all ${style.family} styles`} onPress={editor.applyToFamily} />
+          <ActionRow icon="refresh" label={`Reset ${style.name}`} isDisabled={!isCustomised} onPress={editor.resetStyle} />
+          <ActionRow
+            icon="ribbon-outline"
+            label="Credits"
+            detail={`Instruments from ${BANK_CREDIT.name}`}
+            endIcon="chevron-forward"
+            onPress={() => router.push('/credits')}
+          />
+        </SettingsCard>
+      </AuditionBody>
+      {openPart && <SoundSheet part={openPart} editor={editor} onClose={() => setOpenPart(null)} />}
+    </Screen>
+  );
+}
