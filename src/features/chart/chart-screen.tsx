@@ -13,6 +13,7 @@ import { ExportSheet } from '@/features/export/export-sheet';
 import { PlayerSheet } from '@/features/player/player-sheet';
 import { usePlayerClearance } from '@/features/player/sheet-layout';
 import { playerActions } from '@/features/player/store';
+import { RecordControl } from '@/features/recordings/record-control';
 import { feelOf } from '@/features/songs/describe';
 import { getSongSummary, useSong } from '@/features/songs/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
@@ -82,7 +83,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
         </View>
         <SongAids song={song} pickedMeasure={picked?.measure} />
       </View>
-      <PlayerSheet songId={id} recordControl={null} />
+      <PlayerSheet songId={id} recordControl={<RecordControl songId={id} />} />
       <ExportSheet songId={id} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Screen>
   );

@@ -1,2 +1,3 @@
 export { setAudioModeAsync } from './audio-mode';
 export { createAudioPlaylist } from './playlist';
+export { AudioModule, AudioQuality, IOSOutputFormat, requestRecordingPermissionsAsync } from './microphone';

@@ -1,0 +1,59 @@
+import { pcmBytes } from '@/lib/formats/wav';
+import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
+
+import { files } from './files';
+import type { Microphone } from './microphone-contract';
+
+const FILE_NAME = 'microphone.pcm';
+const ARRIVALS_KEPT = 20;
+
+const nowInFrames = (): number => (performance.now() * SAMPLE_RATE) / 1000;
+
+/** A microphone that arrives as buffers. `listen` starts them and resolves with the way to stop them. */
+export async function streamedMicrophone(
+  listen: (onBuffer: (pcm: Int16Array) => void) => Promise<() => void>,
+  onFailure: (error: unknown) => void,
+): Promise<Microphone> {
+  const writer = await files.create('scratch', FILE_NAME);
+  let frames = 0;
+  let isPaused = false;
+  let leads: number[] = [];
+  let stopListening: (() => void) | undefined;
+  let closed: Promise<void> | undefined;
+
+  function close(): Promise<void> {
+    if (!closed) stopListening?.();
+    return (closed ??= writer.close());
+  }
+
+  async function discard(): Promise<void> {
+    await close().catch(() => undefined);
+    await files.remove('scratch', FILE_NAME);
+  }
+
+  try {
+    stopListening = await listen((pcm) => {
+      if (isPaused || closed) return;
+      frames += pcm.length;
+      leads = [...leads.slice(1 - ARRIVALS_KEPT), frames - nowInFrames()];
+      writer.write(pcmBytes(pcm)).catch(onFailure);
+    });
+  } catch (error) {
+    await discard();
+    throw error;
+  }
+
+  return {
+    // A buffer can only arrive late, so the promptest of the recent ones tells the time best.
+    frame: () => (leads.length === 0 ? null : Math.max(...leads) + nowInFrames()),
+    setPaused(wanted) {
+      if (wanted !== isPaused) leads = [];
+      isPaused = wanted;
+    },
+    async stop() {
+      await close();
+      return { reader: await files.open('scratch', FILE_NAME), dataOffset: 0 };
+    },
+    discard,
+  };
+}
