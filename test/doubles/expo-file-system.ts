@@ -20,18 +20,20 @@ export const disk = {
   },
 };
 
-const join = (parts) =>
-  parts.map((part, index) => part.uri ?? (index === 0 ? part : encodeURIComponent(part))).map((uri) => uri.replace(/\/$/, '')).join('/');
-const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
-const nameOf = (uri) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
-const isBundled = (uri) => uri.startsWith('bundle://');
+type PathPart = string | { uri: string };
 
-function checkWrite(uri, byteCount = 0) {
+const join = (parts: PathPart[]) =>
+  parts.map((part, index) => (typeof part !== 'string' ? part.uri : index === 0 ? part : encodeURIComponent(part))).map((uri) => uri.replace(/\/$/, '')).join('/');
+const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
+const nameOf = (uri: string) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
+const isBundled = (uri: string) => uri.startsWith('bundle://');
+
+function checkWrite(uri: string, byteCount = 0) {
   if (!disk.folders.has(parentOf(uri))) throw new Error(`The folder of ${uri} does not exist`);
   if (disk.failsWrite(++disk.writeCount, uri) || byteCount > disk.freeBytes) throw new Error('No space left on device');
 }
 
-function contentOf(uri) {
+function contentOf(uri: string) {
   const bytes = isBundled(uri) ? readFileSync(uri.slice('bundle://'.length)) : disk.files.get(uri);
   if (!bytes) throw new Error(`${uri} does not exist`);
   return bytes;
@@ -40,25 +42,26 @@ function contentOf(uri) {
 export const FileMode = { ReadWrite: 'rw', ReadOnly: 'r', WriteOnly: 'w', Append: 'wa', Truncate: 'wt' };
 
 class FileHandle {
-  uri;
-  mode;
+  uri: string;
+  mode: string;
   offset = 0;
   isOpen = true;
-  constructor(uri, mode) {
-    Object.assign(this, { uri, mode });
+  constructor(uri: string, mode: string) {
+    this.uri = uri;
+    this.mode = mode;
     if (mode === FileMode.Append) this.offset = this.size;
     disk.openHandles++;
   }
   get size() {
     return contentOf(this.uri).length;
   }
-  readBytes(length) {
+  readBytes(length: number) {
     if (!this.isOpen || this.mode.startsWith('w')) throw new Error('Unable to read from a file handle');
     const bytes = new Uint8Array(contentOf(this.uri).subarray(this.offset, this.offset + length));
     this.offset += bytes.length;
     return bytes;
   }
-  writeBytes(bytes) {
+  writeBytes(bytes: Uint8Array) {
     if (!this.isOpen || this.mode === FileMode.ReadOnly) throw new Error('Unable to write to a file handle');
     checkWrite(this.uri, bytes.length);
     const old = contentOf(this.uri);
@@ -79,7 +82,7 @@ class FileHandle {
 
 export class File {
   uri;
-  constructor(...parts) {
+  constructor(...parts: PathPart[]) {
     this.uri = join(parts);
   }
   get name() {
@@ -95,7 +98,7 @@ export class File {
     if (this.exists && !overwrite) throw new Error(`${this.uri} already exists`);
     this.write('');
   }
-  write(content) {
+  write(content: string | Uint8Array) {
     checkWrite(this.uri, content.length);
     disk.files.set(this.uri, Buffer.from(content));
   }
@@ -119,7 +122,7 @@ export class File {
     contentOf(this.uri);
     disk.files.delete(this.uri);
   }
-  async move(destination, { overwrite = false } = {}) {
+  async move(destination: File | Directory, { overwrite = false } = {}) {
     const uri = destination instanceof Directory ? join([destination, this.name]) : destination.uri;
     if (disk.files.has(uri) && !overwrite) throw new Error(`${uri} already exists`);
     checkWrite(uri);
@@ -131,7 +134,7 @@ export class File {
 
 export class Directory {
   path;
-  constructor(...parts) {
+  constructor(...parts: PathPart[]) {
     this.path = join(parts);
   }
   get uri() {

@@ -18,10 +18,10 @@ export async function writeFile(folder: Folder, name: string, fill: (write: Writ
   }
 }
 
-/** Hands the file to `use` a piece at a time, then closes it. */
-export async function forEachChunk(reader: FileReader, use: (bytes: Uint8Array) => Promise<void> | void): Promise<void> {
+/** Hands the file to `take` a piece at a time, then closes it. */
+export async function forEachChunk(reader: FileReader, take: (bytes: Uint8Array) => Promise<void> | void): Promise<void> {
   try {
-    for (let offset = 0; offset < reader.size; offset += CHUNK_BYTES) await use(await reader.read(offset, CHUNK_BYTES));
+    for (let offset = 0; offset < reader.size; offset += CHUNK_BYTES) await take(await reader.read(offset, CHUNK_BYTES));
   } finally {
     reader.close();
   }
