@@ -40,7 +40,7 @@ export function SoundsScreen({ styleId, songId }: { styleId: string; songId: str
 
   return (
     <Screen>
-      <Header title="Sounds" subtitle={`For every ${style.name} song`}>
+      <Header title="Sounds" subtitle={`${style.name} band`}>
         {!isPlaying && <Button label="Listen" icon="play" onPress={editor.listen} />}
       </Header>
       <AuditionBody>

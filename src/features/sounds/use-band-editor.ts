@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import { showToast } from '@/components/ui/toast';
 import { arrangementOf } from '@/features/player/arrangement';
 import { playerActions, setSetupOverride, transport } from '@/features/player/store';
-import { getBandSetup, setBandSetups, useBandSetup } from '@/features/style-prefs/store';
+import { getBandSetup, saveBandSetups, setBandSetups, useBandSetup } from '@/features/style-prefs/store';
 import { defaultSetup, differingParts, withPart } from '@/features/style-prefs/style-pref';
 import type { BandSetup } from '@/lib/band/band-setup';
 import type { Part } from '@/lib/band/sounds';
@@ -37,8 +37,8 @@ function isInPlayer(style: Style): boolean {
 
 function setWithUndo(styles: readonly Style[], setup: BandSetup, message: string): void {
   const before = Object.fromEntries(styles.map(({ id }) => [id, getBandSetup(id)]));
-  setBandSetups(Object.fromEntries(styles.map(({ id }) => [id, setup])));
-  showToast(message, { label: 'Undo', run: () => setBandSetups(before) });
+  saveBandSetups(Object.fromEntries(styles.map(({ id }) => [id, setup])));
+  showToast(message, { label: 'Undo', run: () => saveBandSetups(before) });
 }
 
 /** Edits a style's band, and lets every change be heard in the song. */
@@ -63,13 +63,9 @@ export function useBandEditor(style: Style, songId: string | null): BandEditor {
 
   const hearDefault = (isOn: boolean): void => playerActions.audition(style.id, songId, compare(isOn));
 
-  function save(next: BandSetup): void {
-    setChangedParts(differingParts(next, setup));
-    setBandSetups({ [style.id]: next });
-  }
-
   function choose(next: BandSetup): void {
-    save(next);
+    setChangedParts(differingParts(next, setup));
+    saveBandSetups({ [style.id]: next });
     hearDefault(false);
   }
 
@@ -82,7 +78,8 @@ export function useBandEditor(style: Style, songId: string | null): BandEditor {
     choose,
     listen: () => hearDefault(isHearingDefault),
     slide(next) {
-      save(next);
+      setChangedParts(differingParts(next, setup));
+      setBandSetups({ [style.id]: next });
       compare(false);
       restTimer.current = setTimeout(() => hearDefault(false), SLIDER_REST_MS);
     },

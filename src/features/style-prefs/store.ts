@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import type { BandSetup, PartSetup } from '@/lib/band/band-setup';
 import type { Part } from '@/lib/band/sounds';
 import { styleOf } from '@/lib/band/styles';
-import { createRecordStore } from '@/lib/state/record-store';
+import { createRecordStore, writeFailure } from '@/lib/state/record-store';
 import { useStore } from '@/lib/state/store';
 
 import { prefFrom, setupFrom, stylePrefSchema, withPart } from './style-pref';
@@ -38,6 +38,12 @@ export function setBandSetups(byStyleId: Record<string, BandSetup>): void {
     ...prefs.filter((pref) => !changed.some(({ styleId }) => styleId === pref.styleId)),
     ...changed,
   ]);
+}
+
+/** For a tap: written at once, so that closing the app straight after it loses nothing. */
+export function saveBandSetups(byStyleId: Record<string, BandSetup>): void {
+  setBandSetups(byStyleId);
+  stylePrefRecords.save((prefs) => prefs).catch(writeFailure.set);
 }
 
 export function setPart(styleId: string, part: Part, patch: Partial<PartSetup>): void {
