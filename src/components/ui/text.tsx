@@ -20,6 +20,7 @@ export function Text({ variant = 'body', tone = 'text', isTabular, ...props }: T
     <TamaguiText
       fontFamily="$body"
       textAlign="left"
+      {...(props.role === 'heading' && { 'aria-level': 2 })}
       color={useColors()[tone]}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={isTabular ? TABULAR : undefined}

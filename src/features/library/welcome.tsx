@@ -42,7 +42,7 @@ export function Welcome(): ReactElement {
   return (
     <ScrollBody clearance={DOCK.tabBarHeight + DOCK.miniPlayerHeight}>
       <YStack alignSelf="center" width="100%" maxWidth={MAX_WIDTH.sheet} gap={SPACE.lg}>
-        <Card backgroundColor={useColors().wash} padding={SPACE.lg} gap={SPACE.lg}>
+        <Card padding={SPACE.lg} gap={SPACE.lg}>
           {!isPhoneLandscape && <SampleLine />}
           <YStack gap={SPACE.xs}>
             <Text role="heading" variant="section" textAlign="center">No songs yet</Text>
