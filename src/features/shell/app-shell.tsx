@@ -2,13 +2,14 @@ import { Stack } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
+import { AppState } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { DialogLayer } from '@/components/ui/dialog';
 import { EmptyState } from '@/components/ui/notices';
 import { Screen, ScrollBody } from '@/components/ui/screen';
 import { ToastLayer, showError } from '@/components/ui/toast';
-import { writeFailure } from '@/lib/state/record-store';
+import { flushRecords, writeFailure } from '@/lib/state/record-store';
 
 import { Providers } from './providers';
 import { startUp } from './start-up';
@@ -20,6 +21,10 @@ export function AppShell(): ReactElement | null {
   const load = (): void => void startUp().then(setProblems).then(hideAsync);
   useEffect(load, []);
   useEffect(() => writeFailure.subscribe(() => showError(writeFailure.get())), []);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', flushRecords);
+    return () => subscription.remove();
+  }, []);
 
   if (problems === null) return null;
   return (

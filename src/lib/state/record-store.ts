@@ -26,6 +26,13 @@ export interface RecordStore<T> extends ReadableStore<T> {
 /** The latest write that failed with nobody waiting for it. */
 export const writeFailure = createStore<Error | null>(null);
 
+const waitingWrites = new Set<() => void>();
+
+/** For when the app leaves the screen, after which it may be ended without notice. */
+export function flushRecords(): void {
+  waitingWrites.forEach((flush) => flush());
+}
+
 export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStore<T> {
   const value = createStoredValue(options);
   const state = createStore(options.empty);
@@ -54,6 +61,17 @@ export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStor
     });
   }
 
+  function stopWaiting(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    waitingWrites.delete(flush);
+  }
+
+  function flush(): void {
+    stopWaiting();
+    save((current) => current).catch(writeFailure.set);
+  }
+
   return {
     get: state.get,
     subscribe: state.subscribe,
@@ -61,8 +79,7 @@ export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStor
     readFailure,
     save,
     load() {
-      clearTimeout(timer);
-      timer = undefined;
+      stopWaiting();
       return inTurn(async () => {
         unwritten = [];
         try {
@@ -77,10 +94,8 @@ export function createRecordStore<T>(options: StoredValueOptions<T>): RecordStor
     adjust(change) {
       unwritten.push(change);
       state.set(change(state.get()));
-      timer ??= setTimeout(() => {
-        timer = undefined;
-        save((current) => current).catch(writeFailure.set);
-      }, WRITE_DELAY_MS);
+      waitingWrites.add(flush);
+      timer ??= setTimeout(flush, WRITE_DELAY_MS);
     },
   };
 }
