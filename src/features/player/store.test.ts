@@ -90,6 +90,20 @@ test('moves the playhead with the sound, and gives notice of the next key', asyn
   moves.forEach(({ seconds }, bar) => expect(Math.abs(seconds - 1.5 * bar)).toBeLessThan(0.05));
 });
 
+test('knows the position to the millisecond, though the playlist’s statuses come late', async () => {
+  const lagsMs = [];
+  const stopListening = listenToOutput((_pcm, endFrame) => {
+    speaker.catchUp();
+    // A stretch that crosses from one file to the next comes in two pieces, and only the second ends now.
+    if (endFrame % SAMPLE_RATE !== 0) lagsMs.push(1000 * (playedSeconds() - endFrame / SAMPLE_RATE));
+  });
+  play(id);
+  await wait(2.5);
+  stopListening();
+  expect(lagsMs.length).toBeGreaterThan(100);
+  expect(Math.max(...lagsMs.map(Math.abs))).toBeLessThan(1.1);
+});
+
 test('takes up a change made while paused as soon as it resumes', async () => {
   const opening = arrangementOf(id);
   let pausedFrame;

@@ -17,10 +17,16 @@ interface Entry {
 const STATUS_INTERVAL_MS = 100;
 /** The position runs on from the last status for this long at most. */
 const LONGEST_GUESS_MS = 2.5 * STATUS_INTERVAL_MS;
+/** A status that trails the running position by more than this is very late, or the player has hesitated. */
+const PLAUSIBLE_LAG_FRAMES = 0.03 * SAMPLE_RATE;
 /** Android reads up to 750 ms ahead, and removing an entry that it has begun to read breaks the sound. */
 const COMMITTED_FRAMES = SAMPLE_RATE;
 /** A player that should be sounding and has not moved for this long is not going to. */
 const STALL_MS = 3000;
+
+function frameIn({ startFrame, endFrame }: Entry, seconds: number): number {
+  return Math.min(endFrame, startFrame + Math.round(seconds * SAMPLE_RATE));
+}
 
 /**
  * One playlist of short WAV files. Only `add` and the removal of future entries are used, since on iOS anything else
@@ -36,27 +42,37 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
   let hasStarted = false;
   let seen = { frame: startFrame, atMs: 0, isMoving: false };
   let movedAtMs = 0;
+  let confirmedAtMs = 0;
 
   function forgetPlayed(count: number): void {
     for (const { file } of entries.splice(0, count - playedCount)) deleteChunkFile(file);
     playedCount = Math.max(playedCount, count);
   }
 
-  function see(index: number, seconds: number, isMoving: boolean): void {
-    const entry = entries[index - playedCount];
-    if (!entry || !Number.isFinite(seconds)) return;
-    forgetPlayed(index);
-    const frame = Math.max(seen.frame, Math.min(entry.endFrame, entry.startFrame + Math.round(seconds * SAMPLE_RATE)));
-    const atMs = performance.now();
-    if (frame > seen.frame) movedAtMs = atMs;
-    seen = { frame, atMs, isMoving };
-  }
-
-  /** Android's getters wait for the main thread, so this is for the few moments when a late status would mislead. */
+  /** Android's getters wait for the main thread, so this is asked about once a file and not at every status. */
   function askPosition(): void {
     if (!playlist) return;
-    const { currentIndex, currentTime, playing } = playlist.currentStatus;
-    see(currentIndex, currentTime, playing);
+    const { currentIndex, currentTime, playing, isBuffering } = playlist.currentStatus;
+    const atMs = performance.now();
+    const entry = entries[currentIndex - playedCount];
+    if (!entry || !Number.isFinite(currentTime)) return;
+    forgetPlayed(currentIndex);
+    const frame = Math.max(seen.frame, frameIn(entry, currentTime));
+    if (frame > seen.frame) movedAtMs = atMs;
+    seen = { frame, atMs, isMoving: shouldPlay && playing && !isBuffering };
+    confirmedAtMs = atMs;
+  }
+
+  function runningFrame(): number {
+    const runMs = seen.isMoving ? Math.min(performance.now(), confirmedAtMs + LONGEST_GUESS_MS) - seen.atMs : 0;
+    return Math.min(seen.frame + Math.round((runMs * SAMPLE_RATE) / 1000), entries.at(-1)?.endFrame ?? seen.frame);
+  }
+
+  /** A status carries no time and arrives late by an unknown amount, so it can bear the position out but not set it. */
+  function followStatus({ currentIndex, currentTime, playing }: AudioPlaylistStatus): void {
+    confirmedAtMs = performance.now();
+    const isSameRun = seen.isMoving && playing && currentIndex === playedCount;
+    if (!isSameRun || Math.abs(runningFrame() - frameIn(entries[0], currentTime)) > PLAUSIBLE_LAG_FRAMES) askPosition();
   }
 
   function startPlaylist(): void {
@@ -104,9 +120,8 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
     if (status.didJustFinish) {
       runDry(status.trackCount);
     } else {
-      const isMoving = shouldPlay && status.playing && !status.isBuffering;
-      see(status.currentIndex, status.currentTime, isMoving);
-      hasStarted ||= isMoving;
+      followStatus(status);
+      hasStarted ||= shouldPlay && status.playing && !status.isBuffering;
       if (isPausedBySystem(status)) return events.onInterrupted();
     }
     events.onProgress();
@@ -119,8 +134,7 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
   function heardFrame(): number {
     if (hasStalled()) askPosition();
     if (hasStalled()) void Promise.resolve().then(events.onInterrupted);
-    const guessMs = seen.isMoving ? Math.min(performance.now() - seen.atMs, LONGEST_GUESS_MS) : 0;
-    return Math.min(seen.frame + Math.round((guessMs * SAMPLE_RATE) / 1000), entries[entries.length - 1]?.endFrame ?? seen.frame);
+    return runningFrame();
   }
 
   return {

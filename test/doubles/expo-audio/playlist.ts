@@ -119,7 +119,7 @@ class Playlist {
     return (entry.pcm ??= new Int16Array(new File(entry.uri).bytesSync().slice(WAV_HEADER_BYTES).buffer));
   }
 
-  private advance(): void {
+  advance(): void {
     if (this.state === 'released') throw new Error('Cannot use a shared object that was already released');
     while (this.state === 'playing' && this.playedUntil < this.now()) {
       const pcm = this.read(this.entries[this.index]);

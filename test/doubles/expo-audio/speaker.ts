@@ -1,6 +1,7 @@
 /** What the phone's speaker has played, and what the system can do to the players that feed it. */
 
 interface SystemControl {
+  advance(): void;
   interrupt(): void;
   endInterruption(): void;
 }
@@ -24,6 +25,10 @@ export const speaker = {
     const pcm = new Int16Array(pieces.reduce((length, piece) => length + piece.length, 0));
     pieces.reduce((offset, piece) => (pcm.set(piece, offset), offset + piece.length), 0);
     return pcm;
+  },
+  /** Sound is handed over every 10 ms; this brings `played` up to the present moment. */
+  catchUp(): void {
+    speaker.playlists.forEach((playlist) => playlist.advance());
   },
   /** A call comes in. */
   interrupt(): void {
