@@ -60,14 +60,21 @@ test('a 32-bar AABA tune with two endings and 30 changes takes at most 100 taps 
   }
 });
 
-test("unsaved work outlives the browser's Back button and a reload", async ({ page }) => {
+test("the browser's Back button asks first, and unsaved work outlives a reload", async ({ page }) => {
   await page.goto('/');
   await press(page, 'Create a song');
   await control(page, 'Title', 'textbox').fill('Half Done');
   for (const key of ['Enter chords', 'D', 'm7']) await press(page, key);
-  await page.goBack();
+  await page.evaluate(() => history.back());
+  await press(page, 'Keep editing');
+  await expect(page).toHaveURL(/\/edit$/);
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toMatch(/Half Done.*D-7/);
-  await page.goto('/edit');
+
+  await page.reload();
   await expect(shown(page, 'Unsaved changes restored')).toBeVisible();
   await expect(control(page, 'Measure 1: Dm7')).toBeVisible();
+  await page.evaluate(() => history.back());
+  await press(page, 'Save and leave');
+  await expect(page).toHaveURL(/\/$/);
+  await expect(shown(page, 'Half Done')).toBeVisible();
 });

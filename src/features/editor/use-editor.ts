@@ -3,8 +3,10 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useReducer, useRef, useState } from 'react';
 
 import { ask } from '@/components/ui/dialog';
+import { goBack } from '@/components/ui/screen';
 import { showError } from '@/components/ui/toast';
 import { DEFAULT_STYLE_ID, styleOf } from '@/lib/band/styles';
+import { interceptBrowserBack } from '@/lib/device/browser-back';
 import { blankMeasures } from '@/lib/music/blank-forms';
 import { barStart, openDesk } from '@/lib/music/editing/desk';
 import type { Desk } from '@/lib/music/editing/desk';
@@ -102,6 +104,7 @@ export function useEditor(song: Song | undefined): Editor {
     );
   }
 
+  useEffect(() => (isChanged ? interceptBrowserBack(goBack) : undefined), [isChanged]);
   usePreventRemove(isChanged, async ({ data }) => {
     const go = (): void => navigation.dispatch(data.action);
     if (mayLeave.current) return go();
