@@ -5,7 +5,7 @@ import { COLORS } from '@/constants/colors';
 
 const SCALE = { 0: 0, true: 0 };
 
-/** Tamagui lays out and sets text. Colours and sizes come from `src/constants`, so its own scales stay empty. */
+/** Tamagui lays out stacks and hosts overlays. Colours and sizes come from `src/constants`, so its own scales stay empty. */
 export const tamaguiConfig = createTamagui({
   fonts: { body: createSystemFont() },
   tokens: { size: SCALE, space: SCALE, radius: SCALE, zIndex: SCALE, color: {} },

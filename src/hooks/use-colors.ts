@@ -1,12 +1,11 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 import { COLORS } from '@/constants/colors';
 import type { Colors } from '@/constants/colors';
 
-export function useThemeName(): 'light' | 'dark' {
-  return useColorScheme() === 'dark' ? 'dark' : 'light';
-}
+/** Only the root listens to the system's scheme, so that every widget changes in the same frame. */
+export const ColorsContext = createContext(COLORS.light);
 
 export function useColors(): Colors {
-  return COLORS[useThemeName()];
+  return use(ColorsContext);
 }

@@ -1,5 +1,6 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactElement } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
 import type { Tone } from '@/constants/colors';
 import { ICON_SIZE } from '@/constants/metrics';
@@ -15,7 +16,15 @@ interface IconProps {
   size?: keyof typeof ICON_SIZE;
 }
 
-/** Decoration only: the control around it carries the name. */
+/** Decoration only: the control around it carries the name. A bare glyph, since the font is loaded at start-up. */
 export function Icon({ name, tone = 'text', size = 'normal' }: IconProps): ReactElement {
-  return <Ionicons name={name} size={ICON_SIZE[size]} color={useColors()[tone]} aria-hidden />;
+  return (
+    <Text aria-hidden allowFontScaling={false} style={[styles.glyph, { fontSize: ICON_SIZE[size], color: useColors()[tone] }]}>
+      {String.fromCodePoint(Number(Ionicons.glyphMap[name]))}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({
+  glyph: { fontFamily: Ionicons.getFontFamily(), fontWeight: 'normal', fontStyle: 'normal', userSelect: 'none' },
+});

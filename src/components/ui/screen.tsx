@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { XStack, YStack } from 'tamagui';
 
 import { MAX_WIDTH, SPACE } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
@@ -47,14 +46,14 @@ interface HeaderProps {
 export function Header({ title, subtitle, isRoot, onBack = goBack, children }: HeaderProps): ReactElement {
   const { isPhoneLandscape } = useWindowShape();
   return (
-    <XStack alignItems="center" paddingHorizontal={SPACE.md} paddingVertical={isPhoneLandscape ? 2 : SPACE.sm}>
+    <View style={[styles.header, isPhoneLandscape && styles.lowHeader]}>
       {!isRoot && <IconButton icon="chevron-back" label="Back" onPress={onBack} />}
-      <YStack flex={1} paddingHorizontal={isRoot ? SPACE.xs : SPACE.sm}>
+      <View style={[styles.titles, isRoot && styles.rootTitles]}>
         <Text role="heading" variant={isRoot ? 'page' : subtitle ? 'title' : 'section'} numberOfLines={1}>{title}</Text>
         {Boolean(subtitle) && <Text variant="detail" tone="muted" numberOfLines={1}>{subtitle}</Text>}
-      </YStack>
+      </View>
       {children}
-    </XStack>
+    </View>
   );
 }
 
@@ -77,5 +76,9 @@ export function ScrollBody({ clearance = 0, children }: ScrollBodyProps): ReactE
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center' },
   column: { flex: 1, width: '100%' },
+  header: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
+  lowHeader: { paddingVertical: 2 },
+  titles: { flex: 1, paddingHorizontal: SPACE.sm },
+  rootTitles: { paddingHorizontal: SPACE.xs },
   body: { paddingHorizontal: SPACE.lg, paddingTop: SPACE.xs, gap: SPACE.lg },
 });

@@ -2,23 +2,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import { useColors } from '@/hooks/use-colors';
 import { pathsByInk } from '@/lib/formats/lead-sheet/drawing';
-import type { Drawing, Ink } from '@/lib/formats/lead-sheet/drawing';
 import { FONT_FAMILIES } from '@/lib/formats/lead-sheet/lettering';
 
-interface DrawingViewProps {
-  drawing: Drawing;
-  width: number;
-  height: number;
-  /** Takes the place of the chords' ink. */
-  color?: string;
-}
+import type { DrawingViewProps } from './grid-types';
+import { useInks } from './use-inks';
 
 /** SVG text sits exactly on the baseline that it is given, whatever the platform or the system's text size. */
 export function DrawingView({ drawing, width, height, color }: DrawingViewProps): ReactElement {
-  const { text, muted, accent, onAccent } = useColors();
-  const inks: Record<Ink, string> = { chord: color ?? text, barline: muted, sign: accent, remark: muted, paper: onAccent };
+  const inks = useInks(color);
   return (
     <Svg width={width} height={height} style={styles.drawing} aria-hidden>
       {pathsByInk(drawing.boxes).map(([ink, path]) => (
@@ -39,4 +31,4 @@ export function DrawingView({ drawing, width, height, color }: DrawingViewProps)
   );
 }
 
-const styles = StyleSheet.create({ drawing: { pointerEvents: 'none', userSelect: 'none' } });
+const styles = StyleSheet.create({ drawing: { pointerEvents: 'none' } });

@@ -1,4 +1,7 @@
+import type { Drawing } from '@/lib/formats/lead-sheet/drawing';
 import type { ReadableStore } from '@/lib/state/store';
+
+export const LONG_PRESS_MS = 350;
 
 /** Measures count from 0 and beats from 1. */
 export interface GridCursor {
@@ -21,6 +24,14 @@ export interface GridHandlers {
   onPressChord?: (measure: number, place: number) => void;
   /** Makes each section mark a button. */
   onPressSection?: (measure: number) => void;
+}
+
+export interface DrawingViewProps {
+  drawing: Drawing;
+  width: number;
+  height: number;
+  /** Takes the place of the chords' ink. */
+  color?: string;
 }
 
 /** The measure being played. Each measure listens for itself, so that a move redraws only two. */

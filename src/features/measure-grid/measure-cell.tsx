@@ -13,9 +13,8 @@ import type { Key } from '@/lib/music/key';
 import { useStore } from '@/lib/state/store';
 
 import { beatAt, BeatMarks } from './beat-marks';
+import { LONG_PRESS_MS } from './grid-types';
 import type { GridCursor, GridHandlers, PlayingMeasure } from './grid-types';
-
-const LONG_PRESS_MS = 350;
 
 export interface MeasureMarks {
   isSelected: boolean;
@@ -88,7 +87,8 @@ export function MeasureCell(props: MeasureCellProps): ReactElement {
 const styles = StyleSheet.create({
   cell: { position: 'absolute' },
   overlay: { position: 'absolute', pointerEvents: 'none', borderRadius: RADIUS.small },
-  outline: { inset: -2, borderWidth: 2.5 },
+  /** Its sides lie on the barlines, which are drawn at each measure's right edge, so it touches no chord. */
+  outline: { top: -2, bottom: -2, left: -1.5, right: -0.5, borderWidth: 2, borderRadius: 4 },
   spare: { inset: 4, borderWidth: 1, borderStyle: 'dashed', alignItems: 'center', justifyContent: 'center' },
   rule: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 3, pointerEvents: 'none' },
 });

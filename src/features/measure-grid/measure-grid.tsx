@@ -23,6 +23,8 @@ const NOTHING_PLAYING = createStore<number | null>(null);
 const READING_SIZES = { minSize: 26, maxSize: 76 };
 const EDITING_SIZES = { minSize: 26, maxSize: 40 };
 const PAPER_PADDING = { paddingTop: SPACE.xs, paddingBottom: SPACE.md };
+/** The list measures after each batch of rows; its default of two makes five passes of a 32-bar chart. */
+const LARGE_BATCHES = { initialDrawBatchSize: 16 };
 const NO_ANCHORING = { disabled: true };
 
 interface MeasureGridProps extends GridHandlers {
@@ -119,6 +121,7 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
         ListFooterComponent={props.footer}
         contentContainerStyle={PAPER_PADDING}
         maintainVisibleContentPosition={NO_ANCHORING}
+        overrideProps={LARGE_BATCHES}
         keyboardShouldPersistTaps="handled"
         onLoad={keepInView}
         onScroll={onScroll}

@@ -1,19 +1,17 @@
-import { memo } from 'react';
+import { memo, useDeferredValue } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/ui/touchable';
-import { SPACE, TOUCH_SIZE } from '@/constants/metrics';
+import { SPACE } from '@/constants/metrics';
 import { layOutRow } from '@/lib/formats/lead-sheet/row-layout';
 import type { Row } from '@/lib/formats/lead-sheet/rows';
-import { sectionName } from '@/lib/formats/lead-sheet/sign-names';
 import type { SheetStyle } from '@/lib/formats/lead-sheet/staff';
-import { chordText } from '@/lib/music/chord-symbol';
 
 import { DrawingView } from './drawing-view';
 import type { GridHandlers, PlayingMeasure } from './grid-types';
 import { MeasureCell } from './measure-cell';
 import type { MeasureMarks } from './measure-cell';
+import { ChordButtons, SectionButtons } from './row-buttons';
 
 /** The paper beside the outer barlines. */
 export const ROW_MARGIN = SPACE.sm;
@@ -32,35 +30,16 @@ interface MeasureRowProps {
 function RowContent(props: MeasureRowProps): ReactElement {
   const { row, sheet, marks, hasChordButtons, hasSectionButtons, playing, handlers } = props;
   const layout = layOutRow(row, sheet);
-  const chordButtons = layout.measures.flatMap(({ cell, chords }) =>
-    chords.map((chord, place) => ({ ...chord, measure: cell.index, place })),
-  );
+  // The music is drawn first. Its buttons, which cost more and show nothing, follow without holding up that frame.
+  const isTouchable = useDeferredValue(true, false);
   return (
     <View testID="measure-row" style={[styles.row, { height: layout.height }]}>
-      {layout.measures.map((placed, place) => (
+      {isTouchable && layout.measures.map((placed, place) => (
         <MeasureCell key={place} {...{ placed, layout, playing, handlers }} numberKey={sheet.numberKey} {...marks[place]} />
       ))}
       <DrawingView drawing={layout} width={sheet.width} height={layout.height} />
-      {hasChordButtons &&
-        chordButtons.filter(({ slot }) => slot.root).map(({ slot, x, width, measure, place }) => (
-          <Touchable
-            key={`${measure} ${place}`}
-            label={`Look up ${chordText(slot, sheet.numberKey)}`}
-            onPress={() => handlers.onPressChord?.(measure, place)}
-            onLongPress={() => handlers.onLongPressMeasure?.(measure)}
-            style={[styles.button, { left: x, width, minWidth: width, top: layout.staffTop, height: layout.staffHeight }]}
-          />
-        ))}
-      {hasSectionButtons &&
-        layout.sections.map(({ mark, measureIndex, x, y, width, height }) => (
-          <Touchable
-            key={measureIndex}
-            label={`Loop section ${sectionName(mark)} from measure ${measureIndex + 1}`}
-            onPress={() => handlers.onPressSection?.(measureIndex)}
-            onLongPress={() => handlers.onLongPressMeasure?.(measureIndex)}
-            style={[styles.button, { left: x - ROW_MARGIN, width: width + 2 * ROW_MARGIN, top: y + (height - TOUCH_SIZE) / 2 }]}
-          />
-        ))}
+      {isTouchable && hasChordButtons && <ChordButtons layout={layout} handlers={handlers} numberKey={sheet.numberKey} />}
+      {isTouchable && hasSectionButtons && <SectionButtons layout={layout} handlers={handlers} />}
     </View>
   );
 }
@@ -71,7 +50,4 @@ export const MeasureRow = memo(
   (before, after) => before.playing === after.playing && JSON.stringify(before) === JSON.stringify(after),
 );
 
-const styles = StyleSheet.create({
-  row: { marginHorizontal: ROW_MARGIN },
-  button: { position: 'absolute' },
-});
+const styles = StyleSheet.create({ row: { marginHorizontal: ROW_MARGIN } });

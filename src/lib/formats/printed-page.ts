@@ -2,14 +2,14 @@ import { keyLabel } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
 import type { Chart } from '@/lib/music/song';
 import type { Notation } from './lead-sheet/chord-figure';
-import { pathsByInk, roundLength } from './lead-sheet/drawing';
-import type { Face, Ink, Run } from './lead-sheet/drawing';
+import type { Face, Ink } from './lead-sheet/drawing';
 import { fitSheet } from './lead-sheet/fit-sheet';
 import type { Page } from './lead-sheet/fit-sheet';
 import { FONT_FAMILIES, TYPEFACES } from './lead-sheet/lettering';
 import { layOutRow } from './lead-sheet/row-layout';
 import type { RowLayout } from './lead-sheet/row-layout';
 import { planRows } from './lead-sheet/rows';
+import { svgMarkup } from './lead-sheet/svg-markup';
 import { escapeMarkup } from './markup';
 
 export interface PrintOptions extends Notation {
@@ -27,17 +27,8 @@ export const PAGE_MARGIN_POINTS = 40;
 const PAGE: Page = { width: 720, height: 810, minSize: 30, maxSize: 44 };
 const INKS: Record<Ink, string> = { chord: '#000', barline: '#000', sign: '#000', remark: '#333', paper: '#fff' };
 
-function runMarkup({ text, face, x, y, size, squeeze, outline, ink }: Run): string {
-  const place = `transform="matrix(${squeeze.toFixed(4)} 0 0 1 ${roundLength(x)} ${roundLength(y)})"`;
-  const stroke = outline ? ` stroke="${INKS[ink]}" stroke-width="${roundLength(outline * size)}"` : '';
-  const font = `font-family="${FONT_FAMILIES[face]}" font-size="${roundLength(size)}"`;
-  return `<text ${place} ${font} fill="${INKS[ink]}"${stroke}>${escapeMarkup(text)}</text>`;
-}
-
-function rowMarkup({ height, boxes, runs }: RowLayout, width: number): string {
-  const paths = pathsByInk(boxes).map(([ink, path]) => `<path d="${path}" fill="${INKS[ink]}"/>`);
-  const drawing = [...paths, ...runs.map(runMarkup)].join('');
-  return `<div class="row"><svg viewBox="0 0 ${width} ${height}">${drawing}</svg></div>`;
+function rowMarkup(layout: RowLayout, width: number): string {
+  return `<div class="row"><svg viewBox="0 0 ${width} ${layout.height}">${svgMarkup(layout, INKS)}</svg></div>`;
 }
 
 function styleSheet({ font, fontFiles }: PrintOptions): string {

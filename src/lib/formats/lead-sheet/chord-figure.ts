@@ -45,8 +45,19 @@ export function descentOf(chords: readonly ChordName[]): number {
   return chords.some(({ root, bass }) => root && bass) ? BASS_DESCENT : PLAIN_DESCENT;
 }
 
+/** Fitting a chart asks for each chord many times, and a whole songbook holds only a few thousand different ones. */
+const knownFigures = new Map<string, Figure>();
+
 /** A tight figure saves width by putting its alteration under its extension. */
-export function chordFigure(chord: ChordName, { font, numberKey }: Notation, isTight = false): Figure {
+export function chordFigure(chord: ChordName, notation: Notation, isTight = false): Figure {
+  const { root, quality, writtenQuality, bass, noChord } = chord;
+  const name = `${notation.font} ${notation.numberKey?.root} ${isTight} ${noChord} ${root} ${bass} ${quality} ${writtenQuality}`;
+  let figure = knownFigures.get(name);
+  if (!figure) knownFigures.set(name, (figure = drawFigure(chord, notation, isTight)));
+  return figure;
+}
+
+function drawFigure(chord: ChordName, { font, numberKey }: Notation, isTight: boolean): Figure {
   const figure: Figure = { runs: [], width: 0 };
   const put = (text: string, deck: Deck, x: number): number => {
     const { runs, end } = setText(text, font, { ...DECKS[deck], x, ink: 'chord' });

@@ -1,0 +1,17 @@
+import { escapeMarkup } from '../markup';
+import { pathsByInk, roundLength } from './drawing';
+import type { Drawing, Ink, Run } from './drawing';
+import { FONT_FAMILIES } from './lettering';
+
+function runMarkup({ text, face, x, y, size, squeeze, outline }: Run, color: string): string {
+  const place = `transform="matrix(${squeeze.toFixed(4)} 0 0 1 ${roundLength(x)} ${roundLength(y)})"`;
+  const stroke = outline ? ` stroke="${color}" stroke-width="${roundLength(outline * size)}"` : '';
+  const font = `font-family="${FONT_FAMILIES[face]}" font-size="${roundLength(size)}"`;
+  return `<text ${place} ${font} fill="${color}"${stroke}>${escapeMarkup(text)}</text>`;
+}
+
+/** The content of an `<svg>`, for the printed page and for the screen in a browser. */
+export function svgMarkup({ boxes, runs }: Drawing, inks: Record<Ink, string>): string {
+  const paths = pathsByInk(boxes).map(([ink, path]) => `<path d="${path}" fill="${inks[ink]}"/>`);
+  return [...paths, ...runs.map((run) => runMarkup(run, inks[run.ink]))].join('');
+}
