@@ -4,20 +4,15 @@ import type { ChordSlot, Measure } from '@/lib/music/song';
 import { beatOfAlternate, beatsOfCells } from './beats';
 import { instructionOf } from './instructions';
 import { MAX_BAR_SYMBOLS } from './limits';
+import type { KnownBars } from './plain-bars';
 import { readPlain } from './text';
 
 const TOO_MANY_SYMBOLS = `One of its measures has more than ${MAX_BAR_SYMBOLS} symbols`;
 const MAX_WARNINGS = 20;
 /** Narrower gaps are layout, not a bar that somebody left blank. */
 const BLANK_BAR_CELLS = 3;
-
-export interface KnownBar {
-  chords: ChordSlot[];
-  lastChord: ChordSlot | null;
-}
-
-/** Bars by the meter's beats and then by their text. Measures share these chords, which never change. */
-export type KnownBars = Map<string, KnownBar>[];
+/** To the sign, and from there to a coda, which may be written anywhere. */
+const RETURNS_OF_A_JUMP = 2;
 
 /** A chart being read. Its last fields describe the stretch since the latest barline. */
 export interface MeasureBuilder {
@@ -29,8 +24,12 @@ export interface MeasureBuilder {
   beatCount: number;
   /** The latest chord with a root. */
   lastChord: ChordSlot | null;
+  /** Counts generously how often repeats and jumps can turn a pass back. */
+  mostReturns: number;
   /** The measure of each coda sign. */
   codaSigns: number[];
+  /** Where the text's last `>` stands, once a comment has asked. */
+  lastCommentEnd: number | undefined;
   /** Collects signs until a stretch turns out to be a bar, which then sets its chords. */
   measure: Measure;
   comments: string[];
@@ -41,9 +40,6 @@ export interface MeasureBuilder {
   cells: number[];
   alternateCells: number[];
   hasAlternates: boolean;
-  /** The bar as it was read before, or else the text to remember it by. */
-  knownBar: KnownBar | undefined;
-  newBarText: string;
   /** The bar holds `x` (1) or `r` (2). */
   repeatBar: 0 | 1 | 2;
   /** The slash that opens the bar only holds its place. */
@@ -57,21 +53,24 @@ export function createBuilder(knownBars: KnownBars): MeasureBuilder {
   return {
     measures: [], warnings: [], timeSig: '4/4', beatCount: 4, lastChord: null, codaSigns: [], measure: { chords: [] }, comments: [],
     cellCount: 0, symbolCount: 0, symbols: [], cells: [], alternateCells: [], hasAlternates: false, repeatBar: 0,
-    knownBars, knownBar: undefined, newBarText: '', opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
+    mostReturns: 0, lastCommentEnd: undefined, knownBars, opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
   };
 }
 
 export function warn(builder: MeasureBuilder, problem: string): void {
   const { warnings, measures } = builder;
-  // Such a bar is read afresh each time, so that it warns each time.
-  builder.newBarText = '';
   if (warnings.length > MAX_WARNINGS) return;
   const warning = warnings.length < MAX_WARNINGS ? `Measure ${measures.length + 1}: ${problem}` : 'More problems follow';
   if (!warnings.includes(warning)) warnings.push(warning);
 }
 
+function checkMeasureCount(measures: Measure[]): void {
+  if (measures.length > MAX_MEASURES) throw new Error(`It has more than ${MAX_MEASURES} measures`);
+}
+
 function pushMeasure({ measures }: MeasureBuilder, measure: Measure): void {
-  if (measures.push(measure) > MAX_MEASURES) throw new Error(`It has more than ${MAX_MEASURES} measures`);
+  measures.push(measure);
+  checkMeasureCount(measures);
 }
 
 function pushLimited<T>(list: T[], item: T): void {
@@ -102,10 +101,12 @@ export function addAlternate(builder: MeasureBuilder, slot: ChordSlot, cell: num
   pushLimited(alternates, slot);
 }
 
-function applyComments(comments: string[], measure: Measure): void {
+function applyComments(builder: MeasureBuilder, measure: Measure): void {
+  const { comments } = builder;
   for (const comment of comments) {
     const instruction = instructionOf(comment);
     const text = readPlain(comment).trim();
+    if (instruction) builder.mostReturns += instruction.repeatCount ?? RETURNS_OF_A_JUMP;
     if (instruction && !(instruction.jump && measure.jump)) Object.assign(measure, instruction);
     else if (text) pushLimited((measure.texts ??= []), text);
   }
@@ -143,21 +144,14 @@ function placeSymbols(builder: MeasureBuilder, measure: Measure): void {
   if (builder.repeatBar) applyRepeatBar(builder, measure, builder.repeatBar);
   if (builder.symbolCount > 1 || builder.hasAlternates) placeOnBeats(builder, measure);
   if (builder.opensInvisibly) measure.chords.shift();
-  const { newBarText, knownBars, beatCount, lastChord } = builder;
-  if (newBarText) knownBars[beatCount].set(newBarText, { chords: measure.chords, lastChord });
   builder.symbolCount = builder.repeatBar = 0;
   builder.opensInvisibly = false;
-  builder.newBarText = '';
 }
 
 function finishBar(builder: MeasureBuilder): void {
-  const { measure, knownBar } = builder;
-  if (knownBar) {
-    measure.chords = knownBar.chords;
-    builder.lastChord = knownBar.lastChord;
-    builder.knownBar = undefined;
-  } else placeSymbols(builder, measure);
-  if (builder.comments.length > 0) applyComments(builder.comments, measure);
+  const { measure } = builder;
+  placeSymbols(builder, measure);
+  if (builder.comments.length > 0) applyComments(builder, measure);
   pushMeasure(builder, measure);
   builder.measure = { chords: measure.chords };
 }
@@ -165,24 +159,44 @@ function finishBar(builder: MeasureBuilder): void {
 /** Padding is no bar: its signs wait for the next one, and its comments go to the previous one. */
 function finishPadding(builder: MeasureBuilder, barline: string): void {
   const { measure, measures, cellCount } = builder;
-  if (measures.length > 0 && builder.comments.length > 0) applyComments(builder.comments, measures[measures.length - 1]);
+  if (measures.length > 0 && builder.comments.length > 0) applyComments(builder, measures[measures.length - 1]);
   const looksLikeBar = builder.opensWithPlainBarline && barline === '|' && cellCount >= BLANK_BAR_CELLS;
   if (measures.length > 0 && (looksLikeBar || builder.hasAlternates)) warn(builder, 'a blank bar before it is not played');
   if (builder.hasAlternates) delete measure.alternates;
 }
 
-/** Ends the stretch at a barline, or at the chart's end where `barline` is empty. */
-export function addBarline(builder: MeasureBuilder, barline: string): void {
-  if (builder.knownBar || builder.symbolCount > 0 || (builder.owesSecondBar && builder.cellCount > 0)) finishBar(builder);
-  else finishPadding(builder, barline);
-  if (builder.owesSecondBar && barline === '') addSecondBar(builder);
+function markBarline(builder: MeasureBuilder, barline: string): void {
   builder.cellCount = 0;
   builder.hasAlternates = false;
   builder.opensWithPlainBarline = barline === '|';
   if (barline === '|') return;
+  if (barline === '}') builder.mostReturns++;
   const previous: Measure | undefined = builder.measures[builder.measures.length - 1];
   if (barline === '[') builder.measure.doubleBarStart = true;
   else if (barline === '{') builder.measure.repeatStart = true;
   else if (previous && barline === '}') previous.repeatEnd = true;
   else if (previous && barline) previous.endBarline = barline === 'Z' ? 'final' : 'double';
+}
+
+/** Ends the stretch at a barline, or at the chart's end where `barline` is empty. */
+export function addBarline(builder: MeasureBuilder, barline: string): void {
+  if (builder.symbolCount > 0 || (builder.owesSecondBar && builder.cellCount > 0)) finishBar(builder);
+  else finishPadding(builder, barline);
+  if (builder.owesSecondBar && barline === '') addSecondBar(builder);
+  markBarline(builder, barline);
+}
+
+/** Takes in the whole bars that were pushed from `first` on, the last of which ends at `barline`. */
+export function finishRun(builder: MeasureBuilder, first: number, barline: string): void {
+  const { measure, measures } = builder;
+  checkMeasureCount(measures);
+  measure.chords = measures[first].chords;
+  measures[first] = measure;
+  if (builder.comments.length > 0) applyComments(builder, measure);
+  builder.measure = { chords: measure.chords };
+  let last = measures.length - 1;
+  while (measures[last].repeatBar) last--;
+  const { chords } = measures[last];
+  builder.lastChord = chords[chords.length - 1];
+  markBarline(builder, barline);
 }

@@ -2,23 +2,26 @@ import { beatsInBar } from '@/lib/music/meter';
 import { jumpMeasure } from '@/lib/music/play-order-signs';
 import type { Chart, Measure } from '@/lib/music/song';
 import { noChordSlot, readChord, slashSlot } from './chords';
-import { addAlternate, addBarline, addSymbol, createBuilder, warn } from './measure-builder';
-import type { KnownBar, KnownBars, MeasureBuilder } from './measure-builder';
+import { addAlternate, addBarline, addSymbol, createBuilder, finishRun, warn } from './measure-builder';
+import type { MeasureBuilder } from './measure-builder';
+import { createKnownBars, pushPlainBars } from './plain-bars';
 import { LONE_CODA, METERS_BY_TOKEN, SECTIONS_BY_TOKEN, UNWRITTEN_SLASH } from './tokens';
 
 export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
   warnings: string[];
+  /** No pass turns back more often than this. */
+  mostReturns: number;
 }
 
 const SPACE = 32;
 const CHORD_START = /[A-GW]/;
-const CHORDS_ALONE = /[A-G][A-G\dabdhlnopstu^+#/, -]{0,40}(?=[|[\]{}Z])/y;
 /** It would swallow the bars up to the next comment. */
 const UNCLOSED_COMMENT = /<[^<>|]*\|[^<>]*</y;
 const UNKNOWN_ROOT = /[H-Z][\dbmo^+#-]*(?:\/[A-G][b#]?)?/y;
 const LONGEST_ALTERNATE = 120;
 
-// Each reader takes the token at `start` and returns where the text goes on.
+/** Takes the token at `start` and returns where the text goes on. */
+type Reader = (builder: MeasureBuilder, text: string, start: number) => number;
 
 function readCellChord(builder: MeasureBuilder, text: string, start: number): number {
   const { slot, end, isKnown } = readChord(text, start);
@@ -29,17 +32,15 @@ function readCellChord(builder: MeasureBuilder, text: string, start: number): nu
   return end;
 }
 
-/** Most bars are chords alone, and were met before in the same link: those are looked up, not read again. */
-function readBarOrChord(builder: MeasureBuilder, text: string, start: number): number {
-  CHORDS_ALONE.lastIndex = start;
-  if (builder.symbolCount === 0 && !builder.hasAlternates && !builder.owesSecondBar && CHORDS_ALONE.test(text)) {
-    const known = (builder.knownBars[builder.beatCount] ??= new Map<string, KnownBar>());
-    const barText = text.slice(start, CHORDS_ALONE.lastIndex);
-    builder.knownBar = known.get(barText);
-    if (builder.knownBar) return start + barText.length;
-    builder.newBarText = barText;
-  }
-  return readCellChord(builder, text, start);
+/** Most of a chart is runs of plain bars. Those are taken whole, not by the token. */
+function readBarsOrChord(builder: MeasureBuilder, text: string, start: number): number {
+  const { measures, symbolCount, hasAlternates, owesSecondBar } = builder;
+  if (symbolCount > 0 || hasAlternates || owesSecondBar) return readCellChord(builder, text, start);
+  const first = measures.length;
+  const end = pushPlainBars(measures, text, start, builder.beatCount, builder.knownBars);
+  if (end === start) return readCellChord(builder, text, start);
+  finishRun(builder, first, text[end - 1]);
+  return end;
 }
 
 function readAlternates(builder: MeasureBuilder, text: string, start: number): number {
@@ -57,9 +58,10 @@ function readAlternates(builder: MeasureBuilder, text: string, start: number): n
   return text[at] === ')' ? at + 1 : at;
 }
 
-function readComment(builder: MeasureBuilder, text: string, start: number, lastClose: number): number {
+function readComment(builder: MeasureBuilder, text: string, start: number): number {
   UNCLOSED_COMMENT.lastIndex = start;
-  if (start > lastClose || UNCLOSED_COMMENT.test(text)) return readUnknown(builder, text, start);
+  builder.lastCommentEnd ??= text.lastIndexOf('>');
+  if (start > builder.lastCommentEnd || UNCLOSED_COMMENT.test(text)) return readUnknown(builder, text, start);
   const close = text.indexOf('>', start);
   builder.comments.push(text.slice(start + 1, close).replace(/^\*\d\d|</g, '').replaceAll('=', ' ').trim());
   return close + 1;
@@ -110,40 +112,52 @@ function readUnknown(builder: MeasureBuilder, text: string, start: number): numb
   return start + character.length;
 }
 
-function readTokens(builder: MeasureBuilder, text: string): void {
-  const lastClose = text.lastIndexOf('>');
-  for (let at = 0; at < text.length; ) {
-    const character = text[at];
-    let end = at + 1;
-    switch (character) {
-      case ' ':
-        while (end < text.length && text.charCodeAt(end) === SPACE) end++;
-        builder.cellCount += end - at; break;
-      case '|': case '[': case ']': case '{': case '}': case 'Z': addBarline(builder, character); break;
-      case 'A': case 'B': case 'C': case 'D': case 'E': case 'F': case 'G': case 'W':
-        end = readBarOrChord(builder, text, at); break;
-      case ',': case 's': case 'l': case 'Y': case '\n': case '\r': case '\t': break;
-      case 'x': case 'r':
-        addSymbol(builder, slashSlot());
-        builder.repeatBar = character === 'x' ? 1 : 2; break;
-      case 'p':
-        if (builder.symbolCount === 0) builder.opensInvisibly = text.startsWith(UNWRITTEN_SLASH, at);
-        addSymbol(builder, slashSlot()); break;
-      case 'n': addSymbol(builder, noChordSlot()); break;
-      case '\u00a0': builder.cellCount++; break;
-      case '*': end = readSection(builder, text, at); break;
-      case 'T': end = readMeter(builder, text, at); break;
-      case 'N': end = readEnding(builder, text, at); break;
-      case '(': end = readAlternates(builder, text, at); break;
-      case '<': end = readComment(builder, text, at, lastClose); break;
-      case 'S': builder.measure.segno = true; break;
-      case 'Q': builder.codaSigns.push(builder.measures.length); break;
-      case 'f': builder.measure.fermata = true; break;
-      case 'U': builder.measure.end = true; break;
-      default: end = readUnknown(builder, text, at);
-    }
-    at = end;
+function readSpaces(builder: MeasureBuilder, text: string, start: number): number {
+  let end = start + 1;
+  while (end < text.length && text.charCodeAt(end) === SPACE) end++;
+  builder.cellCount += end - start;
+  return end;
+}
+
+function readBarline(builder: MeasureBuilder, text: string, start: number): number {
+  addBarline(builder, text[start]);
+  return start + 1;
+}
+
+function readSign(builder: MeasureBuilder, text: string, start: number): number {
+  switch (text[start]) {
+    case 'x': case 'r':
+      addSymbol(builder, slashSlot());
+      builder.repeatBar = text[start] === 'x' ? 1 : 2; break;
+    case 'p':
+      if (builder.symbolCount === 0) builder.opensInvisibly = text.startsWith(UNWRITTEN_SLASH, start);
+      addSymbol(builder, slashSlot()); break;
+    case 'n': addSymbol(builder, noChordSlot()); break;
+    case 'S': builder.measure.segno = true; break;
+    case 'Q': builder.codaSigns.push(builder.measures.length); break;
+    case 'f': builder.measure.fermata = true; break;
+    case 'U': builder.measure.end = true; break;
   }
+  return start + 1;
+}
+
+const READERS: [firstCharacters: string, reader: Reader][] = [
+  ['ABCDEFGW', readBarsOrChord],
+  [' \u00a0', readSpaces],
+  ['|[]{}Z', readBarline],
+  ['xrpnSQfU', readSign],
+  ['*', readSection],
+  ['T', readMeter],
+  ['N', readEnding],
+  ['(', readAlternates],
+  ['<', readComment],
+  [',slY\n\r\t', (_builder, _text, start) => start + 1],
+];
+const READERS_BY_CODE = Array.from({ length: 256 }, (_, code) =>
+  READERS.find(([characters]) => characters.includes(String.fromCharCode(code)))?.[1]);
+
+function readTokens(builder: MeasureBuilder, text: string): void {
+  for (let at = 0; at < text.length; ) at = (READERS_BY_CODE[text.charCodeAt(at)] ?? readUnknown)(builder, text, at);
   addBarline(builder, '');
 }
 
@@ -171,11 +185,11 @@ function completeRepeats(measures: Measure[]): void {
 }
 
 /** Reads a plain chart. Throws where it is past a limit. */
-export function readMeasures(text: string, knownBars: KnownBars = []): ReadMeasures {
+export function readMeasures(text: string, knownBars = createKnownBars()): ReadMeasures {
   const builder = createBuilder(knownBars);
   readTokens(builder, text);
-  const { timeSig, measures, warnings } = builder;
+  const { timeSig, measures, warnings, mostReturns } = builder;
   placeCodaSigns(measures, builder.codaSigns, builder.codaSigns.length === 1 && text.includes(LONE_CODA));
-  if (text.includes('}') || text.includes('N0')) completeRepeats(measures);
-  return { timeSig, measures, warnings };
+  if ((text.includes('}') && !measures[0]?.repeatStart) || text.includes('N0')) completeRepeats(measures);
+  return { timeSig, measures, warnings, mostReturns };
 }

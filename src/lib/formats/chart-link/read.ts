@@ -9,7 +9,8 @@ import { findLinks } from './find';
 import { MAX_IMPORT_BYTES, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT } from './limits';
 import { keyNumber } from './link-song';
 import type { LinkSong } from './link-song';
-import type { KnownBars } from './measure-builder';
+import { createKnownBars } from './plain-bars';
+import type { KnownBars } from './plain-bars';
 import { readMeasures } from './read-measures';
 import { unscramble } from './scramble';
 import { createStyleReader } from './style-fields';
@@ -52,17 +53,17 @@ function readKey(text: string): Key | undefined {
   return isNoteName(root) ? { root, mode: root === text ? 'major' : 'minor' } : undefined;
 }
 
-/** Throws where a pass is too long. Without a count or a jump, which are comments, a short chart cannot be. */
-function checkPassLength(measures: Measure[], plainChart: string): void {
-  const isSurelyShort = measures.length * (measures.length + 1) <= MAX_PLAYED_BARS && !plainChart.includes('<');
+/** Throws where a pass is too long. Few charts have the repeats for that, so few are played through. */
+function checkPassLength(measures: Measure[], mostReturns: number): void {
+  const isSurelyShort = measures.length * (mostReturns + 2) <= MAX_PLAYED_BARS;
   if (!isSurelyShort) playOrder(measures, { isFirstPass: true, isLastPass: true });
 }
 
 function readSong(fields: SongFields, index: number, { readStyle, knownBars }: Memory): ReadSong {
   const plainChart = unscramble(fields.chart);
-  const { timeSig, measures, warnings } = readMeasures(plainChart, knownBars);
+  const { timeSig, measures, warnings, mostReturns } = readMeasures(plainChart, knownBars);
   if (measures.length === 0) throw new Error('It has no measures');
-  checkPassLength(measures, plainChart);
+  checkPassLength(measures, mostReturns);
   if (fields.isOpenEnded && !/[Z\]}]$/.test(plainChart.trimEnd())) {
     warnings.push(`The chart stops in measure ${measures.length} with no final barline: the link may be cut short`);
   }
@@ -118,7 +119,7 @@ export function* readChartLinksInSteps(text: string): Generator<number, ChartLin
     for (const fields of songs) allFields.push(fields);
     found.playlistName ||= shortened(readPlain(playlistName).trim());
   }
-  const memory: Memory = { readStyle: createStyleReader(), knownBars: [] };
+  const memory: Memory = { readStyle: createStyleReader(), knownBars: createKnownBars() };
   for (let index = 0; index < allFields.length; index++) {
     addSong(found, allFields[index], memory);
     yield (index + 1) / allFields.length;

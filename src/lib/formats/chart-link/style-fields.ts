@@ -29,8 +29,8 @@ export function createStyleReader(): StyleReader {
   const known = new Map<string, ReturnType<StyleReader>>();
   return (fields, meter) => {
     const key = `${fields.accompaniment}=${fields.label}=${meter}`;
-    const style = known.get(key) ?? readStyle(fields, meter);
-    known.set(key, style);
+    let style = known.get(key);
+    if (!style) known.set(key, (style = readStyle(fields, meter)));
     return style;
   };
 }
