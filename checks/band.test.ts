@@ -33,7 +33,7 @@ test.each(STYLES.map((style, index) => [style.name, style, index]))('%s plays re
   expect(performances.flatMap((performance) => [...harmonyFaults(performance, 'chords'), ...mudFaults(performance, 'chords')])).toEqual([]);
 });
 
-test.each(['medium-swing', 'up-tempo-swing', 'jazz-waltz'])('%s leads its voices and seldom repeats on real charts', (id) => {
+test.each(['medium-swing', 'up-tempo-swing', 'jazz-waltz', 'even-8ths', 'even-16ths'])('%s leads its voices and seldom repeats on real charts', (id) => {
   const performances = sample(40, 1).map((chart) => perform(chart, styleOf(id), { repeats: 3 }));
   const repeated = (part) => share(performances.flatMap((performance) => repeatsInNextChorus(performance, part)));
   expect(mean(performances.flatMap(voiceMovements))).toBeLessThanOrEqual(1.5);

@@ -24,7 +24,7 @@ export interface BandState {
 }
 
 export const OPENING_STATE: BandState = {
-  thread: { phase: null, harmony: null },
+  thread: { phase: null, harmony: null, meter: null },
   bass: OPENING_BASS,
   chords: OPENING_CHORDS,
   layer: OPENING_CHORDS,

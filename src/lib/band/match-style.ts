@@ -121,14 +121,18 @@ export interface StyleMatch {
   tempo: number;
 }
 
+/** A chart in 2/4 counts a cut-time style at half its tempo. */
+function counted(style: Style, meter: Meter, tempo = style.tempo): StyleMatch {
+  return { style, tempo: style.isCutTime && meter === '2/4' ? Math.round(tempo / 2) : tempo };
+}
+
 function matchLabel(label: string, meter: Meter): StyleMatch {
   const words = plainWords(label.slice(0, LABEL_LENGTH_READ));
   const named = INCLUDED_BY_WORDS.get(words);
-  if (named) return { style: named, tempo: named.tempo };
+  if (named) return counted(named, meter);
   const [, id = DEFAULT_STYLE_ID, tempo] = LABEL_RULES.find(([pattern]) => pattern.test(words)) ?? [];
   const relative = meter === '3/4' ? IN_THREE[id] : isCompound(meter) ? IN_COMPOUND[id] : undefined;
-  const style = styleOf(relative ?? id);
-  return { style, tempo: tempo ?? style.tempo };
+  return counted(styleOf(relative ?? id), meter, tempo);
 }
 
 /**
@@ -137,7 +141,7 @@ function matchLabel(label: string, meter: Meter): StyleMatch {
  */
 export function matchStyle({ accompaniment, label, meter }: { accompaniment: string; label: string; meter: Meter }): StyleMatch {
   const style = BY_FORUM_NAME.get(plainWords(accompaniment)) ?? (accompaniment ? undefined : BY_NAME.get(label));
-  if (style) return { style, tempo: style.tempo };
+  if (style) return counted(style, meter);
   return matchLabel(accompaniment ? accompaniment.replace(/^[^-]*-([^:]*:)?/, '') : label, meter);
 }
 

@@ -1,4 +1,5 @@
 import { isCompound, pulsesInBar } from '@/lib/music/meter';
+import type { Meter } from '@/lib/music/meter';
 import type { Harmony, PlayedBar, SoundingChord } from '@/lib/music/played-bar';
 import { pick, seededRandom } from '@/lib/music/random';
 import type { Random } from '@/lib/music/random';
@@ -39,9 +40,11 @@ export interface Scene extends BarShape {
 export interface Thread {
   phase: number | null;
   harmony: Harmony | null;
+  meter: Meter | null;
 }
 
-const FASTEST_DOUBLED_TEMPO = 160;
+/** Above this share of a cut-time style's own tempo, a chart in 2/4 is counting half bars. */
+const FASTEST_SHARE_IN_TWO = 0.75;
 const CHORUSES_IN_BUILD = 8;
 const LIFT_ENERGY = 0.8;
 const GROUPS: Record<number, number[]> = { 5: [3, 2], 6: [3, 3], 7: [4, 3] };
@@ -62,6 +65,19 @@ function grooveOf({ groove, head, lift, bridge }: Style, bar: PlayedBar, energy:
   if (bridge && (bar.isBridge || (!hasSections && bar.pass % 2 === 1))) return bridge;
   if (head && bar.pass === 0 && !bar.isBridge) return { ...groove, ...head };
   return lift && (bar.isBridge || energy >= LIFT_ENERGY) ? { ...groove, ...lift } : groove;
+}
+
+/** A lone bar of 2/4 is half a bar of the music round it, and keeps its pace. */
+function isDoubled(style: Style, groove: Groove, bar: PlayedBar, nextBar: PlayedBar | null, thread: Thread): boolean {
+  if (bar.kind !== 'form' || isCompound(bar.meter)) return false;
+  if (groove.doublesUpTo) return bar.tempo <= groove.doublesUpTo;
+  const isInTwo = bar.meter === '2/4' && (thread.meter === '2/4' || (nextBar?.kind === 'form' && nextBar.meter === '2/4'));
+  return isInTwo && style.isCutTime === true && bar.tempo <= style.tempo * FASTEST_SHARE_IN_TWO;
+}
+
+function inMeter(groove: Groove, meter: Meter, groups: number[]): Groove {
+  const counted = groups.every((beats) => beats === 3) ? { ...groove, ...groove.inThree } : groove;
+  return isCompound(meter) ? { ...counted, ...groove.inCompound } : counted;
 }
 
 function groupsOf(bar: PlayedBar, speed: number): number[] {
@@ -97,10 +113,9 @@ function openingPhase({ barInSection, barsLeftInSection, barsInPass }: PlayedBar
 export function setScene(bar: PlayedBar, nextBar: PlayedBar | null, style: Style, thread: Thread): Scene {
   const energy = energyOf(bar);
   const inFour = grooveOf(style, bar, energy);
-  const canDouble = bar.kind === 'form' && bar.tempo <= FASTEST_DOUBLED_TEMPO && !isCompound(bar.meter);
-  const speed = inFour.isDoubleTime && canDouble ? 2 : 1;
+  const speed = isDoubled(style, inFour, bar, nextBar, thread) ? 2 : 1;
   const groups = groupsOf(bar, speed);
-  const groove = groups.every((beats) => beats === 3) ? { ...inFour, ...inFour.inThree } : inFour;
+  const groove = inMeter(inFour, bar.meter, groups);
   const pulses = pulsesInBar(bar.meter) * speed;
   const tempo = bar.tempo * speed;
   const swing = swingOf(groove, bar, tempo, pulses);
@@ -112,9 +127,9 @@ export function setScene(bar: PlayedBar, nextBar: PlayedBar | null, style: Style
   return { bar, groove, pulses, groups, phase, tempo, swing, spans, coming, isLastBar: nextBar?.kind === 'ending', energy };
 }
 
-export function threadAfter({ phase, groups, spans }: Scene): Thread {
+export function threadAfter({ bar, phase, groups, spans }: Scene): Thread {
   const counted = groups.length > 1 ? groups.filter((beats) => beats > 2) : groups;
-  return { phase: counted.reduce(phaseAfter, phase) % PHASES, harmony: spans[spans.length - 1].harmony };
+  return { phase: counted.reduce(phaseAfter, phase) % PHASES, harmony: spans[spans.length - 1].harmony, meter: bar.meter };
 }
 
 /** Each part draws from its own stream, so that changing one leaves the others as they were. */

@@ -8,7 +8,7 @@ export type Figures = string | readonly string[];
 
 export type Kit = Partial<Record<Drum, Figures>>;
 
-export type FillKind = 'swing' | 'triplets' | 'eighths' | 'sixteenths' | 'latin' | 'soft' | 'march';
+export type FillKind = 'swing' | 'triplets' | 'eighths' | 'sixteenths' | 'latin' | 'soft' | 'march' | 'taps';
 
 /** What the band plays. The strokes of each part are listed with its player. */
 export interface Groove {
@@ -16,12 +16,14 @@ export interface Groove {
   swing?: number | 'jazz';
   /** The same ratio for sixteenths. */
   sixteenthSwing?: number;
-  /** The patterns run at twice the tempo while the chords keep theirs. */
-  isDoubleTime?: boolean;
+  /** Up to this tempo, the patterns run twice as fast while the chords keep their pace. */
+  doublesUpTo?: number;
   /** The players choose freely among their figures instead of keeping to the first. */
   isImprovised?: boolean;
   /** Voicings may add the ninths and thirteenths that fit, and the bass may pass chromatically. */
   isLush?: boolean;
+  /** A guitar plays small grips high on its top strings. */
+  hasSmallGrips?: boolean;
   /** Sustaining sounds that play the rhythm here instead of holding, as a tango's accordion does. */
   pulsedSounds?: readonly string[];
   bass: Figures;
@@ -37,6 +39,8 @@ export interface Groove {
   fills: FillKind;
   /** Changes for bars in three, where dropping the third beat of each pattern would not do. */
   inThree?: Partial<Groove>;
+  /** Changes for 6/8, 9/8 and 12/8, where the patterns' eighths would otherwise shuffle. */
+  inCompound?: Partial<Groove>;
 }
 
 export interface Style {
@@ -48,6 +52,8 @@ export interface Style {
   /** The included style that plays while the pack is not owned. */
   standInId?: string;
   tempo: number;
+  /** The patterns are in cut time: a chart in 2/4 writes the same music at half the tempo, in sixteenths. */
+  isCutTime?: boolean;
   defaultSounds: Record<Part, string | null>;
   groove: Groove;
   /** Changes for the first chorus, outside its bridge. */

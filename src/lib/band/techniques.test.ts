@@ -42,7 +42,7 @@ test('every sound plays in every style, inside its range', () => {
 });
 
 test('keys play four voices over more than one hand’s octave', () => {
-  const strokes = strokesOf(play(SWING).notes.chords).map((stroke) => stroke.map(({ key }) => key));
+  const strokes = strokesOf(play(SWING).notes.chords.filter(({ bar }) => bar.kind === 'form')).map((stroke) => stroke.map(({ key }) => key));
   expect(strokes.filter((keys) => keys.length !== 4 || Math.max(...keys) - Math.min(...keys) < 12)).toEqual([]);
 });
 

@@ -1,13 +1,19 @@
+import { familiarGrips } from '@/lib/music/fingering/familiar-shapes';
 import type { Fretboard } from '@/lib/music/fingering/fretboards';
 import { gripsFor } from '@/lib/music/fingering/grips';
 import { mod12 } from '@/lib/music/pitch';
 import type { Harmony } from '@/lib/music/played-bar';
-import { definingTones } from './shapes';
+import { definingTones, shapesOf } from './shapes';
+import type { Colours } from './shapes';
 import { lowestClearKey, meanKey, movement } from './spacing';
+import { topStringGrips } from './top-strings';
 import type { Seat } from './voicing';
 
 const PULL_TO_CENTRE = 0.12;
 const FLAW_OF_MUD = 100;
+const LIKING_FOR_COLOUR = 0.8;
+const WITH_NINTH: Record<string, string> = { '7': '9', '-7': '-9', '6': '69', '^7': '^9', '7sus': '9sus' };
+const WITH_THIRTEENTH: Record<string, string> = { 7: '13' };
 
 /** The lower string of the first muddy pair, or -1. */
 function muddyString(keys: readonly number[]): number {
@@ -42,17 +48,30 @@ interface Choice {
 const MOST_CHORDS_KNOWN = 2000;
 const known = new Map<string, Choice[]>();
 
-function choicesFor(seat: Seat, fretboard: Fretboard, harmony: Harmony): Choice[] {
-  // Only a guitar reaches low enough for a slash bass to matter.
-  const bass = fretboard === 'guitar' && !seat.isLayer ? harmony.bass : null;
-  const id = `${fretboard} ${harmony.root} ${harmony.quality} ${bass} ${seat.voices} ${seat.isLayer} ${seat.isLush}`;
+/** The grips of the diagrams, and the well-known ninth and thirteenth shapes where the chord may take those tones. */
+function wholeGrips(seat: Seat, fretboard: Fretboard, harmony: Harmony, colours: Colours): Omit<Choice, 'mean'>[] {
+  const plain = gripsFor(fretboard, harmony).map(({ keys }, rank) => (
+    { keys: damped(keys, harmony, seat), flaw: seat.isLayer ? 0 : rank * (seat.isLush ? 0.15 : 0.5) }
+  ));
+  const qualities = fretboard === 'guitar' && colours.hasNinth
+    ? [WITH_NINTH[harmony.quality], colours.hasThirteenth && WITH_THIRTEENTH[harmony.quality]]
+    : [];
+  return plain.concat(qualities.flatMap((quality) => (quality ? { ...harmony, quality } : [])).flatMap((coloured) => (
+    familiarGrips(fretboard, coloured).map(({ keys }) => ({ keys: damped(keys, coloured, seat), flaw: -LIKING_FOR_COLOUR }))
+  )));
+}
+
+function choicesFor(seat: Seat, fretboard: Fretboard, harmony: Harmony, colours: Colours): Choice[] {
+  const { voices, isLayer, isLush, isOnTopStrings } = seat;
+  // Only a guitar's low strings reach far enough for a slash bass to matter.
+  const bass = fretboard === 'guitar' && !isLayer && !isOnTopStrings ? harmony.bass : null;
+  const { root, quality } = harmony;
+  const id = [fretboard, root, quality, bass, voices, isLayer, isLush, isOnTopStrings, colours.hasNinth, colours.hasThirteenth].join();
   let choices = known.get(id);
   if (!choices) {
-    choices = gripsFor(fretboard, { ...harmony, bass }).map((grip, rank) => {
-      const keys = damped(grip.keys, harmony, seat);
-      const unfamiliarity = seat.isLayer ? 0 : rank * (seat.isLush ? 0.15 : 0.5);
-      return { keys, mean: meanKey(keys), flaw: unfamiliarity + (muddyString(keys) < 0 ? 0 : FLAW_OF_MUD) };
-    });
+    const small = isOnTopStrings ? topStringGrips(root, shapesOf(quality, voices, colours)) : [];
+    const grips = small.length > 0 ? small : wholeGrips(seat, fretboard, { root, quality, bass }, colours);
+    choices = grips.map(({ keys, flaw }) => ({ keys, mean: meanKey(keys), flaw: flaw + (muddyString(keys) < 0 ? 0 : FLAW_OF_MUD) }));
     if (known.size >= MOST_CHORDS_KNOWN) known.clear();
     known.set(id, choices);
   }
@@ -61,11 +80,12 @@ function choicesFor(seat: Seat, fretboard: Fretboard, harmony: Harmony): Choice[
 
 /** The strings to strike, in the order of a down-stroke, of the grip that lies nearest the last. */
 export function chooseGrip(
-  seat: Seat, fretboard: Fretboard, harmony: Harmony, previous: readonly number[], isRestless: boolean,
+  seat: Seat, fretboard: Fretboard, harmony: Harmony, colours: Colours, previous: readonly number[], isRestless: boolean,
 ): readonly number[] {
   const costOf = ({ keys, mean, flaw }: Choice): number => {
     const moved = movement(previous, keys);
     return flaw + PULL_TO_CENTRE * (mean - seat.centre) ** 2 + (isRestless && moved === 0 ? 4 : moved);
   };
-  return choicesFor(seat, fretboard, harmony).reduce((best, choice) => (costOf(choice) < costOf(best) ? choice : best)).keys;
+  return choicesFor(seat, fretboard, harmony, colours)
+    .reduce((best, choice) => (costOf(choice) < costOf(best) ? choice : best)).keys;
 }

@@ -78,6 +78,7 @@ function layoutFlaw(offsets: number[]): number {
   return (offsets[top] - offsets[0] < narrowest ? 4 : 0)
     + (hasMinorNinth ? 3 : 0)
     + (offsets[top] - offsets[top - 1] === 1 ? 2 : 0)
+    + (top === 2 && offsets[1] - offsets[0] === 1 ? 1.5 : 0)
     + (top > 2 && TENSIONS.includes(offsets[0]) ? 0.5 : 0)
     + (top > 2 && offsets[1] - offsets[0] <= 2 ? 0.5 : 0)
     + (hasSeventhUnderRoot ? 0.5 : 0);

@@ -16,10 +16,15 @@ export interface Seat {
   centre: number;
   isLush: boolean;
   isLayer: boolean;
+  /** A guitar keeps to small grips on its top four strings. */
+  isOnTopStrings: boolean;
 }
 
 /** Below this the bass plays. */
 const LOWEST_CHORD_KEY = 45;
+/** Below this, any tone but the root or the fifth sounds like another bass note. */
+const LOWEST_COLOUR_KEY = 49;
+const FLAW_OF_LOW_COLOUR = 1.2;
 const PULL_TO_CENTRE = 0.025;
 const PLAIN: Colours = { hasNinth: false, hasThirteenth: false };
 /** Any other chord either names its ninth or would be changed by one. */
@@ -41,10 +46,11 @@ export function voiceChord(
   seat: Seat, harmony: Harmony, key: Key, previous: readonly number[], isRestless = false,
 ): readonly number[] {
   const { sound, centre } = seat;
-  if (sound.fretboard) return chooseGrip(seat, sound.fretboard, harmony, previous, isRestless);
+  const colours = seat.isLush ? coloursOf(harmony, key) : PLAIN;
+  if (sound.fretboard) return chooseGrip(seat, sound.fretboard, harmony, colours, previous, isRestless);
 
   const lowest = Math.max(LOWEST_CHORD_KEY, sound.range[0]);
-  const shapes = shapesOf(harmony.quality, seat.voices, seat.isLush ? coloursOf(harmony, key) : PLAIN);
+  const shapes = shapesOf(harmony.quality, seat.voices, colours);
   let best = { offsets: shapes[0].offsets, root: 0, cost: Infinity };
   for (let index = 0; index < shapes.length && shapes[index].flaw < best.cost; index++) {
     const { offsets, mean, lowestRoot, flaw } = shapes[index];
@@ -52,7 +58,8 @@ export function voiceChord(
     const first = harmony.root + 12 * Math.ceil((floor - harmony.root) / 12);
     for (let root = first; root <= first + 12 && root + offsets[offsets.length - 1] <= sound.range[1]; root += 12) {
       const stray = root + mean - centre;
-      const standing = flaw + PULL_TO_CENTRE * stray * stray;
+      const isColourLow = root + offsets[0] < LOWEST_COLOUR_KEY && offsets[0] !== 0 && offsets[0] !== 7;
+      const standing = flaw + PULL_TO_CENTRE * stray * stray + (isColourLow ? FLAW_OF_LOW_COLOUR : 0);
       if (standing >= best.cost) continue;
       const moved = movement(previous, offsets, root);
       const cost = standing + (isRestless && moved === 0 ? 2 : moved);

@@ -40,20 +40,33 @@ function riffInterval(stroke: string, { harmony }: Placed, { scale: { steps, ton
   switch (stroke) {
     case '3': return tones.includes(steps[2]) ? steps[2] : tones.includes(5) ? 5 : steps[4];
     case '5': return steps[4];
-    case 'v': return steps[4] - 12;
+    case 'v': case 'V': return steps[4] - 12;
     case '6': return steps[5] === 9 && steps[4] === 7 ? 9 : hasFlatSeventh ? 10 : 12;
     case '7': return hasFlatSeventh ? 10 : 12;
     default: return 0;
   }
 }
 
-/** Steps that arrive on `target`: from below where there is room, and by way of its fifth from far above. */
+function stepsTo(walk: Walk, target: number, notes: number, side: number): number[] {
+  const line = [walk.isChromatic ? target + side : scaleStep(walk, target, side)];
+  while (line.length < notes) line.unshift(scaleStep(walk, line[0], side));
+  return line;
+}
+
+/** Steps that arrive on `target` from the nearer side, or its fifth from far above. */
 function leadInto(walk: Walk, from: number, target: number, notes: number): number[] {
   if (notes === 1 && from > target + 9 && isInScale(walk, target + 7)) return [target + 7];
-  const direction = (from > target + 2 && notes === 1) || target - 2 * notes < walk.lowest ? 1 : -1;
-  const line = [walk.isChromatic ? target + direction : scaleStep(walk, target, direction)];
-  while (line.length < notes) line.unshift(scaleStep(walk, line[0], direction));
-  return line;
+  const below = stepsTo(walk, target, notes, -1);
+  return below[0] < walk.lowest || from > target + 2 ? stepsTo(walk, target, notes, 1) : below;
+}
+
+/**
+ * A figure that meets a new chord on its way down from the octave takes the nearer root. From the low one, it goes on
+ * to the third and not the sixth.
+ */
+function strokeFor({ stroke }: Placed, isRoot: boolean, from: number, home: number): string {
+  if (isRoot) return (stroke === '8' || stroke === '7') && from > home + 6 ? '8' : 'R';
+  return stroke === '6' && from === home ? '3' : stroke;
 }
 
 function runLength(placed: Placed[], index: number): number {
@@ -95,7 +108,7 @@ export function bassLine(
     const home = riffRoot(harmony, sound);
     const from = keys[index - 1] ?? heading.key ?? home;
     const isRoot = hit.isOpening || (index === 0 && harmony.bass !== null);
-    const stroke = isRoot ? (hit.stroke === '8' || hit.stroke === '7' ? '8' : 'R') : hit.stroke;
+    const stroke = strokeFor(hit, isRoot, from, home);
 
     if (stroke === 'w' || stroke === 'a') {
       const notes = runLength(placed, index);

@@ -1,7 +1,8 @@
 /**
- * The bassist's strokes: `R` the root, `3` `5` `6` `7` `8` those tones above it, `v` the fifth below, `w` a walking
- * note, `a` a step into the next chord, `g` a ghost note.
+ * The bassist's strokes: `R` the root, `3` `5` `6` `7` `8` those tones above it, `v` the fifth below and `V` the same
+ * with weight, `w` a walking note, `a` a step into the next chord, `g` a ghost note.
  */
+import { seededRandom } from '@/lib/music/random';
 import type { Random } from '@/lib/music/random';
 import type { Density, PartSetup } from '../band-setup';
 import type { Note } from '../note';
@@ -13,6 +14,7 @@ import { swung } from '../rhythm/swing';
 import { chooseHits, randomFor } from '../scene';
 import type { Scene } from '../scene';
 import type { Sound } from '../sounds';
+import type { Figures } from '../style';
 import { bassLine } from './bass-line';
 import type { Heading } from './bass-line';
 import { looseness, pulsesOf, velocityOf } from './touch';
@@ -49,10 +51,19 @@ function skipsFor(scene: Scene, placed: Placed[], density: Density, random: Rand
   });
 }
 
+/** An improvising bassist takes the figures in turn, so that no bar has the one that it had a chorus before. */
+function inTurn({ bar, groove }: Scene, figures: Figures): Figures {
+  if (typeof figures === 'string' || !groove.isImprovised) return figures;
+  const random = seededRandom(bar.barInPass);
+  const first = Math.floor(random() * figures.length);
+  const step = 1 + Math.floor(random() * (figures.length - 1));
+  return figures[(first + step * bar.pass) % figures.length];
+}
+
 function figureFor(scene: Scene, density: Density, random: Random): readonly Hit[] {
   const { bass, sparseBass, busyBass } = scene.groove;
   const written = density === 'sparse' ? sparseBass : density === 'busy' ? busyBass : bass;
-  const hits = chooseHits(scene, written ?? bass, random);
+  const hits = chooseHits(scene, inTurn(scene, written ?? bass), random);
   if (written) return hits;
   if (density === 'sparse') return thinned(hits, scene.pulses);
   return hits.filter(({ stroke }) => stroke === 'w').length > 1 ? hits : thickened(hits, 'a', scene);
@@ -74,7 +85,7 @@ export function playBass(scene: Scene, sound: Sound, { density }: PartSetup, sta
   placed.forEach(({ stroke, at, end, isOpening }, index) => {
     const isGhost = stroke === 'g' && !isOpening;
     if (isGhost) pluck(keys[index], at, Math.min(end, at + pulsesOf(GHOST_SECONDS, scene)), 58);
-    else pluck(keys[index], at, skips[index] || end, isOpening ? 96 : at % 1 === 0 ? 90 : 84);
+    else pluck(keys[index], at, skips[index] || end, stroke === 'V' ? 106 : isOpening ? 96 : at % 1 === 0 ? 90 : 84);
     if (skips[index]) pluck(keys[index], skips[index], end, 62);
   });
   return { ...heading, carried };

@@ -13,7 +13,8 @@ import type { Sound } from '../sounds';
 import { compingRhythm } from './comping-rhythm';
 import { isHolding, seatOf } from './seat';
 import type { ChordPart } from './seat';
-import { isSingleNote, keysStruck, strike } from './strokes';
+import { isBassNote, isSingleNote, keysStruck } from './stroke-keys';
+import { strike } from './strokes';
 import { velocityOf } from './touch';
 
 export interface ChordsState {
@@ -35,7 +36,8 @@ function compChord(
   scene: Scene, seat: Seat, hits: Placed[], voicing: readonly number[], random: Random, notes: Note[],
 ): void {
   const { harmony, span, isOpening } = hits[0];
-  const struck = hits.map(({ stroke }) => keysStruck(stroke, voicing, seat));
+  const hold = { seat, harmony, key: scene.bar.key, voicing };
+  const struck = hits.map((hit) => keysStruck(hit.stroke === 'v' && hit.isOpening ? 'r' : hit.stroke, hold));
   const isSounded = (tone: number): boolean => (
     struck.some((keys, index) => hits[index].stroke !== 'm' && keys.some((key) => mod12(key - harmony.root) === tone))
   );
@@ -46,9 +48,10 @@ function compChord(
     const keys = struck[index];
     const isWhole = keys === voicing && (isSingleNote(stroke) || stroke === 'm');
     const chordEnd = Math.max(end, Math.min(span.end, scene.pulses));
-    const restrike = isSingleNote(stroke) && !isWhole
-      ? hits.find((_, later) => later > index && struck[later].includes(keys[0]))?.at ?? chordEnd
-      : end;
+    const isStoppedBy = (hit: Placed, later: number): boolean => (
+      later > index && (struck[later].includes(keys[0]) || (isBassNote(stroke) && isBassNote(hit.stroke)))
+    );
+    const restrike = isSingleNote(stroke) && !isWhole ? hits.find(isStoppedBy)?.at ?? chordEnd : end;
     strike(scene, seat, { stroke: isWhole ? 'o' : stroke, keys, at, end: restrike }, random, notes);
   });
 }
@@ -68,7 +71,7 @@ function comp(scene: Scene, seat: Seat, setup: BandSetup, state: ChordsState, no
 }
 
 /** Holds each chord and ties the tones that it shares with the next. A busy player strikes afresh every two beats. */
-function hold(scene: Scene, seat: Seat, isBusy: boolean, state: ChordsState, notes: Note[]): ChordsState {
+function sustain(scene: Scene, seat: Seat, isBusy: boolean, state: ChordsState, notes: Note[]): ChordsState {
   const part = seat.isLayer ? 'layer' : 'chords';
   const random = randomFor(scene, part);
   let { voicing } = state;
@@ -102,5 +105,5 @@ export function playChords(
   const seatId = `${sound.id} ${seat.centre}`;
   const from = state.seatId === seatId ? state : { ...OPENING_CHORDS, seatId, carried: state.carried };
   const isBusy = setup.parts[part].density === 'busy';
-  return isHolding(scene, sound) ? hold(scene, seat, isBusy, from, notes) : comp(scene, seat, setup, from, notes);
+  return isHolding(scene, sound) ? sustain(scene, seat, isBusy, from, notes) : comp(scene, seat, setup, from, notes);
 }

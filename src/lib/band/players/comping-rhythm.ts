@@ -8,13 +8,13 @@ import type { Scene } from '../scene';
 import { soundOf } from '../sounds';
 import { isHolding } from './seat';
 import type { ChordPart } from './seat';
-import { isSingleNote } from './strokes';
+import { isSingleNote } from './stroke-keys';
 
 function atDensity(scene: Scene, hits: readonly Hit[], density: Density): readonly Hit[] {
   if (density === 'normal') return hits;
   if (density === 'sparse') return thinned(hits, scene.pulses);
   // Where the tempo leaves no room for another stroke, fuller ones still make it busier.
-  const isPartial = (stroke: string): boolean => isSingleNote(stroke) || 'ubci8'.includes(stroke);
+  const isPartial = (stroke: string): boolean => isSingleNote(stroke) || 'ubcgi8ps'.includes(stroke);
   const fuller = hits.map((hit, index) => (
     isPartial(hit.stroke) && (index === 0 || hit.at % 2 === 0) ? { ...hit, stroke: 'x' } : hit
   ));
@@ -28,7 +28,9 @@ function answers(scene: Scene, density: Density): Hit[] {
   const eighths = Array.from({ length: pulses * 2 }, (_, index) => index / 2);
   const chosen = spans.flatMap(({ start, end }) => {
     const busyTimes = [...taken, start, end];
-    const roomAt = (at: number): number => Math.min(1, ...busyTimes.map((other) => Math.abs(other - at)));
+    // Of two equal places, an answer takes the one with more time before the next stroke.
+    const roomAt = (at: number): number => Math.min(1, ...busyTimes.map((other) => Math.abs(other - at)))
+      + 0.1 * Math.min(2, ...busyTimes.filter((other) => other > at).map((other) => other - at));
     const inChord = eighths.filter((at) => swung(at, swing) >= start && swung(at, swing) < end);
     // The last eighth of a chord would be heard as anticipating the next.
     const early = inChord.length > 1 ? inChord.slice(0, -1) : inChord;

@@ -11,7 +11,7 @@ import { chooseHits, randomFor } from '../scene';
 import type { Scene } from '../scene';
 import type { Sound } from '../sounds';
 import type { Figures, Kit } from '../style';
-import { chooseFill, isFullSection } from './fills';
+import { chooseFill, cymbalMark, isFullSection } from './fills';
 import { stirPulses, withBrushes, withHands } from './kits';
 import type { Blow } from './kits';
 import { looseness, velocityOf } from './touch';
@@ -33,12 +33,20 @@ function sparser(drum: Drum, hits: readonly Hit[], pulses: number): readonly Hit
   return onBeats.length > 0 && onBeats.length < hits.length ? onBeats : thinned(plain, pulses);
 }
 
+/** Three beats have room for one backbeat, on the third. */
+function withOneBackbeat(hits: readonly Hit[], { groups }: Scene): readonly Hit[] {
+  if (groups[0] !== 3) return hits;
+  const isBackbeat = (at: number): boolean => hits.some((hit) => hit.at === at && hit.stroke === 'X');
+  return hits.filter(({ at }) => !(at % 3 === 1 && isBackbeat(at) && isBackbeat(at + 1)));
+}
+
 function keepTime(scene: Scene, kit: Kit, density: Density, random: Random): Blow[] {
   const ghostChance = density === 'busy' ? 0.9 : 0.7 * scene.energy;
   const blows: Blow[] = [];
   const lanes = Object.entries(density === 'busy' ? { snare: '.. .. .. ..', ...kit } : kit) as [Drum, Figures][];
   for (const [drum, figures] of lanes) {
-    const written = chooseHits(scene, figures, random);
+    const chosen = chooseHits(scene, figures, random);
+    const written = drum === 'snare' ? withOneBackbeat(chosen, scene) : chosen;
     const pickup = density === 'busy' ? BUSY_PICKUPS[drum] : undefined;
     const hits = density === 'sparse' ? sparser(drum, written, scene.pulses)
       : pickup ? thickened(written, pickup, scene) : written;
@@ -51,9 +59,8 @@ function keepTime(scene: Scene, kit: Kit, density: Density, random: Random): Blo
 
 /** A new section opens on a cymbal, in place of the timekeeper's first stroke. */
 function withCrash(scene: Scene, blows: Blow[]): Blow[] {
-  const level = scene.groove.fills === 'soft' ? 48 : scene.groove.isLush ? 66 : 86;
   const rest = blows.filter(({ drum, at }) => at > 0 || (drum !== 'ride' && drum !== 'closedHat'));
-  return [{ drum: 'crash', at: 0, level }, { drum: 'kick', at: 0, level }, ...rest];
+  return [...cymbalMark(scene, 1), ...rest];
 }
 
 /** Sounds the blows on the kit in hand. Two that meet on one drum become the louder. */

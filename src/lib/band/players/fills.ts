@@ -9,10 +9,13 @@ import type { Scene } from '../scene';
 import type { FillKind } from '../style';
 import type { Blow } from './kits';
 
-/** Each stroke names its drum: `s` snare, `g` a ghost on it, `h` `m` `l` toms, `k` kick, `t` `b` timbales, `r` ride bell. */
+/**
+ * Each stroke names its drum: `s` snare, `g` a ghost on it, `h` `m` `l` toms, `k` kick, `t` `b` timbales, `r` ride bell,
+ * `c` hi-hat and `o` a soft one.
+ */
 const FILLS: Record<FillKind, { short: string[]; long: string[] }> = {
   swing: {
-    short: ['sk', 'gss', 'shl', '.s'],
+    short: ['sk', 'gss', 'shl', '.sk'],
     long: ['.s gsk', 'gsh mlk', 'sk .s', 's.s hml', '.s sk', 'ggs ssk'],
   },
   triplets: { short: ['sss', 'shl', 's.s'], long: ['sss hml', 'ssh hll', 'k.s sss', 'gss gsl'] },
@@ -21,11 +24,12 @@ const FILLS: Record<FillKind, { short: string[]; long: string[] }> = {
   latin: { short: ['tb', '.t', 't.tt'], long: ['.t tb', 'tttt t.', 'tb .t', 't.tt bb'] },
   soft: { short: ['gm', '.h', 'hl'], long: ['.g hl', 'gh ml', 'r. ml', '.h .l'] },
   march: { short: ['ggsl', 'hl', 'sk'], long: ['gggg sl', 's.gg hk', 'gs .l', 'gggs .k'] },
+  taps: { short: ['ooc', 'coc'], long: ['oc oc', 'ooo cc', '.c ooc'] },
 };
 
 const FILL_DRUMS: Record<string, [Drum, level: number]> = {
   s: ['snare', 84], g: ['snare', 50], h: ['highTom', 80], m: ['midTom', 80], l: ['lowTom', 84], k: ['kick', 84],
-  t: ['highTimbale', 78], b: ['lowTimbale', 78], r: ['rideBell', 60],
+  t: ['highTimbale', 78], b: ['lowTimbale', 78], r: ['rideBell', 60], c: ['closedHat', 84], o: ['closedHat', 56],
 };
 
 const SHORTEST_SECTION_BARS = 4;
@@ -36,6 +40,13 @@ export interface Fill {
   /** Timekeeping stops here. */
   from: number;
   blows: Blow[];
+}
+
+/** What opens a section or ends the song: a crash and kick, or the hi-hat alone in music that has no real drummer. */
+export function cymbalMark({ groove: { fills, isLush } }: Scene, weight: number): Blow[] {
+  const level = weight * (fills === 'soft' ? 48 : isLush ? 66 : 86);
+  const drums: Drum[] = fills === 'taps' ? ['openHat'] : ['crash', 'kick'];
+  return drums.map((drum) => ({ drum, at: 0, level }));
 }
 
 /** A loop of a bar or two is too short to mark each time round. */
@@ -59,7 +70,7 @@ export function chooseFill(scene: Scene, density: Density, random: Random): Fill
   const size = sizeOf(scene, density, random);
   if (!size) return null;
   const { groove, pulses, tempo, bar } = scene;
-  const kind = isCompound(bar.meter) && groove.fills !== 'soft' ? 'triplets' : groove.fills;
+  const kind = isCompound(bar.meter) && groove.fills !== 'soft' && groove.fills !== 'taps' ? 'triplets' : groove.fills;
   const hits = playableAt(tempo, hitsEndingAt(pick(random, FILLS[kind][pulses < 3 ? 'short' : size]), pulses));
   const weight = groove.fills === 'soft' ? 0.7 : groove.isLush ? 0.85 : 1;
   const blows = hits.map(({ stroke, at }, index): Blow => {

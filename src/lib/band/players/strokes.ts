@@ -1,39 +1,16 @@
-/**
- * The chord players' strokes: `x` the chord, `X` accented, `o` soft, `u` a light upstroke on the top notes, `m` a muted
- * scratch, `b` the lowest note, `c` all but the lowest, `i` all but the highest, `8` the highest in octaves, and
- * `1` to `4` single notes from the bottom up, which ring on.
- */
 import type { Random } from '@/lib/music/random';
 import type { Seat } from '../harmony/voicing';
 import type { Note } from '../note';
 import type { Scene } from '../scene';
 import { looseness, pulsesOf, velocityOf } from './touch';
 
-const LEVELS: Record<string, number> = { X: 88, o: 58, u: 60, m: 44, b: 78, 8: 84, 1: 76 };
+/** By stroke; `stroke-keys.ts` says what each one is. */
+const LEVELS: Record<string, number> = { X: 88, P: 88, 8: 84, b: 78, r: 80, v: 78, s: 78, 1: 76, g: 76, u: 60, o: 58, m: 44 };
 const USUAL_LEVEL = 72;
 const SCRATCH_SECONDS = 0.045;
 /** The hand leaves the keys this long before the next chord. */
 const LIFT_SECONDS = 0.02;
 const STRUM_SECONDS = 0.015;
-
-export function isSingleNote(stroke: string): boolean {
-  return stroke >= '1' && stroke <= '4';
-}
-
-export function keysStruck(stroke: string, voicing: readonly number[], { sound }: Seat): readonly number[] {
-  const top = voicing.length - 1;
-  if (stroke === 'b' || stroke === '1') return [voicing[0]];
-  if (isSingleNote(stroke)) return [voicing[Math.max(Math.min(1, top), top - 4 + Number(stroke))]];
-  switch (stroke) {
-    case 'u': case 'm': return voicing.slice(-3);
-    case 'c': return voicing.slice(1);
-    case 'i': return voicing.slice(0, top);
-    case '8': return sound.fretboard || voicing[top] + 12 > sound.range[1]
-      ? [voicing[0], voicing[top]]
-      : [voicing[top], voicing[top] + 12];
-    default: return voicing;
-  }
-}
 
 export interface Strike {
   stroke: string;

@@ -77,7 +77,10 @@ function fit(pattern: string, shape: BarShape): Hit[] {
     const at = pulse + position / length;
     const end = Math.min(shape.pulses, pulse + (position + 1) / length);
     // A note tied over the barline is struck afresh where nothing was there to tie it to.
-    const stroke = step === '-' && at === 0 ? strokeHeldInto(beats, index) : step[0];
+    const written = step === '-' && at === 0 ? strokeHeldInto(beats, index) : step[0];
+    // Where a figure comes round twice in a bar, its anticipation stands for the downbeat that follows.
+    const isAnticipated = position === 0 && index % bars[0].length === 0 && held?.overhang !== undefined;
+    const stroke = isAnticipated && written !== '.' ? (held?.overhang ? '-' : '.') : written;
     if (stroke === '.' || at >= shape.pulses) held = null;
     else if (stroke !== '-') hits.push(held = { stroke, at, end, ...(step[1] && { overhang: step[1] === '>' ? overhang : 0 }) });
     else if (held) held.end = end;
@@ -104,7 +107,7 @@ export function hitsOf(pattern: string, shape: BarShape): readonly Hit[] {
 /** A pattern of any length, played once so that it ends at `endPulse`. */
 export function hitsEndingAt(pattern: string, endPulse: number): Hit[] {
   const [beats] = parse(pattern);
-  const start = Math.floor(endPulse) - beats.length;
+  const start = endPulse - beats.length;
   return beats
     .flatMap((beat, pulse) => beat.map((stroke, position) => {
       const at = start + pulse + position / beat.length;

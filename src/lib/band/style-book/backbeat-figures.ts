@@ -17,6 +17,21 @@ export const ROCK_IN_THREE: Partial<Groove> = {
   drums: { closedHat: 'xs xs xs', kick: ['X. .x ..', 'X. x. ..'], snare: '.. .. X.' },
 };
 
+/** In six-eight, the hi-hat and the chords run in threes. */
+export const BALLAD_IN_SIX: Partial<Groove> = {
+  bass: ['R-- --R R-- --a', 'R-- --- 5-- 5-a'],
+  chords: ['x23 432 123 432', '123 432 c23 434'],
+  drums: { closedHat: 'xoo soo xoo soo', sideStick: '.. x. .. x.', kick: 'x.. ..o x.. ...' },
+};
+
+export const TWELVE_EIGHT: Kit = { closedHat: TRIPLETS, snare: BACKBEAT, kick: ['X.. ..s X.. ...', 'X.. ..s X.s ..s'] };
+
+export const ROCK_IN_SIX: Partial<Groove> = {
+  bass: ['R-- --R R-- --R', 'R-- --R R-- 5-a'],
+  chords: ['x-u Xuu x-u Xuu', 'xuu X-u xuu X-u'],
+  drums: TWELVE_EIGHT,
+};
+
 /** The same beat with the right hand moved from the hi-hat to the ride. */
 export function onTheRide({ closedHat, openHat, ...kit }: Kit): Kit {
   return { ...kit, ride: closedHat, pedalHat: '.. s. .. s.' };

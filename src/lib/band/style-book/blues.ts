@@ -34,11 +34,11 @@ export const BLUES: StyleEntry[] = [
   },
   {
     name: 'Chicago Blues', tempo: 104, sounds: ['clean-guitar', 'finger-bass', 'studio-kit'],
-    description: 'A lumping guitar and a double shuffle',
+    description: 'A low boogie guitar and a double shuffle',
     groove: {
       swing: 2.2, fills: 'triplets',
       bass: ['RR 88 77 55', 'RR 88 77 5a'],
-      chords: ['xb Xb ib Xb', 'xb Xb x- uuu'],
+      chords: ['Pp ss pp ss', 'Pp ss pp uuu'],
       drums: DOUBLE_SHUFFLE,
     },
     lift: { drums: onTheRide(DOUBLE_SHUFFLE) },
@@ -48,7 +48,7 @@ export const BLUES: StyleEntry[] = [
     description: 'Church piano, organ and tambourine',
     groove: {
       swing: 2, isLush: true, fills: 'triplets',
-      bass: ['R-- --5 8-- 5-a', 'R-- 3-- 5-- aaa'],
+      bass: ['R-- --- 5-6 8-5 | R-- --- 3-5 aaa', 'R-- 3-- 5-- aaa'],
       chords: ['X-b c-- x-b c-u', 'X-- 234 x-- c-x>'],
       drums: { closedHat: 'x. xs x. xs', snare: '.. x. .. X.', kick: 'X. .s x. ..', tambourine: '.. x. .. xs' },
       inThree: { bass: ['R-- --- 5-a', 'R-- 3-- 5-a'] },
@@ -66,7 +66,7 @@ export const ROADHOUSE_BLUES: StyleEntry[] = [
     groove: {
       swing: 1.7, isLush: true, fills: 'march',
       bass: 'R8 33 55 65 | 78 66 55 3a',
-      chords: ['Xb bX -b cb | xb cb uuu X.', 'xuu xuu Xb .X>'],
+      chords: ['Xp sX -p ss | Xp ss uuu X.', 'xuu xuu Xp .X>'],
       drums: { snare: 'so xo so xo', kick: 's. s. s. s.', pedalHat: '.. x. .. x.' },
     },
     lift: { drums: { ride: 'x. xs x. xs', snare: '.o X. .o X.', kick: 'x. s. x. s.' } },
@@ -78,7 +78,7 @@ export const ROADHOUSE_BLUES: StyleEntry[] = [
       swing: 2.3, isLush: true, fills: 'triplets',
       bass: WALK,
       sparseBass: TWO_FEEL,
-      chords: ['bx mu bx mu', 'bx mu bx uuu'],
+      chords: ['bc mu bc mu', 'bc mu bc uuu'],
       drums: { ride: 'x. x. x. x.', snare: 'os Xs os Xs', kick: 'x. x. x. x.' },
     },
   },
@@ -86,7 +86,7 @@ export const ROADHOUSE_BLUES: StyleEntry[] = [
     name: 'Funky Blues', tempo: 100, sounds: ['clean-guitar', 'finger-bass', 'studio-kit', 'percussive-organ'], standInId: 'chicago-blues',
     description: 'A boogaloo beat with ninth-chord stabs',
     groove: {
-      isLush: true, fills: 'sixteenths',
+      isLush: true, hasSmallGrips: true, fills: 'sixteenths',
       bass: ['R--R ..5- 7-8- .75.', 'R--R ..3- 5-7- 8.a-'],
       chords: ['X-.. x..u ..x- -.m. | X-.. x..u .m.. X-mu', 'X-.. ..x- -... xux.'],
       drums: {

@@ -2,11 +2,11 @@ import type { StyleEntry } from '../style';
 import { BOSSA_CLAVE, BOSSA_HANDS, BOSSA_IN_THREE, BOSSA_KICK, reversed } from './latin-figures';
 import { PIANO_TRIO } from './swing-figures';
 
-// Brazilian music is in 2/4, but charts write it in 4/4 at twice the tempo: its sixteenths are eighths here.
+// Brazilian music is in 2/4, but most charts write it in 4/4 at twice the tempo: its sixteenths are eighths here.
 
 export const BRAZILIAN: StyleEntry[] = [
   {
-    name: 'Bossa Nova', tempo: 132, sounds: PIANO_TRIO,
+    name: 'Bossa Nova', tempo: 132, isCutTime: true, sounds: PIANO_TRIO,
     description: 'The jazz trio’s bossa, with a cross-stick clave',
     groove: {
       isLush: true, fills: 'soft',
@@ -19,7 +19,7 @@ export const BRAZILIAN: StyleEntry[] = [
     lift: { drums: { ride: 'xs ss xs ss', sideStick: BOSSA_CLAVE, kick: BOSSA_KICK, pedalHat: '.. s. .. s.' } },
   },
   {
-    name: 'Bossa Acoustic', tempo: 126, sounds: ['nylon-guitar', 'upright-bass', 'brush-kit'],
+    name: 'Bossa Acoustic', tempo: 126, isCutTime: true, sounds: ['nylon-guitar', 'upright-bass', 'brush-kit'],
     description: 'Thumb and fingers on nylon strings',
     groove: {
       isLush: true, fills: 'soft',
@@ -31,7 +31,7 @@ export const BRAZILIAN: StyleEntry[] = [
     },
   },
   {
-    name: 'Bossa Electric', tempo: 138, sounds: ['tine-piano', 'finger-bass', 'studio-kit'],
+    name: 'Bossa Electric', tempo: 138, isCutTime: true, sounds: ['tine-piano', 'finger-bass', 'studio-kit'],
     description: 'Seventies Rio on electric piano',
     groove: {
       isLush: true, fills: 'eighths',
@@ -44,11 +44,11 @@ export const BRAZILIAN: StyleEntry[] = [
     lift: { drums: { ride: 'x. xs x. xs', sideStick: reversed(BOSSA_CLAVE), kick: 'x. .s x. .s', cabasa: 'so so so so' } },
   },
   {
-    name: 'Samba', tempo: 200, sounds: ['nylon-guitar', 'finger-bass', 'studio-kit'],
+    name: 'Samba', tempo: 200, isCutTime: true, sounds: ['nylon-guitar', 'finger-bass', 'studio-kit'],
     description: 'Surdo, shaker and a tamborim line',
     groove: {
       swing: 1.08, isLush: true, fills: 'eighths',
-      bass: ['R- .g v- -g', 'R- .g v- -a'],
+      bass: ['R. .. V- -R> | -. .g V- -.', 'R. .g V- 8a'],
       chords: ['x- c. x- .x> | -c .c .c c.', 'x- c. xc .x> | -c .x -. c.'],
       drums: {
         closedHat: 'xs sx xs sx', sideStick: 'x. x. x. sx | .x .x .s x.', kick: 's. .o x. .o', lowTom: '.. .. s. ..',
@@ -68,8 +68,8 @@ export const BRAZILIAN: StyleEntry[] = [
 
 export const BRAZILIAN_ROOTS: StyleEntry[] = [
   {
-    name: 'Baião', tempo: 196, sounds: ['accordion', 'finger-bass', 'hand-percussion'], standInId: 'samba',
-    description: 'Accordion, triangle and zabumba',
+    name: 'Baião', tempo: 196, isCutTime: true, sounds: ['accordion', 'finger-bass', 'hand-percussion'],
+    standInId: 'samba', description: 'Accordion, triangle and zabumba',
     groove: {
       fills: 'eighths', pulsedSounds: ['accordion'],
       bass: ['R- -5 -- ..', 'R- -5 -- 8-', 'R- -5 -- a-'],
@@ -84,20 +84,20 @@ export const BRAZILIAN_ROOTS: StyleEntry[] = [
     },
   },
   {
-    name: 'Choro Carioca', tempo: 168, sounds: ['nylon-guitar', 'upright-bass', 'hand-percussion', 'ukulele'], standInId: 'samba',
-    description: 'Pandeiro, cavaquinho and running bass lines',
+    name: 'Choro Carioca', tempo: 168, isCutTime: true, sounds: ['nylon-guitar', 'upright-bass', 'hand-percussion', 'ukulele'],
+    standInId: 'samba', description: 'Pandeiro, cavaquinho and running bass lines',
     groove: {
       fills: 'soft',
       bass: ['R- -. v- -. | R- -. 5a aa', 'R- -5 3a aa'],
-      chords: ['1c -c 1- c.', '1c -c 1c -c'],
+      chords: ['rc -c v- c.', 'rc -c vc -c'],
       layer: '.x .u .. xu',
       drums: { closedHat: 'xs sx xs sx', snare: '.o .o .. o.', kick: 'o. .. s. .o' },
       hands: { tambourine: 'so os so os', mutedConga: 's. .. .. ..', lowConga: '.. .. x. .o' },
     },
   },
   {
-    name: 'Afoxé', tempo: 184, sounds: ['nylon-guitar', 'finger-bass', 'hand-percussion'], standInId: 'samba',
-    description: 'The ijexá bells of Bahia',
+    name: 'Afoxé', tempo: 184, isCutTime: true, sounds: ['nylon-guitar', 'finger-bass', 'hand-percussion'],
+    standInId: 'samba', description: 'The ijexá bells of Bahia',
     groove: {
       isLush: true, fills: 'eighths',
       bass: ['R- .. 5- 5- | R- .. 5- a-', 'R- .R 5- 8-'],

@@ -1,5 +1,5 @@
 import type { StyleEntry } from '../style';
-import { CASCARA, CONGA_TUMBAO, MAMBO_BELL, MARTILLO, reversed, SON_CLAVE, TUMBAO } from './latin-figures';
+import { BEMBE, CASCARA, CONGA_TUMBAO, MAMBO_BELL, MARTILLO, reversed, SON_CLAVE, TUMBAO } from './latin-figures';
 
 const SON_HANDS = { ...CONGA_TUMBAO, claves: SON_CLAVE, lowConga: '.. .. .. .. | .. .s s. ..' };
 
@@ -10,7 +10,7 @@ export const HISPANIC: StyleEntry[] = [
     groove: {
       isLush: true, fills: 'soft',
       bass: ['R- -- 3- 5-', 'R- -- 5- a-'],
-      chords: ['x-uu cc 1c 2c', '1c -c 1c 2c'],
+      chords: ['x-uu cc rc vc', 'rc -c rc vc'],
       drums: {
         closedHat: 'x.ss ss xs ss', sideStick: '.. s. .. ..', highTom: '.. .. .s ..', midTom: '.. .. .. ss', kick: 's. .. o. o.',
       },
@@ -29,17 +29,19 @@ export const HISPANIC: StyleEntry[] = [
         highTom: '.. .. .. ss', kick: 's. .. s. ..',
       },
       hands: { ...CONGA_TUMBAO, cowbell: 's. s. s. s.', longGuiro: 'x. .. x. ..', shortGuiro: '.. ss .. ss' },
+      inCompound: BEMBE,
     },
   },
   {
-    name: 'Son Montuno 2-3', tempo: 176, sounds: ['bright-piano', 'upright-bass', 'hand-percussion'],
+    name: 'Son Montuno 2-3', tempo: 176, isCutTime: true, sounds: ['bright-piano', 'upright-bass', 'hand-percussion'],
     description: 'Piano montuno and tumbao in 2-3 clave',
     groove: {
       fills: 'latin',
       bass: TUMBAO,
-      chords: ['8- i8 -i -x> | -i -8 -i -8', '8- i8 -i -x> | -2 38 -i -8'],
+      chords: ['8- i8 -i -x> | -i -8 -i -8', '8- i8 -i -x> | -i 8i -8 -i'],
       drums: { claves: SON_CLAVE, closedHat: CASCARA, highTom: '.. .. .. ss', kick: '.. .s .. o.' },
       hands: { ...SON_HANDS, maracas: 'x. ss x. ss' },
+      inCompound: BEMBE,
     },
     lift: {
       drums: { claves: SON_CLAVE, cowbell: MAMBO_BELL, highTom: '.. .. .. ss', kick: '.. .x .. s.' },
@@ -47,14 +49,15 @@ export const HISPANIC: StyleEntry[] = [
     },
   },
   {
-    name: 'Son Montuno 3-2', tempo: 168, sounds: ['steel-guitar', 'upright-bass', 'hand-percussion'],
+    name: 'Son Montuno 3-2', tempo: 168, isCutTime: true, sounds: ['steel-guitar', 'upright-bass', 'hand-percussion'],
     description: 'A tres guajeo and bongos in 3-2 clave',
     groove: {
-      fills: 'latin',
+      hasSmallGrips: true, fills: 'latin',
       bass: 'R- -5> -- R>- | -- -5> -- 8-',
-      chords: ['-u -8 -u -8 | x- 23 -u -x>', '-2 38 -u -8 | x- u8 -u -x>'],
+      chords: ['-3 -8 -4 -3 | 8- 34 -3 -8>', '-3 48 -i -3 | 8- i8 -i -8>'],
       drums: { claves: reversed(SON_CLAVE), closedHat: reversed(CASCARA), midTom: '.. .. .. s.', kick: '.. .s .. o.' },
       hands: { ...MARTILLO, claves: reversed(SON_CLAVE), maracas: 'xs ss xs ss' },
+      inCompound: BEMBE,
     },
     lift: {
       drums: { claves: reversed(SON_CLAVE), cowbell: reversed(MAMBO_BELL), midTom: '.. .. .. ss', kick: '.. .s .. o.' },
@@ -62,10 +65,10 @@ export const HISPANIC: StyleEntry[] = [
     },
   },
   {
-    name: 'Tango', tempo: 120, sounds: ['accordion', 'upright-bass', 'brush-kit'],
+    name: 'Tango', tempo: 120, isCutTime: true, sounds: ['accordion', 'upright-bass', 'brush-kit'],
     description: 'Marcato in four, with the síncopa',
     groove: {
-      fills: 'march', pulsedSounds: ['accordion'],
+      fills: 'taps', pulsedSounds: ['accordion'],
       bass: ['R. v. R. v. | R. v. R. .a', 'RR -. v. R.'],
       chords: ['X. o. X. o. | X. o. X. .u', 'oX -. x. x.'],
       drums: { snare: 's. o. s. o. | s. o. s. .s', kick: 's. .. s. ..' },

@@ -1,5 +1,5 @@
 import type { Groove, StyleEntry } from '../style';
-import { CASCARA, CONGA_TUMBAO, MAMBO_BELL, SON_CLAVE, TUMBAO } from './latin-figures';
+import { BEMBE, CASCARA, CONGA_TUMBAO, MAMBO_BELL, SON_CLAVE, TUMBAO } from './latin-figures';
 import { BRUSHES_TRIO, PIANO_TRIO, SWING, SWING_KIT, TWO_AND_FOUR, WALK, WALTZ } from './swing-figures';
 
 const MAMBO: Groove = {
@@ -16,6 +16,7 @@ const MAMBO: Groove = {
     pedalHat: TWO_AND_FOUR,
   },
   hands: { ...CONGA_TUMBAO, cowbell: MAMBO_BELL, claves: SON_CLAVE },
+  inCompound: BEMBE,
 };
 
 export const JAZZ_STRAIGHT: StyleEntry[] = [
@@ -30,6 +31,10 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
         'x- -3 42 --', '12 34 o- --', 'x- -- 23 4-', 'x- -o -- 3-', '1c -- -4 3-', 'x- 4- o- -2', '13 c- -- o-', 'x- -- o- --',
       ],
       drums: { ride: ['so so so so', 's. so s. so', 'so s. so oo'], pedalHat: '.. s. .. s.', kick: 'o. .. .? ..' },
+      inCompound: {
+        chords: ['x-- 234 c-- 32-', '123 4-- o-- 34-', 'x-2 34- 1-3 c--', 'x-- --3 c-- 432', '1c- --4 x-- o--', 'x23 4-- 123 c--'],
+        drums: { ride: 'soo soo soo soo', pedalHat: '.. s. .. s.', kick: 'o. .. .. ..' },
+      },
     },
   },
   {
@@ -37,7 +42,9 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
     description: 'Open, straight and floating',
     groove: {
       isImprovised: true, isLush: true, fills: 'eighths',
-      bass: ['R- -R 5- --', 'R- -5 -- 8-', 'R- -- -5 -a', 'R- -R -- 5-', 'R- -5 8- -a'],
+      bass: [
+        'R- -R 5- --', 'R- -5 -- 8-', 'R- -- -5 -a', 'R- -R -- 5-', 'R- -5 8- -a', 'R- -- 5- 3a', 'R- 5- -8 -5',
+      ],
       chords: [
         'x- -x -- --', 'x- -- -x -x>', '.x -- o- --', 'x- -- -- o-', '1c -- -x --', '.. x- -o -x>', 'x- -o -- 43', 'x- -- .x -.',
         '.x -- -- -x>', 'x- 34 -o --',
@@ -55,7 +62,10 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
     description: 'Light fusion with a broken backbeat',
     groove: {
       isImprovised: true, isLush: true, fills: 'sixteenths',
-      bass: ['R--R --5- --8- 5-a-', 'R--- -gR- 5--8 --a-', 'R--5 ---- R-g5 --a-', 'R--- --5- -8-- 5---'],
+      bass: [
+        'R--R --5- --8- 5-a-', 'R--- -gR- 5--8 --a-', 'R--5 ---- R-g5 --a-', 'R--- --5- -8-- 5---', 'R-5- 8--- ---5 -3a-',
+        'R--- ---R 5-8- 7-5-', 'R--8 --5- ---- R-aa',
+      ],
       chords: [
         'x--x ---- ..o- -...', 'x--- --o- -... x-.x>', '..x- ---o ---- ....', 'x--- ...x ---- o-..', 'x-.o ..x- ---- ..x>-',
         '.x-- ---- o--x --..', 'x--- ---- .o.. x---', 'x--o ---. ..x- -o..',
@@ -83,23 +93,7 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
   {
     name: 'Afro 12/8', tempo: 110, sounds: PIANO_TRIO,
     description: 'The bembé bell over rolling triplets',
-    groove: {
-      swing: 2, isLush: true, fills: 'triplets',
-      bass: ['R-- --5 8-- 5-a', 'R-5 --8 --- 5--'],
-      chords: ['x-- --x --- .o.', 'x-o --x --. x-x>', '..x --- x-o ---'],
-      drums: {
-        rideBell: 's.s .ss .s. s.s',
-        sideStick: '... s.. ... ...',
-        highTom: '... ... ... s..',
-        lowTom: '... ... ... .os',
-        kick: 's.. ... ... ..o',
-        pedalHat: 's. s. s. s.',
-      },
-      hands: {
-        cowbell: 's.s .ss .s. s.s', shaker: 'x.s x.s x.s x.s', mutedConga: 'o.. xo. o.. ...', highConga: '... ..s ... xs.',
-        lowConga: '... ... .ss ...',
-      },
-    },
+    groove: { ...BEMBE, swing: 2, isLush: true, fills: 'triplets' },
   },
   {
     name: 'Latin Jazz', tempo: 180, sounds: PIANO_TRIO,

@@ -68,7 +68,7 @@ export const JAZZ_SWING: StyleEntry[] = [
   {
     name: 'Double Time Swing', tempo: 100, sounds: PIANO_TRIO,
     description: 'The band doubles up while the chords keep their pace',
-    groove: { ...SWING, isDoubleTime: true },
+    groove: { ...SWING, doublesUpTo: 160 },
   },
   {
     name: 'Ballad Swing', tempo: 62, sounds: BRUSHES_TRIO,
@@ -91,7 +91,7 @@ export const JAZZ_SWING: StyleEntry[] = [
     name: 'Ballad Double Time', tempo: 60, sounds: BRUSHES_TRIO,
     description: 'A slow tune over a light, doubled swing',
     groove: {
-      ...SWING, isDoubleTime: true, fills: 'soft',
+      ...SWING, doublesUpTo: 160, fills: 'soft',
       bass: TWO_FEEL,
       sparseBass: 'R- -- -- --',
       busyBass: WALK,
@@ -140,12 +140,12 @@ export const JAZZ_SWING: StyleEntry[] = [
     name: 'Gypsy Jazz', tempo: 190, sounds: ['steel-guitar', 'upright-bass', 'brush-kit'],
     description: 'La pompe, with the bass in two',
     groove: {
-      swing: 'jazz', isLush: true, fills: 'soft',
+      swing: 'jazz', isLush: true, fills: 'taps',
       bass: ['R- .. v- ..', 'R- .. v- a-', 'R- .. a- a-'],
       busyBass: WALK,
-      chords: ['o- X. o- X.', 'o- X. o- Xu', 'o- Xu o- X.'],
+      chords: ['o--. X... o--. X...', 'o--. X... o--. X.u-', 'o--. X.u- o--. X...'],
       drums: { ride: 'o. s. o. s.', pedalHat: '.. s. .. s.' },
-      inThree: { bass: 'R- -. ..', chords: ['b- x. x.', 'b- xu x.'] },
+      inThree: { bass: 'R- -. ..', chords: ['r- x. x. | v- x. x.', 'r- xu x.'] },
     },
     lift: { bass: WALK, sparseBass: 'R- .. w- ..', busyBass: undefined },
   },
@@ -167,7 +167,7 @@ export const JAZZ_SWING: StyleEntry[] = [
     groove: {
       swing: 2, isLush: true, fills: 'march',
       bass: ['R- -. 5- -. | R- -. 5- a-', 'R- 3- 5- a-'],
-      chords: ['b- c. b- c. | b- cu .c X.', 'b- c. bc .x>'],
+      chords: ['r- x. v- x. | r- xu .c X.', 'r- x. vc .x>'],
       drums: {
         ride: 'x. xs x. xs',
         snare: 'o. so o. so | o. so .o X.',

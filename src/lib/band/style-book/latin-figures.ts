@@ -1,4 +1,4 @@
-import type { Kit } from '../style';
+import type { Groove, Kit } from '../style';
 
 /** The same two bars, begun from the other side of the clave. */
 export function reversed(pattern: string): string {
@@ -15,6 +15,26 @@ export const TUMBAO = '-- -5> -- R>-';
 
 export const CONGA_TUMBAO: Kit = { mutedConga: 'oo xo oo ..', highConga: '.. .. .. xx' };
 export const MARTILLO: Kit = { highBongo: 'xo so xo .o', lowBongo: '.. .. .. x.' };
+
+const BEMBE_BELL = 's.s .ss .s. s.s';
+
+/** What an Afro-Cuban band plays in triplets. */
+export const BEMBE: Pick<Groove, 'bass' | 'chords' | 'drums' | 'hands'> = {
+  bass: ['R-- --5 8-- 5-a', 'R-5 --8 --- 5--'],
+  chords: ['x-- --x --- .o.', 'x-o --x --. x-x>', '..x --- x-o ---'],
+  drums: {
+    rideBell: BEMBE_BELL,
+    sideStick: '... s.. ... ...',
+    highTom: '... ... ... s..',
+    lowTom: '... ... ... .os',
+    kick: 's.. ... ... ..o',
+    pedalHat: 's. s. s. s.',
+  },
+  hands: {
+    cowbell: BEMBE_BELL, shaker: 'x.s x.s x.s x.s', mutedConga: 'o.. xo. o.. ...', highConga: '... ..s ... xs.',
+    lowConga: '... ... .ss ...',
+  },
+};
 
 export const BOSSA_KICK = 's. .o s. .o';
 export const BOSSA_HANDS: Kit = { shaker: 'xs ss xs ss', woodBlock: 's. .s .. s. | .. s. .s ..', lowConga: 'o. .. s. ..' };

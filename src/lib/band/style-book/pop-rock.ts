@@ -1,12 +1,13 @@
 import type { Kit, StyleEntry } from '../style';
-import { BACKBEAT, BALLAD_IN_THREE, EIGHTHS, onTheRide, PIANO_BAND, ROCK_IN_THREE, TRIPLETS } from './backbeat-figures';
+import {
+  BACKBEAT, BALLAD_IN_SIX, BALLAD_IN_THREE, EIGHTHS, onTheRide, PIANO_BAND, ROCK_IN_SIX, ROCK_IN_THREE, TWELVE_EIGHT,
+} from './backbeat-figures';
 
 const POP_BEAT: Kit = { closedHat: EIGHTHS, snare: BACKBEAT, kick: ['X. .x x. ..', 'X. .x .x ..'] };
 const ROCK_BEAT: Kit = { closedHat: 'Xx Xx Xx Xx', snare: BACKBEAT, kick: ['X. .. Xx ..', 'X. .x Xx ..', 'Xx .. Xx .x'] };
 const SLOW_ROCK_BEAT: Kit = {
   closedHat: EIGHTHS, snare: '.... X..? .... X...', kick: ['X... ...s X.x. ....', 'X..s ..x. X... ..x.'],
 };
-const TWELVE_EIGHT: Kit = { closedHat: TRIPLETS, snare: BACKBEAT, kick: ['X.. ..s X.. ...', 'X.. ..s X.s ..s'] };
 const TWIST: Kit = { closedHat: EIGHTHS, snare: '.. Xx .. X.', kick: 'X. .. X. ..' };
 
 export const POP_ROCK: StyleEntry[] = [
@@ -19,6 +20,7 @@ export const POP_ROCK: StyleEntry[] = [
       chords: ['x- cb -c c- | x- cb -c -x>', 'x- -x -- x-'],
       drums: POP_BEAT,
       inThree: ROCK_IN_THREE,
+      inCompound: ROCK_IN_SIX,
     },
     lift: { chords: ['xb cb xb cb', 'xb cb xb cx>'], drums: { ...POP_BEAT, tambourine: 'oo xo oo xo' } },
   },
@@ -31,6 +33,7 @@ export const POP_ROCK: StyleEntry[] = [
       chords: ['x2 34 c2 32', '12 34 32 43'],
       drums: { closedHat: 'so so so so', sideStick: '.. x. .. x.', kick: 'x. .. .s ..' },
       inThree: BALLAD_IN_THREE,
+      inCompound: BALLAD_IN_SIX,
     },
     lift: {
       fills: 'sixteenths',
@@ -41,15 +44,16 @@ export const POP_ROCK: StyleEntry[] = [
   },
   {
     name: 'Rock', tempo: 120, sounds: ['driven-guitar', 'pick-bass', 'rock-kit'],
-    description: 'Driving eighths and a big backbeat',
+    description: 'Power chords, driving eighths and a big backbeat',
     groove: {
       fills: 'sixteenths',
       bass: ['RR RR RR RR', 'RR RR RR 5a'],
-      chords: ['X- bX -b xb | X- bX -b bx>', 'Xb bX bb Xb'],
+      chords: ['P- gp pp gp | P- gp pP g-', 'Pp gP -p gp'],
       drums: ROCK_BEAT,
-      inThree: ROCK_IN_THREE,
+      inThree: { ...ROCK_IN_THREE, chords: 'P- pp gp' },
+      inCompound: { ...ROCK_IN_SIX, chords: 'Ppp gpp Ppp gpp' },
     },
-    lift: { chords: ['X- -X -- x-', 'X- -- -x -X>'], drums: onTheRide(ROCK_BEAT) },
+    lift: { chords: ['P- gP PP gP', 'P- -g P- gP'], drums: onTheRide(ROCK_BEAT) },
   },
   {
     name: 'Slow Rock', tempo: 74, sounds: ['steel-guitar', 'finger-bass', 'rock-kit'],
@@ -60,6 +64,7 @@ export const POP_ROCK: StyleEntry[] = [
       chords: ['x--- X--u x-o- X-ou', 'x-o- X-ou -uo- X-ou'],
       drums: SLOW_ROCK_BEAT,
       inThree: ROCK_IN_THREE,
+      inCompound: ROCK_IN_SIX,
     },
     lift: { drums: onTheRide(SLOW_ROCK_BEAT) },
   },
@@ -91,21 +96,21 @@ export const POP_ROCK: StyleEntry[] = [
     groove: {
       swing: 1.2, fills: 'eighths',
       bass: ['R- -. v- -.', 'R- a- a- a-', 'R- -. a- a-'],
-      chords: ['1- c- 2- cu', '1- cu 2u cu'],
+      chords: ['r- c- v- cu', 'r- cu vu cu'],
       drums: { closedHat: 'x. xs x. xs', sideStick: '.. X. .. X.', kick: 'x. .. x. ..' },
-      inThree: { bass: ['R- -- .. | v- -- ..', 'R- a- a-'], chords: '1- c- cu' },
+      inThree: { bass: ['R- -- .. | v- -- ..', 'R- a- a-'], chords: 'r- c- cu | v- c- cu' },
     },
     lift: { drums: { closedHat: EIGHTHS, snare: '.. X. .. X?', kick: 'X. .. X. ..' } },
   },
   {
-    name: 'Bluegrass', tempo: 220, sounds: ['banjo', 'upright-bass', 'brush-kit', 'steel-guitar'],
-    description: 'Banjo rolls over a train beat',
+    name: 'Bluegrass', tempo: 220, isCutTime: true, sounds: ['banjo', 'upright-bass', 'hand-percussion', 'steel-guitar'],
+    description: 'Banjo rolls and an offbeat chop',
     groove: {
-      fills: 'march',
-      bass: ['R- .. v- ..', 'R- .. a- a-'],
-      chords: ['12 41 24 13 | 12 43 42 14', '13 24 13 24'],
-      layer: '.. x. .. x.',
-      drums: { snare: 'oo xo oo xo', kick: 's. .. s. ..' },
+      fills: 'taps',
+      bass: ['R- .. v- ..', 'R- .. a- a-', 'R- a- a- a-'],
+      chords: ['23 42 34 24 | 13 42 34 32', '23 14 23 14'],
+      layer: '.... X... .... X...',
+      drums: { closedHat: 'o. xo o. xo' },
       inThree: { bass: 'R- .. .. | v- .. ..' },
     },
   },
@@ -115,10 +120,11 @@ export const POP_ROCK: StyleEntry[] = [
     groove: {
       fills: 'soft',
       bass: ['R- -- v- --', 'R- -- v- a-'],
-      chords: ['x- 23 14 23', '14 23 14 2-'],
+      chords: ['r- 24 v3 24', 'r4 23 v4 2-'],
       drums: { closedHat: 'so so so so', sideStick: '.. s. .. s.', kick: 's. .. s. ..' },
       hands: { shaker: 'so xo so xo', lowConga: 's. .. o. ..', tambourine: '.. .. .. s.' },
-      inThree: { ...BALLAD_IN_THREE, bass: 'R- -- -- | v- -- --' },
+      inThree: { ...BALLAD_IN_THREE, bass: 'R- -- -- | v- -- --', chords: 'r2 34 32 | v2 34 32' },
+      inCompound: { ...BALLAD_IN_SIX, hands: { shaker: 'xoo soo xoo soo', lowConga: 's. .. o. ..' } },
     },
     lift: { chords: 'x- xu -u xu', hands: { shaker: 'so xo so xo', lowConga: 's. .o o. ..', tambourine: '.. s. .. s.' } },
   },

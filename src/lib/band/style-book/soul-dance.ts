@@ -1,5 +1,7 @@
 import type { Kit, StyleEntry } from '../style';
-import { BACKBEAT, BALLAD_IN_THREE, EIGHTHS, FOUR_ON_THE_FLOOR, onTheRide, SIXTEENTHS } from './backbeat-figures';
+import {
+  BACKBEAT, BALLAD_IN_SIX, BALLAD_IN_THREE, EIGHTHS, FOUR_ON_THE_FLOOR, onTheRide, SIXTEENTHS, TWELVE_EIGHT,
+} from './backbeat-figures';
 
 const SOUL_BEAT: Kit = {
   closedHat: EIGHTHS, snare: '.... X..? .?.. X...', kick: ['X. .x x. ..', 'X. .x .x .x'], tambourine: '.. s. .. s.',
@@ -22,6 +24,7 @@ export const SOUL_DANCE: StyleEntry[] = [
       chords: ['x- -x -- .. | x- -x -- .x>', 'x- -. .x -o'],
       layer: '.... X... .... X...',
       drums: SOUL_BEAT,
+      inCompound: { ...BALLAD_IN_SIX, drums: TWELVE_EIGHT },
     },
     lift: { drums: { ...SOUL_BEAT, snare: 'x. X. x. X.', tambourine: 'so xo so xo' } },
   },
@@ -36,6 +39,7 @@ export const SOUL_DANCE: StyleEntry[] = [
         closedHat: ['x.s. x.so x.s. x.so', 'x.so x.s. xoso x.so'], clap: '.. x. .. x.', kick: 'X... ...s ..x. ....',
       },
       inThree: BALLAD_IN_THREE,
+      inCompound: BALLAD_IN_SIX,
     },
   },
   {
@@ -47,6 +51,7 @@ export const SOUL_DANCE: StyleEntry[] = [
       chords: ['x--- --x- ---- o--- | x--- ---o ---- --x>-', 'x--- 2-3- c--- --o-'],
       drums: SMOOTH_BEAT,
       inThree: BALLAD_IN_THREE,
+      inCompound: BALLAD_IN_SIX,
     },
     lift: { fills: 'sixteenths', drums: { ...onTheRide(SMOOTH_BEAT), ride: EIGHTHS, shaker: 'sooo sooo sooo sooo' } },
   },
@@ -54,7 +59,7 @@ export const SOUL_DANCE: StyleEntry[] = [
     name: 'Funk', tempo: 102, sounds: ['clean-guitar', 'slap-bass', 'studio-kit'],
     description: 'Scratch guitar and ghost notes, on the one',
     groove: {
-      sixteenthSwing: 1.1, isLush: true, fills: 'sixteenths',
+      sixteenthSwing: 1.1, isLush: true, hasSmallGrips: true, fills: 'sixteenths',
       bass: ['R-.g 8..R ..R. 7.8g | R-.g 8..R .g5. 7.a.', 'R-.R .g8. R.g5 .78.'],
       chords: ['X.mu m.x. mu.m X.m. | X.mu m.x. .mx- ..mu', 'X-.. mux. mu.u X.mu'],
       drums: {
@@ -68,7 +73,7 @@ export const SOUL_DANCE: StyleEntry[] = [
     name: 'Disco', tempo: 118, sounds: ['clean-guitar', 'finger-bass', 'studio-kit', 'strings'],
     description: 'Four on the floor and an octave bass',
     groove: {
-      isLush: true, fills: 'sixteenths',
+      isLush: true, hasSmallGrips: true, fills: 'sixteenths',
       bass: ['R8 R8 R8 R8', 'R-88 R-88 R-88 R-a-'],
       chords: ['x.mu X.m. mux. X.mu', 'x.mu X.mu .ux- ..mu'],
       drums: DISCO_BEAT,
@@ -90,7 +95,9 @@ export const SOUL_DANCE: StyleEntry[] = [
     name: 'Reggae', tempo: 144, sounds: ['clean-guitar', 'finger-bass', 'studio-kit', 'drawbar-organ'],
     description: 'One drop, skank and organ bubble',
     groove: {
-      swing: 1.5, fills: 'latin', pulsedSounds: ['drawbar-organ', 'percussive-organ', 'rock-organ'],
+      // Charts at half this tempo have the skank on the offbeat eighths.
+      doublesUpTo: 100,
+      swing: 1.5, hasSmallGrips: true, fills: 'latin', pulsedSounds: ['drawbar-organ', 'percussive-organ', 'rock-organ'],
       bass: ['R- -R 5- 3. | R- .. vv R.', 'RR .. 35 -a'],
       chords: ['.... X... .... X...', '.. Xu .. X.'],
       layer: '.o .o .o .o',

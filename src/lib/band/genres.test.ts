@@ -1,0 +1,161 @@
+import { BLUES, chartOf, mean, perform, setupOf, STANDARD, strokesOf } from '@test/support/performance';
+import { NECKS } from '@/lib/music/fingering/fretboards';
+import { DRUMS } from './drum-keys';
+import { styleOf } from './styles';
+
+const NAMES = 'C C# D Eb E F F# G G# A Bb B'.split(' ');
+const nameOf = (key) => NAMES[key % 12] + (Math.floor(key / 12) - 1);
+const inKey = (keyRoot, shorthand, meter = '4/4') => chartOf(shorthand, meter, { keyRoot });
+const barsOf = (id, chart, plan = {}, sounds = {}) => perform(chart, styleOf(id), plan, setupOf(styleOf(id), sounds)).bars;
+const strokesIn = ({ notes }, part) => strokesOf(notes.filter((note) => note.part === part));
+const keysOf = (stroke) => stroke.map(({ key }) => key).sort((a, b) => a - b);
+
+/** A bar of one part as a musician would spell it: `A2+E3 A2+F#3`. */
+const spelled = (bar, part) => strokesIn(bar, part).map((stroke) => keysOf(stroke).map(nameOf).join('+')).join(' ');
+/** Beats from 1, to the nearest twelfth. */
+const beatsOf = (notes) => notes.map(({ startPulse }) => Math.round(Math.round(startPulse * 12) / 0.12 + 100) / 100);
+const rhythm = (bar, part) => beatsOf(strokesIn(bar, part).map(([first]) => first));
+const beatsOn = ({ notes }, drum) => beatsOf(notes.filter(({ part, key }) => part === 'drums' && key === DRUMS[drum][0]));
+const drumsIn = (bars) => Object.keys(DRUMS).filter((drum) => bars.some((bar) => beatsOn(bar, drum).length > 0));
+
+describe('guitars', () => {
+  test('Chicago Blues rocks between fifth and sixth, but keeps the sixth off a minor chord', () => {
+    const [, seventh, , minor] = barsOf('chicago-blues', inKey('A', 'A7 | % | Am7 | % | A7'));
+    expect(spelled(seventh, 'chords')).toBe('A2+E3+A3 A2+E3 A2+F#3 A2+F#3 A2+E3 A2+E3 A2+F#3 A2+F#3');
+    expect(spelled(minor, 'chords')).not.toContain('F#');
+  });
+
+  test('Rock chugs on power chords and names a seventh with a double stop, where a piano plays the chord', () => {
+    const chart = inKey('A', 'A7 | D');
+    expect(spelled(barsOf('rock', chart)[0], 'chords')).toBe('A2+E3+A3 G3+C#4 A2+E3 A2+E3 A2+E3 G3+C#4 A2+E3');
+    expect(strokesIn(barsOf('rock', chart, {}, { chords: { soundId: 'grand-piano' } })[0], 'chords')[0]).toHaveLength(4);
+  });
+
+  test('Country alternates root and fifth under the strum, and stays on a written bass', () => {
+    const bassStrings = (bar) => spelled(bar, 'chords').split(' ').filter((stroke) => !stroke.includes('+')).join(' ');
+    expect(barsOf('country', inKey('G', 'G | A7 | C | D/F# | G')).slice(0, 4).map(bassStrings)).toEqual(['G2 D3', 'A2 E2', 'C3 G2', 'F#2 F#2']);
+  });
+
+  test.each([['funk', 'chords'], ['disco', 'chords'], ['reggae', 'chords'], ['funky-blues', 'chords'], ['soul', 'layer']])(
+    '%s holds small grips on the top strings',
+    (id, part) => {
+      const strokes = barsOf(id, STANDARD).flatMap((bar) => strokesIn(bar, part)).map(keysOf);
+      const fitsFrom = (first, keys) => {
+        const frets = keys.map((key, voice) => key - NECKS.guitar.tuning[first + voice]);
+        return Math.min(...frets) >= 1 && Math.max(...frets) - Math.min(...frets) <= 3;
+      };
+      expect(strokes.filter((keys) => !fitsFrom(2, keys) && !fitsFrom(3, keys))).toEqual([]);
+      expect(mean(strokes.flat())).toBeGreaterThan(64);
+    },
+  );
+
+  test('a bossa guitarist takes the ninth and thirteenth grips', () => {
+    const bars = barsOf('bossa-acoustic', chartOf('Dm7 | G7 | C6'));
+    expect(spelled(bars[0], 'chords')).toContain('D3+F3+C4+E4');
+    expect(spelled(bars[1], 'chords')).toContain('G2+F3+B3+E4');
+  });
+
+  test('la pompe chops two and four short and hard', () => {
+    const [one, two] = strokesIn(barsOf('gypsy-jazz', STANDARD)[0], 'chords').map(([first]) => first);
+    expect(two.pulses).toBeLessThan(one.pulses / 2);
+    expect(two.velocity).toBeGreaterThan(one.velocity * 1.25);
+  });
+});
+
+describe('Cuba', () => {
+  const SON = chartOf('Am | % | % | % | E7', '4/4', { keyRoot: 'A', keyMode: 'minor' });
+
+  test('the tres picks a guajeo: all offbeats on the three side, the downbeat on the two side', () => {
+    const [, twoSide, threeSide] = barsOf('son-montuno-3-2', SON);
+    expect([rhythm(twoSide, 'chords'), rhythm(threeSide, 'chords')]).toEqual([[1, 2, 2.5, 3.5, 4.5], [1.5, 2.5, 3.5, 4.5]]);
+    expect(spelled(threeSide, 'chords')).toBe('A4 E4+E5 C5 A4');
+  });
+
+  test('the piano montuno rocks between octaves and the notes inside them', () => {
+    expect(spelled(barsOf('son-montuno-2-3', SON)[1], 'chords')).toBe('E5+A5 C4+C5+C6 E5+A5 C4+C5+C6');
+  });
+
+  test('in 12/8 the band turns to the bembé bell', () => {
+    expect(beatsOn(barsOf('son-montuno-2-3', chartOf('Am | E7', '12/8'))[0], 'cowbell')).toEqual([1, 1.67, 2.33, 2.67, 3.33, 4, 4.67]);
+  });
+});
+
+describe('basses', () => {
+  test('Samba damps the root and leans on the low fifth, like a surdo', () => {
+    const [root, fifth] = barsOf('samba', chartOf('C | % | %'))[0].notes.filter(({ part }) => part === 'bass');
+    expect([root, fifth].map(({ key }) => nameOf(key))).toEqual(['C2', 'G1']);
+    expect(fifth.pulses).toBeGreaterThan(root.pulses * 2);
+    expect(fifth.velocity).toBeGreaterThan(root.velocity);
+  });
+
+  test('Gospel runs into the next chord in triplets', () => {
+    const [, bar] = barsOf('gospel', chartOf('C | G | C'));
+    expect(spelled(bar, 'bass')).toBe('G1 B1 D2 G1 A1 B1');
+    expect(rhythm(bar, 'bass').slice(-3)).toEqual([4, 4.33, 4.67]);
+  });
+
+  test('a boogie line comes down on a chord that lasts, and starts afresh on a quick change', () => {
+    const lines = barsOf('shuffle', inKey('A', 'A7 | D7 | A7 | % | D7')).slice(0, 4).map((bar) => spelled(bar, 'bass'));
+    expect(lines).toEqual(['A1 C#2 E2 F#2', 'D2 F#2 A2 F#2', 'A1 C#2 E2 F#2', 'G2 F#2 E2 C#2']);
+  });
+});
+
+describe('keys', () => {
+  test('stride puts root and fifth under the chords', () => {
+    const [one, two, three] = spelled(barsOf('new-orleans-swing', chartOf('C6 | F7'))[0], 'chords').split(' ');
+    expect([one, two.split('+').length, three]).toEqual(['C3', 4, 'G2']);
+  });
+
+  test('a ballad spreads its last chord upwards from the root', () => {
+    const ending = barsOf('ballad-swing', STANDARD).at(-1);
+    const keys = strokesIn(ending, 'chords').map(([{ key }]) => key);
+    expect(keys.length).toBeGreaterThanOrEqual(4);
+    expect(keys).toEqual([...keys].sort((a, b) => a - b));
+  });
+
+  test('in double time, an anticipation is not struck again on the beat', () => {
+    for (const bar of barsOf('ballad-double-time', BLUES)) {
+      const beats = rhythm(bar, 'chords');
+      expect(beats.includes(3) && beats.some((beat) => beat > 2.7 && beat < 3)).toBe(false);
+    }
+  });
+});
+
+describe('drums', () => {
+  test('Bluegrass has no drum kit, even when one is chosen', () => {
+    expect(drumsIn(barsOf('bluegrass', STANDARD, { repeats: 3 }))).toEqual(['cabasa', 'shaker']);
+    expect(drumsIn(barsOf('bluegrass', STANDARD, { repeats: 3 }, { drums: { soundId: 'studio-kit' } }))).toEqual(['closedHat', 'openHat']);
+  });
+
+  test('Gypsy Jazz keeps to brushes and hi-hat through its fills and ending', () => {
+    expect(drumsIn(barsOf('gypsy-jazz', STANDARD, { repeats: 3 }))).toEqual(['snare', 'stir', 'pedalHat', 'openHat']);
+  });
+
+  test.each([['3/4', [3]], ['5/4', [3, 5]]])('a backbeat in %s falls on %j', (meter, beats) => {
+    expect(beatsOn(barsOf('disco', chartOf('C | F', meter))[0], 'snare')).toEqual(beats);
+  });
+
+  test.each(['pop', 'pop-ballad', 'rock', 'slow-rock', 'soul'])('%s runs in threes in 6/8, and does not shuffle', (id) => {
+    expect(beatsOn(barsOf(id, chartOf('C | F', '6/8'))[0], 'closedHat')).toEqual([1, 1.33, 1.67, 2, 2.33, 2.67]);
+  });
+});
+
+describe('charts written at half the tempo', () => {
+  test.each(['bossa-nova', 'samba', 'baiao', 'tango'])('%s in 2/4 plays a whole figure in each bar', (id) => {
+    const [inFour] = barsOf(id, chartOf('C | % | %'));
+    const [inTwo] = barsOf(id, chartOf('C | % | %', '2/4'), { tempo: styleOf(id).tempo / 2 });
+    const eighths = (bar, speed) => strokesIn(bar, 'bass').map(([{ startPulse }]) => Math.round(startPulse * speed * 2));
+    expect(eighths(inTwo, 2)).toEqual(eighths(inFour, 1));
+  });
+
+  test('a lone bar of 2/4 keeps the pace of the bars round it', () => {
+    const chart = chartOf('C | F | G | C');
+    chart.measures[1].timeSigChange = '2/4';
+    chart.measures[2].timeSigChange = '4/4';
+    expect(beatsOn(barsOf('bossa-nova', chart, { tempo: 90 })[1], 'closedHat')).toEqual([1, 1.5, 2, 2.5]);
+  });
+
+  test.each([[144, [2, 4]], [72, [1.5, 2.5, 3.5, 4.5]]])('Reggae at %i skanks on %j', (tempo, beats) => {
+    expect(rhythm(barsOf('reggae', chartOf('C | F'), { tempo })[0], 'chords')).toEqual(beats);
+  });
+});
