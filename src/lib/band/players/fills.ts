@@ -24,7 +24,7 @@ const FILLS: Record<FillKind, { short: string[]; long: string[] }> = {
   latin: { short: ['tb', '.t', 't.tt'], long: ['.t tb', 'tttt t.', 'tb .t', 't.tt bb'] },
   soft: { short: ['gm', '.h', 'hl'], long: ['.g hl', 'gh ml', 'r. ml', '.h .l'] },
   march: { short: ['ggsl', 'hl', 'sk'], long: ['gggg sl', 's.gg hk', 'gs .l', 'gggs .k'] },
-  taps: { short: ['ooc', 'coc'], long: ['oc oc', 'ooo cc', '.c ooc'] },
+  taps: { short: ['ooc', 'coc'], long: ['oc coc', 'ooo cc', '.c ooc'] },
 };
 
 const FILL_DRUMS: Record<string, [Drum, level: number]> = {
