@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_SIZE } from '@/constants/metrics';
@@ -19,6 +20,8 @@ import { SignsPage } from './signs-page';
 
 const ROW_COUNT = 6;
 const TALLEST_ROW = 56;
+/** For screen readers, and for a browser's Tab key. */
+const OUT_OF_REACH = { 'aria-hidden': true, inert: true };
 
 const TABS: { label: string; pages: KeypadPage[] }[] = [
   { label: 'Chords', pages: ['chords', 'qualities'] },
@@ -45,43 +48,48 @@ function TopRow({ page, setPage, send }: PageProps & { page: KeypadPage }): Reac
   );
 }
 
-/** Pages take plain values rather than the desk, so that typing redraws only the keys that change. */
-function Page({ desk, page, send, setPage }: KeypadProps): ReactElement | null {
-  const { chart, selection, clipboard } = desk;
-  const range = rangeOf(desk);
-  const actions = { send, setPage };
-  switch (page) {
-    case 'chords':
-      return null;
-    case 'qualities':
-      return <QualitiesPage {...actions} />;
-    case 'signs':
-      return <SignsPage chart={chart} range={range} {...actions} />;
-    case 'meter':
-      return <MeterPage current={meterAt(chart, range.start)} {...actions} />;
-    case 'count':
-      return <CountPage current={signIn(chart, range, 'repeatCount')} {...actions} />;
-    case 'bars':
-      return <BarsPage isSelecting={selection !== null} copiedCount={clipboard.length} send={send} />;
-  }
-}
-
-/** Every page has the same height, so the grid holds still. The chords stay mounted, to come back at once. */
-export function Keypad(props: KeypadProps): ReactElement {
-  const { desk, horn, page, setPage, send } = props;
-  const { keyRoot, keyMode } = desk.chart;
-  const { width, height } = useWindowShape();
-  const rowHeight = Math.min(TALLEST_ROW, Math.max(TOUCH_SIZE + 2, Math.floor(height / (width > height ? 7 : 17))));
+/** A page waits unseen and is kept up to date in spare time, so turning to it builds and lays out nothing. */
+function Page({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactElement {
+  const waiting = useDeferredValue(children, null);
   return (
-    <View role="toolbar" aria-label="Keypad" style={{ height: ROW_COUNT * rowHeight }}>
-      <TopRow page={page} setPage={setPage} send={send} />
-      <View style={page === 'chords' ? styles.chords : styles.hidden}>
-        <NoteRows keyRoot={keyRoot} keyMode={keyMode} horn={horn} root={slotAtCursor(desk)?.root ?? null} send={send} />
-        <ChordRows isBass={desk.noteRole === 'bass'} isAlternate={desk.line === 'alternates'} send={send} setPage={setPage} />
-      </View>
-      <Page {...props} />
+    <View {...(!isShown && OUT_OF_REACH)} style={[StyleSheet.absoluteFill, !isShown && styles.unseen]}>
+      {isShown ? children : waiting}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ chords: { flex: ROW_COUNT - 1 }, hidden: { display: 'none' } });
+/** Every page has the same height, so the grid holds still. Pages take plain values, so typing redraws few keys. */
+export function Keypad({ desk, horn, page, setPage, send }: KeypadProps): ReactElement {
+  const { chart, selection, clipboard } = desk;
+  const range = rangeOf(desk);
+  const actions = { send, setPage };
+  const { width, height } = useWindowShape();
+  const rowHeight = Math.min(TALLEST_ROW, Math.max(TOUCH_SIZE + 2, Math.floor(height / (width > height ? 7 : 17))));
+  return (
+    <View role="toolbar" aria-label="Keypad" style={{ height: ROW_COUNT * rowHeight }}>
+      <TopRow page={page} {...actions} />
+      <View style={styles.pages}>
+        <Page isShown={page === 'chords'}>
+          <NoteRows keyRoot={chart.keyRoot} keyMode={chart.keyMode} horn={horn} root={slotAtCursor(desk)?.root ?? null} send={send} />
+          <ChordRows isBass={desk.noteRole === 'bass'} isAlternate={desk.line === 'alternates'} {...actions} />
+        </Page>
+        <Page isShown={page === 'qualities'}>
+          <QualitiesPage {...actions} />
+        </Page>
+        <Page isShown={page === 'signs'}>
+          <SignsPage chart={chart} range={range} {...actions} />
+        </Page>
+        <Page isShown={page === 'bars'}>
+          <BarsPage isSelecting={selection !== null} copiedCount={clipboard.length} send={send} />
+        </Page>
+        {page === 'meter' && <MeterPage current={meterAt(chart, range.start)} {...actions} />}
+        {page === 'count' && <CountPage current={signIn(chart, range, 'repeatCount')} {...actions} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pages: { flex: ROW_COUNT - 1 },
+  unseen: { opacity: 0, pointerEvents: 'none' },
+});
