@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/metrics';
 import { hasPitches } from '@/lib/music/editing/details';
 import { KEY_ROOTS, keyLabel, transposeKey } from '@/lib/music/key';
 import type { Key, KeyMode } from '@/lib/music/key';
-import { pitchClassOf } from '@/lib/music/pitch';
+import { pitchClassOf, withMusicSigns } from '@/lib/music/pitch';
 import { keyOf } from '@/lib/music/song';
 import type { Chart } from '@/lib/music/song';
 import { HORN_SEMITONES } from '@/lib/music/transpose';
@@ -43,13 +43,13 @@ export function KeyPicker({ chart, horn, send }: { chart: Chart; horn: Horn; sen
       <View role="radiogroup" aria-label="Key" style={styles.keys}>
         {KEY_ROOTS[mode].map((root, pitchClass) => {
           const isOn = pitchClass === pitchClassOf(current.root);
-          const name = keyLabel(isOn ? current : { root, mode });
+          const key = isOn ? current : { root, mode };
           return (
             <Chip
               key={pitchClass}
               role="radio"
-              label={`Key of ${name}`}
-              text={name}
+              label={`Key of ${keyLabel(key)}`}
+              text={withMusicSigns(key.root)}
               isOn={isOn}
               onPress={() => isOn || void pickKey({ root, mode })}
               style={styles.key}
