@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-import { SPACE } from '@/constants/metrics';
+import { ROW_HEIGHT, SPACE } from '@/constants/metrics';
 
 import { useDockClearance } from './dock';
 
@@ -14,6 +14,9 @@ interface LibraryListProps<Item> extends FlashListProps<Item> {
 /** On by default, it would chase the first visible row through every sort and search. */
 const HOLD_NO_ROW = { disabled: true };
 
+/** Every row that is kept ready is drawn again for each sort and keystroke. */
+const DRAW_AHEAD = 2 * ROW_HEIGHT;
+
 const idOf = ({ id }: { id: string }): string => id;
 
 /** A list of rows whose end scrolls clear of the floating bars. */
@@ -22,6 +25,7 @@ export function LibraryList<Item extends { id: string }>({ hasTabBar = true, ...
   return (
     <FlashList
       keyExtractor={idOf}
+      drawDistance={DRAW_AHEAD}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={HOLD_NO_ROW}

@@ -64,7 +64,7 @@ function SongList({ songs, onMore }: { songs: readonly SongSummary[]; onMore: (s
         ref={list}
         data={found}
         renderItem={({ item }) => <SongRow song={item} onMore={onMore} />}
-        ListHeaderComponent={query === '' ? <BackupReminder /> : null}
+        ListHeaderComponent={BackupReminder}
         ListEmptyComponent={
           <EmptyState icon="search-outline" title="No songs found" detail="Try part of a title, a composer or a style." />
         }

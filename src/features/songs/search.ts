@@ -20,40 +20,76 @@ function fold(text: string): string {
   return plain.replace(IGNORED, '');
 }
 
-/** Stored songs never change, so what is worked out from one can be kept for as long as it lives. */
-function perSong(derive: (song: SongSummary) => string): (song: SongSummary) => string {
-  const known = new WeakMap<SongSummary, string>();
-  return (song) => {
-    let text = known.get(song);
-    if (text === undefined) known.set(song, (text = derive(song)));
-    return text;
-  };
+/** What sorting and searching read of a song, folded. */
+interface Entry {
+  song: SongSummary;
+  title: string;
+  composer: string;
+  feel: string;
+  /** As in a fake book, "The" and "A" do not count, and "Etude 2" comes before "Etude 10". */
+  titleKey: string;
 }
 
-const searchTextOf = perSong((song) => fold(`${song.title} ${song.composer} ${feelOf(song)}`));
+// Songs and lists of them never change, so what is worked out from one is kept for as long as it lives.
+const entries = new WeakMap<SongSummary, Entry>();
+const titleOrders = new WeakMap<readonly SongSummary[], Entry[]>();
+/** Composers and feels, which many songs share. */
+const foldedNames = new Map<string, string>();
 
-/** As in a fake book, "The" and "A" do not count, and "Etude 2" comes before "Etude 10". */
-const titleKeyOf = perSong(({ title }) =>
-  fold(title).replace(LEADING_ARTICLE, '').replace(/\d+/g, (digits) => digits.padStart(6, '0')),
-);
+function foldName(name: string): string {
+  let folded = foldedNames.get(name);
+  if (folded === undefined) foldedNames.set(name, (folded = fold(name)));
+  return folded;
+}
 
-const composerKeyOf = perSong((song) => `${fold(song.composer) || AFTER_EVERYTHING}\n${titleKeyOf(song)}`);
+const padNumber = (digits: string): string => digits.padStart(6, '0');
 
-/** By date, the latest change comes first. */
+function entryOf(song: SongSummary): Entry {
+  let entry = entries.get(song);
+  if (!entry) {
+    const title = fold(song.title);
+    const titleKey = title.replace(LEADING_ARTICLE, '').replace(/\d+/g, padNumber);
+    entries.set(song, (entry = { song, title, titleKey, composer: foldName(song.composer), feel: foldName(feelOf(song)) }));
+  }
+  return entry;
+}
+
+function compare<Key>(one: Key, other: Key): number {
+  return one < other ? -1 : one > other ? 1 : 0;
+}
+
+function byTitle(songs: readonly SongSummary[]): Entry[] {
+  let sorted = titleOrders.get(songs);
+  if (!sorted) titleOrders.set(songs, (sorted = songs.map(entryOf).sort((a, b) => compare(a.titleKey, b.titleKey))));
+  return sorted;
+}
+
+/** Sorts only the keys, of which there are far fewer than songs. Songs with the same key keep their order. */
+function grouped<Key>(sorted: Entry[], keyOf: (entry: Entry) => Key): SongSummary[] {
+  const groups = new Map<Key, SongSummary[]>();
+  for (const entry of sorted) {
+    const key = keyOf(entry);
+    const group = groups.get(key);
+    if (group) group.push(entry.song);
+    else groups.set(key, [entry.song]);
+  }
+  return [...groups.keys()].sort(compare).flatMap((key) => groups.get(key) ?? []);
+}
+
+/** By date, the latest change comes first. Ties go by title. */
 export function sortSongs(songs: readonly SongSummary[], order: SongOrder): SongSummary[] {
-  const keyOf = order === 'composer' ? composerKeyOf : titleKeyOf;
-  return songs
-    .map((song) => ({ song, key: keyOf(song), age: order === 'date' ? -song.updatedAt : 0 }))
-    .sort((a, b) => a.age - b.age || (a.key < b.key ? -1 : a.key > b.key ? 1 : 0))
-    .map(({ song }) => song);
+  if (order === 'composer') return grouped(byTitle(songs), ({ composer }) => composer || AFTER_EVERYTHING);
+  if (order === 'date') return grouped(byTitle(songs), ({ song }) => -song.updatedAt);
+  return byTitle(songs).map(({ song }) => song);
 }
 
 /** Songs whose title, composer or feel holds every word, whatever its case and accents. */
 export function searchSongs(songs: readonly SongSummary[], query: string): readonly SongSummary[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return songs;
-  return songs.filter((song) => {
-    const text = searchTextOf(song);
-    return words.every((word) => text.includes(word));
-  });
+  return fold(query).split(/\s+/).filter(Boolean).reduce(
+    (found, word) => found.filter((song) => {
+      const { title, composer, feel } = entryOf(song);
+      return title.includes(word) || composer.includes(word) || feel.includes(word);
+    }),
+    songs,
+  );
 }
