@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
 import { readShared } from '../test/support/shared';
-import { control, press, shown, test } from './support/app';
+import { control, FORUM_ORIGIN, press, shown, test } from './support/app';
 import { importSongs, pasteLink } from './support/import-songs';
 
-const FORUM = 'https://forum.example/threads/1';
+const FORUM = `${FORUM_ORIGIN}/threads/1`;
 const LINK = `irealbook://${['One', 'Two', 'Three'].map((title) => `${title}=Nobody Ann=Pop=C=n=[C   |G7   Z=`).join('')}Friday Set`;
 const JAZZ = readShared('charts', 'links', 'jazz1460.txt');
 

@@ -1,13 +1,22 @@
 import { test as base, expect } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
 
-/** Every test also fails on an uncaught error or unhandled rejection in the app. */
+/** Tests that paste a forum address answer for it themselves. */
+export const FORUM_ORIGIN = 'https://forum.example';
+
+/** Every test also fails on an uncaught error, an unhandled rejection, or a request for anything but the app's own files. */
 export const test = base.extend({
-  page: async ({ page }, provide) => {
-    const errors: string[] = [];
-    page.on('pageerror', (error) => errors.push(error.message));
+  page: async ({ page, context, baseURL }, provide) => {
+    const faults: string[] = [];
+    page.on('pageerror', (error) => faults.push(error.message));
+    page.on('websocket', (socket) => faults.push(`Opened ${socket.url()}`));
+    context.on('request', (request) => {
+      const { origin, protocol } = new URL(request.url());
+      const isExpected = protocol === 'data:' || origin === baseURL || origin === FORUM_ORIGIN;
+      if (!isExpected || request.postData() !== null) faults.push(`${request.method()} ${request.url()}`);
+    });
     await provide(page);
-    expect(errors).toEqual([]);
+    expect(faults).toEqual([]);
   },
 });
 
