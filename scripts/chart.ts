@@ -14,7 +14,7 @@ import { keyField } from '@/lib/formats/chart-link/link-song';
 import { readChartLinks } from '@/lib/formats/chart-link/read';
 import type { ChartLinks, ReadSong } from '@/lib/formats/chart-link/read';
 import { writeLinkSongs } from '@/lib/formats/chart-link/write';
-import { writeMidi } from '@/lib/formats/midi';
+import { encodeMidi } from '@/lib/formats/midi';
 import { writeMusicXml } from '@/lib/formats/musicxml/write';
 import { resolveHarmony } from '@/lib/music/harmony';
 import { plainPlan } from '@/lib/music/passes';
@@ -45,7 +45,7 @@ type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values
 const WRITERS: Record<string, ((arrangement: Arrangement) => Iterable<{ bytes: Uint8Array | string }>) | undefined> = {
   '.wav': (arrangement) => encodeAudio(nodeBank(), arrangement, 'wav'),
   '.aac': (arrangement) => encodeAudio(nodeBank(), arrangement, 'aac'),
-  '.mid': (arrangement) => [{ bytes: writeMidi(arrangement, arrangement.plan.chart.title) }],
+  '.mid': (arrangement) => encodeMidi(arrangement, arrangement.plan.chart.title),
   '.musicxml': ({ plan }) => [{ bytes: writeMusicXml(plan.chart) }],
 };
 

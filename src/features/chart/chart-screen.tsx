@@ -14,6 +14,7 @@ import { PlayerSheet } from '@/features/player/player-sheet';
 import { usePlayerClearance } from '@/features/player/sheet-layout';
 import { playerActions } from '@/features/player/store';
 import { RecordControl } from '@/features/recordings/record-control';
+import { TakeDisc } from '@/features/recordings/take-disc';
 import { feelOf } from '@/features/songs/describe';
 import { getSongSummary, useSong } from '@/features/songs/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
@@ -83,7 +84,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
         </View>
         <SongAids song={song} pickedMeasure={picked?.measure} />
       </View>
-      <PlayerSheet songId={id} recordControl={<RecordControl songId={id} />} />
+      <PlayerSheet songId={id} recordControl={<RecordControl songId={id} />} StopSeat={TakeDisc} />
       <ExportSheet songId={id} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Screen>
   );

@@ -1,6 +1,8 @@
+import { createPacer } from '@/lib/state/pacing';
 import { createStore, useStore } from '@/lib/state/store';
 
-import type { OnProgress } from './song-files';
+/** Takes a fraction from 0 to 1 and lets the screen draw. It rejects to stop the export. */
+export type OnProgress = (fraction: number) => Promise<void>;
 
 interface ExportJob {
   label: string;
@@ -27,8 +29,10 @@ export async function runExport(label: string, work: (onProgress: OnProgress) =>
   if (job.get()) return false;
   isCancelled = false;
   job.set({ label, percent: null });
+  const pace = createPacer();
   try {
-    await work((fraction) => {
+    await work(async (fraction) => {
+      await pace();
       if (isCancelled) throw CANCELLED;
       const percent = Math.floor(100 * fraction);
       if (percent !== job.get()?.percent) job.set({ label, percent });

@@ -1,25 +1,22 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
-import { Button } from '@/components/ui/button';
 import { SettingsCard } from '@/components/ui/card';
 import type { IconName } from '@/components/ui/icon';
-import { Banner, ProgressBar } from '@/components/ui/notices';
+import { Banner } from '@/components/ui/notices';
 import { ActionRow } from '@/components/ui/setting-row';
 import { Sheet } from '@/components/ui/sheet';
-import { Text } from '@/components/ui/text';
-import { SPACE } from '@/constants/metrics';
 import { shareCharts } from '@/features/share/share-charts';
 import { useSong } from '@/features/songs/store';
 import { messageOf } from '@/lib/state/errors';
 
 import { cancelExport, runExport, useExportJob } from './export-job';
+import type { OnProgress } from './export-job';
+import { ExportProgress } from './export-progress';
 import { exportPdf, printChart } from './pdf';
 import { requireSong } from './shown-chart';
 import { shareAudio, shareMidi, shareMusicXml } from './song-files';
-import type { OnProgress } from './song-files';
 
 interface Choice {
   label: string;
@@ -73,7 +70,7 @@ function OpenExportSheet({ songId, onClose }: Omit<ExportSheetProps, 'isOpen'>):
     );
   }
 
-  const progress = job && job.percent !== null && <Progress label={job.label} percent={job.percent} />;
+  const progress = job && job.percent !== null && <ExportProgress label={job.label} percent={job.percent} />;
   const banner = failure !== null && <YStack flex={1}><Banner title="Nothing was exported" detail={failure} /></YStack>;
   return (
     <Sheet isOpen title="Share and export" subtitle={title} onClose={onClose} footer={progress || banner}>
@@ -92,19 +89,5 @@ function OpenExportSheet({ songId, onClose }: Omit<ExportSheetProps, 'isOpen'>):
         </SettingsCard>
       ))}
     </Sheet>
-  );
-}
-
-function Progress({ label, percent }: { label: string; percent: number }): ReactElement {
-  // A phone that locks its screen suspends the app, and the export with it.
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
-  return (
-    <>
-      <YStack flex={1} justifyContent="center" gap={SPACE.xs} paddingHorizontal={SPACE.xs}>
-        <Text variant="detail" isTabular>{`Making the ${label} file: ${percent}%`}</Text>
-        <ProgressBar label={`Making the ${label} file`} fraction={percent / 100} />
-      </YStack>
-      <Button label="Cancel" onPress={cancelExport} />
-    </>
   );
 }

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DOCK, SPACE } from '@/constants/metrics';
 import { MiniPlayer } from '@/features/player/mini-player';
 import { usePlayerStatus } from '@/features/player/store';
+import { TakeDisc } from '@/features/recordings/take-disc';
 import { useWindowShape } from '@/hooks/use-window-shape';
 
 function useIsKeyboardOpen(): boolean {
@@ -38,7 +39,7 @@ export function Dock({ tabBar }: { tabBar?: ReactNode }): ReactElement | null {
   const slot = [styles.slot, isPhoneLandscape && styles.shared];
   return (
     <View style={[styles.dock, isPhoneLandscape && styles.sideBySide, { bottom: bottom + DOCK.gap, left: side, right: side }]}>
-      {isPlaying && <View style={slot}><MiniPlayer /></View>}
+      {isPlaying && <View style={slot}><MiniPlayer StopSeat={TakeDisc} /></View>}
       {tabBar && <View style={slot}>{tabBar}</View>}
     </View>
   );

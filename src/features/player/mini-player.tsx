@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { FloatingBar } from '@/components/ui/floating-bar';
@@ -13,7 +13,7 @@ import { transport } from './store';
 import { PlayButton, StopButton } from './transport';
 
 /** The band away from its chart. Draws nothing when stopped. */
-export function MiniPlayer(): ReactElement | null {
+export function MiniPlayer({ StopSeat }: { StopSeat: ComponentType<PropsWithChildren> }): ReactElement | null {
   const song = useSong(useStore(transport, (now) => now?.songId ?? ''));
   if (!song) return null;
   return (
@@ -24,7 +24,7 @@ export function MiniPlayer(): ReactElement | null {
         style={styles.readout}>
         <Readout song={song} showsTitle />
       </Touchable>
-      <StopButton songId={song.id} look="bare" />
+      <StopSeat><StopButton songId={song.id} look="bare" /></StopSeat>
       <PlayButton songId={song.id} />
       <PassProgress songId={song.id} />
     </FloatingBar>

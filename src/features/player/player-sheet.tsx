@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
@@ -24,10 +24,12 @@ const CLICK_AFTER_DRAG_MS = 100;
 interface PlayerSheetProps {
   songId: string;
   recordControl: ReactNode;
+  /** Holds the docked Stop button, and may show a take in progress in its place. */
+  StopSeat: ComponentType<PropsWithChildren>;
 }
 
 /** The mini player that grows into the Player. It floats over the foot of its parent and blocks nothing else. */
-export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactElement | null {
+export function PlayerSheet({ songId, recordControl, StopSeat }: PlayerSheetProps): ReactElement | null {
   const song = useSong(songId);
   const colors = useColors();
   const { heights, maxWidth, bottom, isBesideChart, isNarrow } = useSheetLayout();
@@ -76,7 +78,7 @@ export function PlayerSheet({ songId, recordControl }: PlayerSheetProps): ReactE
               <View style={styles.readout}><Readout song={song} /></View>
               {(isOpen || !isNarrow) && <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} tone="muted" />}
             </Touchable>
-            {!isOpen && <StopButton songId={songId} look="bare" />}
+            {!isOpen && <StopSeat><StopButton songId={songId} look="bare" /></StopSeat>}
             {!isOpen && <PlayButton songId={songId} />}
             <PassProgress songId={songId} />
           </View>

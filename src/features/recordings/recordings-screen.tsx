@@ -1,70 +1,98 @@
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState } from 'react';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
+import { XStack, YStack } from 'tamagui';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import type { SheetAction } from '@/components/ui/action-sheet';
 import { confirmDestructive } from '@/components/ui/dialog';
 import { ListRow, Thumbnail } from '@/components/ui/list-row';
 import { NameSheet } from '@/components/ui/name-sheet';
-import { EmptyState } from '@/components/ui/notices';
+import { Banner, EmptyState } from '@/components/ui/notices';
 import { Header, Screen, ScrollBody } from '@/components/ui/screen';
-import { showError } from '@/components/ui/toast';
+import { SPACE } from '@/constants/metrics';
+import { cancelExport, useExportJob } from '@/features/export/export-job';
+import { ExportProgress } from '@/features/export/export-progress';
+import { usePreference } from '@/features/preferences/store';
 import { getSongSummary } from '@/features/songs/store';
-import { keyLabel } from '@/lib/music/key';
+import { keyLabel, transposeKey } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
+import { HORN_SEMITONES } from '@/lib/music/transpose';
 import { useStore } from '@/lib/state/store';
 
+import { durationText } from './duration-text';
 import { recordingRecords } from './store';
 import type { Recording } from './store';
 import { deleteTake, exportTake, playingTakeId, renameTake, stopTake, toggleTake } from './take-actions';
+import { TakeDisc } from './take-disc';
 
 const MAX_NAME_LENGTH = 60;
+const HOW_TO_RECORD = 'Open a song’s Player and tap Record. Wired headphones give the cleanest take.';
 
-function durationText(durationMs: number): string {
-  const seconds = Math.round(durationMs / 1000);
-  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+async function askToDelete(take: Recording): Promise<void> {
+  if (await confirmDestructive(`Delete “${take.name}”?`, 'This cannot be undone.', 'Delete')) await deleteTake(take);
 }
 
-/** One song's takes, or all of them. */
+function leave(): void {
+  stopTake();
+  cancelExport();
+}
+
+/** The key is given as the user's horn reads it. */
+function TakeRow({ take, showsSong, onMore }: { take: Recording; showsSong: boolean; onMore: () => void }): ReactElement {
+  const isPlaying = useStore(playingTakeId, (id) => id === take.id);
+  const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
+  return (
+    <ListRow
+      title={take.name}
+      details={[
+        durationText(Math.round(take.durationMs / 1000)),
+        showsSong && getSongSummary(take.songId)?.title,
+        keyLabel(transposeKey(keyOf(take), hornSemitones)),
+        `${take.tempo} BPM`,
+        new Date(take.createdAt).toLocaleDateString(undefined, { day: 'numeric', month: 'short' }),
+      ]}
+      leading={<Thumbnail icon={isPlaying ? 'stop' : 'play'} />}
+      isCurrent={isPlaying}
+      onPress={() => toggleTake(take)}
+      onMore={onMore}
+    />
+  );
+}
+
+/** One song's takes, or all of them. Leaving it stops the take that plays and cancels an export. */
 export function RecordingsScreen({ songId }: { songId?: string }): ReactElement {
   const takes = useStore(recordingRecords)
     .filter((take) => songId === undefined || take.songId === songId)
     .sort((a, b) => b.createdAt - a.createdAt);
-  const playingId = useStore(playingTakeId);
+  const readFailure = useStore(recordingRecords.readFailure);
+  const job = useExportJob();
   const [chosen, setChosen] = useState<Recording | null>(null);
   const [renamed, setRenamed] = useState<Recording | null>(null);
-  useEffect(() => stopTake, []);
+  useFocusEffect(useCallback(() => leave, []));
 
   const actionsFor = (take: Recording): SheetAction[] => [
     { label: 'Rename', icon: 'pencil-outline', run: () => setRenamed(take) },
     { label: 'Export', icon: 'share-outline', run: () => exportTake(take) },
-    {
-      label: 'Delete',
-      icon: 'trash-outline',
-      isDestructive: true,
-      run: async () => (await confirmDestructive(`Delete “${take.name}”?`, 'This cannot be undone.', 'Delete')) && deleteTake(take),
-    },
+    { label: 'Delete', icon: 'trash-outline', isDestructive: true, run: () => askToDelete(take) },
   ];
 
   return (
     <Screen>
-      <Header title="Recordings" subtitle={getSongSummary(songId ?? '')?.title} />
+      <Header title="Recordings" subtitle={getSongSummary(songId ?? '')?.title}><TakeDisc /></Header>
+      {job && (
+        <XStack gap={SPACE.sm} paddingHorizontal={SPACE.lg} paddingBottom={SPACE.sm}>
+          <ExportProgress label={job.label} percent={job.percent ?? 0} />
+        </XStack>
+      )}
       <ScrollBody>
-        {takes.length === 0 && (
-          <EmptyState icon="mic-outline" title="No recordings yet" detail="Open a song’s Player and tap Record. Wired headphones give the cleanest take." />
+        {readFailure !== null && <Banner title={readFailure} detail="Their sound files are kept." />}
+        {readFailure === null && takes.length === 0 && (
+          <EmptyState icon="mic-outline" title="No recordings yet" detail={HOW_TO_RECORD} />
         )}
         <YStack>
           {takes.map((take) => (
-            <ListRow
-              key={take.id}
-              title={take.name}
-              details={[songId === undefined && getSongSummary(take.songId)?.title, durationText(take.durationMs), keyLabel(keyOf(take)), `${take.tempo} BPM`]}
-              leading={<Thumbnail icon={take.id === playingId ? 'stop' : 'play'} />}
-              isCurrent={take.id === playingId}
-              onPress={() => toggleTake(take).catch(showError)}
-              onMore={() => setChosen(take)}
-            />
+            <TakeRow key={take.id} take={take} showsSong={songId === undefined} onMore={() => setChosen(take)} />
           ))}
         </YStack>
       </ScrollBody>

@@ -1,56 +1,292 @@
-import { screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, Linking } from 'react-native';
 
+import { playerActions, transport } from '@/features/player/store';
+import { setPractice } from '@/features/practice/store';
 import { setPreferences } from '@/features/preferences/store';
-import { EXERCISES } from '@/lib/music/exercises/exercises';
+import { startUp } from '@/features/shell/start-up';
+import { saveSong } from '@/features/songs/store';
+import { writeFile } from '@/lib/device/file-streams';
+import { TEMPORARY_FOLDERS } from '@/lib/device/file-types';
+import { files } from '@/lib/device/files';
+import { storage } from '@test/doubles/async-storage';
+import { session } from '@test/doubles/expo-audio/audio-mode';
 import { room } from '@test/doubles/expo-audio/microphone';
+import { players } from '@test/doubles/expo-audio/player';
 import { speaker } from '@test/doubles/expo-audio/speaker';
 import { disk } from '@test/doubles/expo-file-system';
-import { press, renderApp, settle } from '@test/support/render-app';
+import { system } from '@test/doubles/system';
+import { loadStores, press, renderApp, settle, type } from '@test/support/render-app';
+import { addTake, madeUpTune } from '@test/support/songbook';
 
-import { recordingRecords } from './store';
+import { record, recorderState } from './recorder';
+import { recordingRecords, takeFileName } from './store';
+import { startTake } from './take';
 
-async function tapRecord(isAllowed) {
-  room.isAllowed = isAllowed;
+const appStateListeners = new Set<(state) => void>();
+let songId: string;
+
+beforeEach(async () => {
+  jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
+    appStateListeners.add(listener);
+    return { remove: () => void appStateListeners.delete(listener) };
+  });
+  room.reset();
   speaker.reset();
-  await renderApp(`/song/${EXERCISES[0].id}`);
+  await loadStores();
+  songId = (await saveSong({ ...madeUpTune('Night Bus'), tempo: 240 })).id;
+});
+
+const takeNames = () => recordingRecords.get().map(({ name }) => name);
+const fileOf = ({ id }) => disk.files.get(`file:///documents/takes/${takeFileName(id)}`);
+const samplesOf = (take) => new Int16Array(new Uint8Array(fileOf(take).subarray(44)).buffer);
+const changeAppState = (state) => act(() => appStateListeners.forEach((listener) => listener(state)));
+
+async function openChart(repeats = 99) {
+  await renderApp(`/song/${songId}`);
+  await act(async () => setPractice(songId, { repeats, countIn: false }));
   await press('Open player');
-  await press('Record');
 }
 
-test('with the microphone denied, Record explains and makes no file', async () => {
-  await tapRecord(false);
-  expect(screen.getByText('Recording needs the microphone')).toBeTruthy();
-  expect(screen.getByRole('button', { name: 'Open settings' })).toBeTruthy();
-  expect([...disk.files.keys()]).toEqual([]);
-  await press('Not now');
+function expectNothingLeftOver() {
+  expect(TEMPORARY_FOLDERS.flatMap(disk.namesIn)).toEqual([]);
+  expect(disk.namesIn('takes').sort()).toEqual(recordingRecords.get().map(({ id }) => takeFileName(id)).sort());
+  expect([disk.openHandles, room.microphones.size, Boolean(session.mode.allowsRecording)]).toEqual([0, 0, false]);
+  expect(recorderState.get().status).toBe('idle');
+}
+
+/** Claps in 50 ms, to be heard by the microphone `delayMs` later, and gives the band's frame at the clap. */
+function clap(delayMs = 0) {
+  speaker.catchUp();
+  room.clapsAtMs.push(Date.now() + 50 + delayMs);
+  return speaker.played().length / 2 + 50 * 44.1;
+}
+
+/** The take is the band as the speaker played it, and a clap within 10 ms of each of these frames. */
+function expectBandWithClaps(playedFrames) {
+  const take = samplesOf(recordingRecords.get().at(-1));
+  const band = speaker.played();
+  const strays = [];
+  for (let index = 0; index < take.length; index += 2) if (Math.abs(take[index] - 0.6 * band[index]) > 1) strays.push(index / 2);
+  expect(band.some((sample) => sample > 1000)).toBe(true);
+  expect(Math.abs(take.length - band.length) / 2 / 44.1).toBeLessThan(10);
+  expect(strays).toHaveLength(playedFrames.length);
+  strays.forEach((frame, index) => expect(Math.abs(frame - playedFrames[index]) / 44.1).toBeLessThan(10));
+}
+
+test('acceptance 10: with the microphone denied, Record explains and makes no file', async () => {
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  room.isAllowed = false;
+  await openChart();
+  await press('Record');
+  expect(screen.getByText('Recording needs the microphone')).toBeOnTheScreen();
+  expect([...disk.files.keys(), transport.get()]).toEqual([null]);
+  await press('Open settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  Object.assign(room, { isAllowed: true, isTaken: true });
+  await press('Record');
+  expect(screen.getByText(/microphone is .* another app/)).toBeOnTheScreen();
+  expectNothingLeftOver();
 });
 
-test('a clap that reaches the microphone 80 ms late lands where it was played', async () => {
-  await tapRecord(true);
-  setPreferences({ recordingDelayMs: 80 });
-  await settle(1500);
-  // The speaker's double advances in ticks, and its position is exact only just after one.
-  for (const { length } = speaker.played(); speaker.played().length === length; ) await settle(1);
-  const playedFrame = speaker.played().length / 2;
-  room.clapAtMs = Date.now() + 80;
+test('a known delay is taken out, before and after a pause, and each take is saved only on Stop', async () => {
+  await openChart();
+  for (const [index, recordingDelayMs] of [0, 80, 300, -40].entries()) {
+    speaker.forgetPlayed();
+    await act(async () => setPreferences({ recordingDelayMs }));
+    await press('Record');
+    await settle(730);
+    const first = clap(recordingDelayMs);
+    await settle(500);
+    await press('Pause');
+    await settle(1234);
+    await press('Play');
+    await settle(410);
+    const second = clap(recordingDelayMs);
+    await settle(500);
+    expect(takeNames()).toHaveLength(index);
+    await press('Stop recording');
+    expectBandWithClaps([first, second]);
+  }
+  expect(takeNames()).toEqual(['Take 1', 'Take 2', 'Take 3', 'Take 4']);
+  expectNothingLeftOver();
+});
+
+test('a call or leaving the app pauses the take, which can go on or be saved', async () => {
+  await openChart();
+  await press('Record');
   await settle(1000);
-  expect(recordingRecords.get()).toEqual([]);
+  room.interrupt();
+  changeAppState('background');
+  await settle(2000);
+  room.endInterruption();
+  changeAppState('active');
+  clap(100);
+  await settle(500);
+  expect(transport.get().status).toBe('paused');
+
+  await press('Play');
+  await settle(600);
+  const played = clap();
+  await settle(600);
+  room.interrupt();
+  speaker.interrupt();
+  await settle(2000);
+  room.endInterruption();
+  speaker.endInterruption();
+  await settle(500);
+  expect([transport.get().status, takeNames()]).toEqual(['paused', []]);
   await press('Stop recording');
-  await settle(1000);
-
-  const [{ id }] = recordingRecords.get();
-  const take = new Int16Array(new Uint8Array(disk.files.get(`file:///documents/takes/${id}.wav`).subarray(44)).buffer);
-  const clapFrame = take.findIndex((sample) => sample > 22_000) >> 1;
-  // The playlist's double reports its position 10 ms late, which the app cannot see.
-  expect(Math.abs(clapFrame - playedFrame) / 44.1).toBeLessThanOrEqual(10);
-  expect(take.filter((sample) => sample !== 0).length).toBeGreaterThan(1000);
-  expect(disk.namesIn('scratch')).toEqual([]);
+  expectBandWithClaps([played]);
+  expectNothingLeftOver();
 });
 
-test('low storage aborts the take and leaves nothing', async () => {
-  await tapRecord(true);
+test('the take stays in time when the band is sent to another measure, and is saved when the band ends', async () => {
+  await openChart(1);
+  await press('Record');
+  await settle(1300);
+  act(() => playerActions.play(songId, { fromMeasure: 1 }));
+  await settle(300);
+  const played = clap();
+  await settle(8000);
+  expect(screen.getByText('Take 1 saved')).toBeOnTheScreen();
+  expectBandWithClaps([played]);
+  expectNothingLeftOver();
+});
+
+test('a take shows its time in the dock, goes on in the Library, and is stopped from there', async () => {
+  await openChart();
+  await press('Record');
+  await press('Close player');
+  await settle(1200);
+  expect(screen.getByRole('button', { name: 'Stop recording' })).toHaveTextContent('0:01');
+  await press('Back');
+  await settle(1000);
+  expect(screen.getByRole('button', { name: 'Stop recording' })).toHaveTextContent('0:02');
+  await press('Stop recording');
+  await press('Show');
+  expect(screen.getByText(/^0:02 · C · 240 BPM/)).toBeOnTheScreen();
+  expectNothingLeftOver();
+});
+
+test('low storage aborts a take, or refuses it, and leaves nothing', async () => {
+  await openChart();
+  await press('Record');
   disk.freeBytes = 10e6;
-  await settle(2500);
-  expect(screen.getByText(/Storage is too low/)).toBeTruthy();
-  expect([...disk.namesIn('scratch'), ...disk.namesIn('takes'), ...recordingRecords.get()]).toEqual([]);
+  await settle(1500);
+  expect(screen.getByText(/^The take was not saved. Storage is too low/)).toBeOnTheScreen();
+  await press('Record');
+  expect(screen.getByText(/^Storage is too low/)).toBeOnTheScreen();
+  expect([takeNames(), transport.get()]).toEqual([[], null]);
+  expectNothingLeftOver();
+});
+
+test('whichever write fails, the take is saved whole or its loss is shown, and earlier takes are kept', async () => {
+  await addTake(songId);
+  const [earlier] = recordingRecords.get();
+  const earlierBytes = Buffer.from(fileOf(earlier));
+  await renderApp('/playlists');
+  const outcomes = new Set();
+  for (let failing = 1, count = 1; count >= failing - 1; failing++) {
+    count = 0;
+    disk.failsWrite = (_, uri) => /\/(scratch|takes|ExpoAudio)\//.test(uri) && ++count === failing;
+    storage.failsWrite = (_, key) => key === 'recordings' && ++count === failing;
+    const before = takeNames().length;
+    act(() => record(songId));
+    await settle(210);
+    act(playerActions.stop);
+    await settle();
+    const isAsked = screen.queryByText('The take could not be saved') !== null;
+    if (isAsked) await press('Try again');
+    const isSaved = takeNames().length > before;
+    expect(screen.getByText(isSaved ? /^Take \d+ saved$/ : /No space left/)).toBeOnTheScreen();
+    outcomes.add(`${isAsked ? 'asked, ' : ''}${isSaved ? 'saved' : 'aborted'}`);
+    expectNothingLeftOver();
+  }
+  expect([...outcomes]).toEqual(['aborted', 'asked, saved', 'saved']);
+
+  const saved = recordingRecords.get();
+  disk.failsWrite = () => false;
+  storage.restart();
+  await renderApp('/playlists');
+  expect(recordingRecords.get()).toEqual(saved);
+  expect(fileOf(earlier)).toEqual(earlierBytes);
+  for (const take of saved) expect(fileOf(take).readUInt32LE(40)).toBe(fileOf(take).length - 44);
+
+  storage.failsWrite = () => true;
+  act(() => record(songId));
+  await settle(300);
+  act(playerActions.stop);
+  await press('Discard the take');
+  expect(recordingRecords.get()).toEqual(saved);
+  expectNothingLeftOver();
+});
+
+test('a take holds 60 minutes and no more', async () => {
+  const microphone = { frame: () => null };
+  let writtenBytes = 0;
+  const writer = { write: async (bytes) => void (writtenBytes += bytes.length), close: async () => undefined };
+  jest.spyOn(files, 'create').mockResolvedValueOnce(writer);
+  const take = await startTake(microphone as never);
+  const second = new Int16Array(2 * 44_100);
+  for (let count = 1; count < 3600; count++) await take.addBand(second);
+  await take.addBand(second.subarray(2));
+  expect(take.isFull()).toBe(false);
+  await take.addBand(second);
+  expect([take.isFull(), take.seconds(), writtenBytes]).toEqual([true, 3600, 3600 * second.byteLength]);
+});
+
+test('start-up removes what a killed app left, but no take whose record may exist', async () => {
+  const leave = (folder, name = 'left.wav') => writeFile(folder, name, (write) => write(Uint8Array.of(1)));
+  await Promise.all([leave('takes'), leave('takes', 'other.wav')]);
+  await startUp();
+  expect(disk.namesIn('takes')).toHaveLength(2);
+
+  await addTake(songId);
+  await Promise.all(TEMPORARY_FOLDERS.map((folder) => leave(folder)));
+  storage.failsRead = (key) => key === 'recordings';
+  await renderApp('/recordings');
+  await press('Open the rest');
+  expect(screen.getByText('Their sound files are kept.')).toBeOnTheScreen();
+  expect(disk.namesIn('takes')).toHaveLength(3);
+
+  storage.restart();
+  await renderApp('/playlists');
+  expect(takeNames()).toEqual(['Take 1']);
+  expectNothingLeftOver();
+});
+
+test('a take is listed for the user’s horn, and is played, renamed, exported and deleted', async () => {
+  await addTake(songId);
+  await addTake('another song');
+  const [take, other] = recordingRecords.get();
+  await renderApp(`/recordings?songId=${songId}`);
+  await act(async () => setPreferences({ globalTransposition: 'Bb' }));
+  expect(screen.getByText(/^0:00 · D · 120 BPM/)).toBeOnTheScreen();
+
+  fireEvent.press(screen.getByRole('button', { name: 'Take 1' }));
+  await settle(1);
+  expect([...players]).toMatchObject([{ uri: expect.stringContaining(take.id), playing: true }]);
+  await settle(20);
+  expect(players.size).toBe(0);
+
+  await press('More for Take 1');
+  await press('Rename');
+  await type('Name', '<b>&"../x');
+  await press('Save');
+  await press('More for <b>&"../x');
+  await press('Export');
+  expect(system.sharedFiles).toEqual([{ name: 'Night Bus b & x.wav', mimeType: 'audio/wav', bytes: fileOf(take) }]);
+
+  await press('More for <b>&"../x');
+  await press('Delete');
+  await press('Delete');
+  await renderApp('/recordings');
+  expect(recordingRecords.get()).toEqual([other]);
+  expectNothingLeftOver();
+
+  disk.files.clear();
+  await press('Take 1');
+  expect(screen.getByText(/“Take 1” could not be played/)).toBeOnTheScreen();
 });

@@ -1,51 +1,82 @@
 import { createAudioPlayer } from 'expo-audio';
 import type { AudioPlayer } from 'expo-audio';
 
-import { playerActions } from '@/features/player/store';
+import { showError } from '@/components/ui/toast';
+import { runExport } from '@/features/export/export-job';
+import { playerActions, transport } from '@/features/player/store';
 import { getSongSummary } from '@/features/songs/store';
 import { beginAudioSession } from '@/lib/device/audio-session';
 import { forEachChunk } from '@/lib/device/file-streams';
 import { files } from '@/lib/device/files';
 import { shareFile } from '@/lib/device/sharing';
+import { CHANNELS, SAMPLE_RATE } from '@/lib/sampler/audio-format';
 import { createStore } from '@/lib/state/store';
 
-import { recordingRecords, takeFileName } from './store';
+import { recordingRecords, removeRecordings, takeFileName } from './store';
 import type { Recording } from './store';
+
+const BYTES_PER_MS = (SAMPLE_RATE * CHANNELS * Int16Array.BYTES_PER_ELEMENT) / 1000;
 
 export const playingTakeId = createStore<string | null>(null);
 let player: AudioPlayer | null = null;
 
 export function stopTake(): void {
-  player?.pause();
-  player?.remove();
+  const stopped = player;
   player = null;
   playingTakeId.set(null);
+  stopped?.pause();
+  // On phones `remove` only takes it off the module's list.
+  stopped?.remove();
+  stopped?.release();
 }
 
-export async function toggleTake({ id }: Recording): Promise<void> {
-  if (playingTakeId.get() === id) return stopTake();
-  playerActions.pause();
+transport.subscribe(() => transport.get()?.status === 'playing' && stopTake());
+
+async function playTake({ id, name }: Recording): Promise<void> {
   const [uri] = await Promise.all([files.uriOf('takes', takeFileName(id)), beginAudioSession()]);
+  if (playingTakeId.get() !== id || player) return;
+  // Otherwise iOS ends the audio session after a pause, under a band that is starting or a take that is paused.
+  const started = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
+  player = started;
+  started.addListener('playbackStatusUpdate', ({ didJustFinish, error }) => {
+    if (player !== started) return;
+    if (error) showError(`“${name}” could not be played: ${error}`);
+    if (error || didJustFinish) stopTake();
+  });
+  started.play();
+}
+
+export function toggleTake(take: Recording): void {
+  const wasPlaying = playingTakeId.get() === take.id;
   stopTake();
-  player = createAudioPlayer({ uri });
-  player.addListener('playbackStatusUpdate', ({ didJustFinish }) => didJustFinish && stopTake());
-  player.play();
-  playingTakeId.set(id);
+  if (wasPlaying) return;
+  playerActions.pause();
+  playingTakeId.set(take.id);
+  playTake(take).catch((error: unknown) => {
+    stopTake();
+    showError(error);
+  });
 }
 
 export function renameTake({ id }: Recording, name: string): Promise<void> {
-  return recordingRecords.save((takes) => takes.map((take) => (take.id === id ? { ...take, name, updatedAt: Date.now() } : take)));
+  const updatedAt = Date.now();
+  return recordingRecords.save((takes) => takes.map((take) => (take.id === id ? { ...take, name, updatedAt } : take)));
 }
 
-export async function deleteTake({ id }: Recording): Promise<void> {
-  stopTake();
-  await recordingRecords.save((takes) => takes.filter((take) => take.id !== id));
-  await files.remove('takes', takeFileName(id));
+export function deleteTake({ id }: Recording): Promise<void> {
+  if (playingTakeId.get() === id) stopTake();
+  return removeRecordings((take) => take.id === id);
 }
 
-export function exportTake({ id, songId, name }: Recording): Promise<void> {
+export async function exportTake({ id, songId, name, durationMs }: Recording): Promise<void> {
   const title = `${getSongSummary(songId)?.title ?? ''} ${name}`;
-  return shareFile({ title, extension: 'wav', mimeType: 'audio/wav' }, async (write) =>
-    forEachChunk(await files.open('takes', takeFileName(id)), write),
-  );
+  const file = { title, extension: 'wav', mimeType: 'audio/wav', expectedBytes: durationMs * BYTES_PER_MS };
+  await runExport('WAV', (onProgress) => shareFile(file, async (write) => {
+    const reader = await files.open('takes', takeFileName(id));
+    let copiedBytes = 0;
+    await forEachChunk(reader, async (bytes) => {
+      await write(bytes);
+      await onProgress((copiedBytes += bytes.length) / reader.size);
+    });
+  }));
 }

@@ -7,6 +7,7 @@ import { ScrollBody } from '@/components/ui/screen';
 import { DOCK, SPACE } from '@/constants/metrics';
 import { MiniPlayer } from '@/features/player/mini-player';
 import { playerActions } from '@/features/player/store';
+import { TakeDisc } from '@/features/recordings/take-disc';
 
 /** Choices that are heard, under the mini player. An audition ends when they leave the screen. */
 export function AuditionBody({ children }: { children: ReactNode }): ReactElement {
@@ -16,7 +17,7 @@ export function AuditionBody({ children }: { children: ReactNode }): ReactElemen
     <>
       <ScrollBody clearance={DOCK.miniPlayerHeight}>{children}</ScrollBody>
       <YStack position="absolute" left={SPACE.lg} right={SPACE.lg} bottom={bottom + DOCK.gap} pointerEvents="box-none">
-        <MiniPlayer />
+        <MiniPlayer StopSeat={TakeDisc} />
       </YStack>
     </>
   );

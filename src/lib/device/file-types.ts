@@ -1,5 +1,10 @@
-/** Only `takes` is kept. `scratch` holds work in progress and `outbox` the file being shared; start-up empties both. */
-export type Folder = 'takes' | 'scratch' | 'outbox';
+/**
+ * Start-up empties these. `scratch` holds work in progress and `outbox` the file being shared. The others are where
+ * the iOS recorder, the PDF maker and the document picker put their files.
+ */
+export const TEMPORARY_FOLDERS = ['scratch', 'outbox', 'ExpoAudio', 'Print', 'DocumentPicker'] as const;
+
+export type Folder = 'takes' | (typeof TEMPORARY_FOLDERS)[number];
 
 export interface FileWriter {
   write: (bytes: Uint8Array) => Promise<void>;
@@ -25,6 +30,8 @@ export interface Files {
   /** An address that a player or the share sheet can open. */
   uriOf: (folder: Folder, name: string) => Promise<string>;
   freeBytes: () => Promise<number>;
+  /** Asked at start-up: whether no other running copy of the app, such as a second browser tab, may be using them. */
+  areUnshared: () => Promise<boolean>;
   /** Lets the user choose a file; null if they back out. */
   pick: () => Promise<FileReader | null>;
 }

@@ -45,6 +45,7 @@ export const files: Files = {
   list: async (folder) => directoryOf(folder).list().map((entry) => entry.name),
   uriOf: async (folder, name) => fileOf(folder, name).uri,
   freeBytes: async () => Paths.availableDiskSpace,
+  areUnshared: async () => true,
   async pick() {
     const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
     if (!assets) return null;

@@ -1,5 +1,7 @@
 import type { FileReader, Files, Folder } from './file-types';
 
+const TAB_LOCK = 'files';
+
 interface MovableFile extends FileSystemFileHandle {
   move: (directory: FileSystemDirectoryHandle, name: string) => Promise<void>;
 }
@@ -43,6 +45,12 @@ export const files: Files = {
   async freeBytes() {
     const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
     return quota - usage;
+  },
+  async areUnshared() {
+    const isAlone = await navigator.locks.request(TAB_LOCK, { ifAvailable: true }, (lock) => lock !== null);
+    // Held until the tab closes.
+    void navigator.locks.request(TAB_LOCK, { mode: 'shared' }, () => new Promise(() => undefined));
+    return isAlone;
   },
   // The document picker's web build reads the whole file into memory, which a large backup would not survive.
   pick: () =>

@@ -7,13 +7,23 @@ export interface Capture {
 }
 
 export interface Microphone {
-  /** The frame being captured now; null until that is known. */
+  /** The frame being captured now; null while that is not known. */
   frame: () => number | null;
   setPaused: (isPaused: boolean) => void;
-  stop: () => Promise<Capture>;
+  stop: () => Promise<void>;
+  /** Opens the capture, once it has been stopped. */
+  read: () => Promise<Capture>;
   /** Stops, if need be, and deletes what was captured. */
   discard: () => Promise<void>;
 }
 
+export interface MicrophoneEvents {
+  /** The system has taken the microphone for now. */
+  onInterrupted: () => void;
+  /** It is gone for good, and what it captured is sound. */
+  onLost: () => void;
+  onFailure: (error: unknown) => void;
+}
+
 /** Resolves with null where permission is denied, before any file is made. */
-export type OpenMicrophone = (onFailure: (error: unknown) => void) => Promise<Microphone | null>;
+export type OpenMicrophone = (events: MicrophoneEvents) => Promise<Microphone | null>;

@@ -4,7 +4,6 @@ import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 import { files } from './files';
 import type { Microphone } from './microphone-contract';
 
-const FILE_NAME = 'microphone.pcm';
 const ARRIVALS_KEPT = 20;
 
 const nowInFrames = (): number => (performance.now() * SAMPLE_RATE) / 1000;
@@ -14,7 +13,8 @@ export async function streamedMicrophone(
   listen: (onBuffer: (pcm: Int16Array) => void) => Promise<() => void>,
   onFailure: (error: unknown) => void,
 ): Promise<Microphone> {
-  const writer = await files.create('scratch', FILE_NAME);
+  const fileName = `${Date.now()}.microphone`;
+  const writer = await files.create('scratch', fileName);
   let frames = 0;
   let isPaused = false;
   let leads: number[] = [];
@@ -28,7 +28,7 @@ export async function streamedMicrophone(
 
   async function discard(): Promise<void> {
     await close().catch(() => undefined);
-    await files.remove('scratch', FILE_NAME);
+    await files.remove('scratch', fileName);
   }
 
   try {
@@ -50,10 +50,8 @@ export async function streamedMicrophone(
       if (wanted !== isPaused) leads = [];
       isPaused = wanted;
     },
-    async stop() {
-      await close();
-      return { reader: await files.open('scratch', FILE_NAME), dataOffset: 0 };
-    },
+    stop: close,
+    read: async () => ({ reader: await files.open('scratch', fileName), dataOffset: 0 }),
     discard,
   };
 }

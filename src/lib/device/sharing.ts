@@ -10,6 +10,8 @@ interface SharedFile {
   title: string;
   extension: string;
   mimeType: string;
+  /** For a large file, so that one that cannot fit is refused before the work begins. */
+  expectedBytes?: number;
 }
 
 /**
@@ -19,6 +21,9 @@ interface SharedFile {
 export async function shareFile(file: SharedFile, fill: (write: WriteBytes) => Promise<void>): Promise<void> {
   const name = safeFileName(file.title, file.extension);
   await emptyFolder('outbox');
+  if (file.expectedBytes && file.expectedBytes > (await files.freeBytes())) {
+    throw new Error(`There is not enough free storage: this file needs about ${Math.ceil(file.expectedBytes / 1e6)} MB.`);
+  }
   await writeFile('outbox', name, fill);
   await offerFile(await files.uriOf('outbox', name), name, file.mimeType);
 }

@@ -33,7 +33,7 @@ export function exportSeconds(plan: PerformancePlan): number {
   let seconds = 0;
   for (const bar of playedBars(plan)) {
     seconds += barSeconds(bar);
-    if (seconds > LONGEST_EXPORT_MINUTES * 60) {
+    if (Math.round(seconds * SAMPLE_RATE) > LONGEST_EXPORT_MINUTES * 60 * SAMPLE_RATE) {
       throw new Error(`An export can last ${LONGEST_EXPORT_MINUTES} minutes at most. Lower the repeats or raise the tempo.`);
     }
   }

@@ -1,14 +1,14 @@
 import { chartOf, perform, setupOf, STANDARD } from '@test/support/performance';
 import { styleOf } from '@/lib/band/styles';
 import { plainPlan } from '@/lib/music/passes';
-import { writeMidi } from './midi';
+import { encodeMidi } from './midi';
 
 const style = styleOf('medium-swing');
 const eventsOf = (track, kind) => track.filter((event) => event.kind === kind).map(({ data }) => data);
 
 /** Each track's events, by status byte or meta type. Every event here is shorter than 128 bytes. */
 function read(plan, setup = setupOf(style)) {
-  const file = Buffer.from(writeMidi({ plan, style, setup }, 'Title'));
+  const file = Buffer.concat([...encodeMidi({ plan, style, setup }, 'Title')].map(({ bytes }) => bytes));
   let at = 14;
   return Array.from({ length: file.readUInt16BE(10) }, () => {
     const end = at + 8 + file.readUInt32BE(at + 4);

@@ -9,7 +9,7 @@ import { PARTS, soundOf } from '@/lib/band/sounds';
 import type { Part } from '@/lib/band/sounds';
 import { keySignature } from '@/lib/music/key';
 import { beatsInBar, beatUnit, pulsesInBar, quartersPerPulse } from '@/lib/music/meter';
-import { firstBar, nextBar } from '@/lib/music/passes';
+import { barSeconds, firstBar, nextBar } from '@/lib/music/passes';
 import type { PlayedBar } from '@/lib/music/played-bar';
 import type { Arrangement } from '@/lib/sampler/renderer';
 
@@ -20,6 +20,12 @@ const STATUS = { noteOff: 0x80, noteOn: 0x90, control: 0xb0, program: 0xc0 };
 const CONTROLS = { bank: 0, volume: 7, pan: 10, brightness: 74, reverb: 91 };
 const META = { name: 0x03, endOfTrack: 0x2f, tempo: 0x51, meter: 0x58, key: 0x59 };
 const DRUM_GROUPS_BY_KEY = new Map(Object.values(DRUMS).map(([key, group]) => [key as number, group]));
+
+interface MidiPiece {
+  bytes: Uint8Array;
+  /** How much of the performance has been worked out. */
+  secondsDone: number;
+}
 
 interface MidiEvent {
   tick: number;
@@ -123,13 +129,17 @@ function addNote({ notes, latestByKey }: PartNotes, note: TimedNote, isTied: boo
   }
 }
 
-/** A Standard MIDI File of type 1: a conductor track, then a track named after each part that plays. */
-export function writeMidi({ plan, style, setup }: Arrangement, title: string): Uint8Array {
+/**
+ * A Standard MIDI File of type 1: a conductor track, then a track named after each part that plays. No track is whole
+ * before the last bar, so until then each bar gives an empty piece, where the caller can show progress or stop.
+ */
+export function* encodeMidi({ plan, style, setup }: Arrangement, title: string): Iterable<MidiPiece> {
   const conductor: MidiEvent[] = [];
   const played = Object.fromEntries(PARTS.map((part) => [part, { notes: [], latestByKey: new Map() } as PartNotes]));
   let signatures: number[][] = [];
   let state = OPENING_STATE;
   let barTick = 0;
+  let secondsDone = 0;
 
   for (let bar: PlayedBar | null = firstBar(plan); bar; ) {
     const following: PlayedBar | null = nextBar(plan, bar);
@@ -147,14 +157,17 @@ export function writeMidi({ plan, style, setup }: Arrangement, title: string): U
     }
     barTick += pulsesInBar(bar.meter) * ticksPerPulse;
     state = arranged.state;
+    secondsDone += barSeconds(bar);
     bar = following;
+    yield { bytes: new Uint8Array(), secondsDone };
   }
 
-  const tracks = [trackChunk(title, conductor, barTick)];
+  const piece = (bytes: number[]): MidiPiece => ({ bytes: new Uint8Array(bytes), secondsDone });
+  const trackCount = 1 + PARTS.filter((part) => setup.parts[part].soundId).length;
+  yield piece(chunk('MThd', [1, trackCount, TICKS_PER_QUARTER].flatMap((field) => bigEndian(field, 2))));
+  yield piece(trackChunk(title, conductor, barTick));
   for (const part of PARTS) {
     const { soundId } = setup.parts[part];
-    if (soundId) tracks.push(trackChunk(part, partEvents(part, soundId, setup, played[part].notes), barTick));
+    if (soundId) yield piece(trackChunk(part, partEvents(part, soundId, setup, played[part].notes), barTick));
   }
-  const header = chunk('MThd', [1, tracks.length, TICKS_PER_QUARTER].flatMap((field) => bigEndian(field, 2)));
-  return Uint8Array.from(header.concat(...tracks));
 }

@@ -1,4 +1,4 @@
-import { strToU8 } from 'fflate';
+import { strFromU8, strToU8 } from 'fflate';
 
 import { CHANNELS, SAMPLE_RATE } from '@/lib/sampler/audio-format';
 
@@ -27,4 +27,15 @@ export function wavHeader(frames: number, channels = CHANNELS, sampleRate = SAMP
 /** The samples as WAV data, without copying: every platform that the app runs on is little-endian. */
 export function pcmBytes(pcm: Int16Array): Uint8Array {
   return new Uint8Array(pcm.buffer, pcm.byteOffset, pcm.byteLength);
+}
+
+/** Where the samples start in a WAV file that another program wrote. */
+export function wavDataOffset(head: Uint8Array): number {
+  const view = new DataView(head.buffer, head.byteOffset, head.byteLength);
+  for (let offset = 12; offset + 8 <= head.length; ) {
+    if (strFromU8(head.subarray(offset, offset + 4), true) === 'data') return offset + 8;
+    const size = view.getUint32(offset + 4, true);
+    offset += 8 + size + (size % 2);
+  }
+  throw new Error('The WAV file holds no samples.');
 }

@@ -1,0 +1,4 @@
+/** "0:07", "59:59". */
+export function durationText(seconds: number): string {
+  return `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+}

@@ -1,0 +1,59 @@
+import { router } from 'expo-router';
+
+import { ask } from '@/components/ui/dialog';
+import { showToast } from '@/components/ui/toast';
+import { preferenceRecords } from '@/features/preferences/store';
+import { getSongSummary } from '@/features/songs/store';
+import { files } from '@/lib/device/files';
+import { messageOf } from '@/lib/state/errors';
+import { newId } from '@/lib/state/ids';
+
+import { recordingRecords, takeFileName } from './store';
+import type { Recording } from './store';
+import { LONGEST_TAKE_MINUTES } from './take';
+import type { Take } from './take';
+
+export type TakeDetails = Pick<Recording, 'songId' | 'tempo' | 'keyRoot' | 'keyMode'>;
+
+/** Past the highest number in use, so that deleting or renaming a take never makes two of one name. */
+function nextName(songId: string): string {
+  const names = recordingRecords.get().filter((take) => take.songId === songId).map(({ name }) => name);
+  const numbers = names.map((name) => Number(/^Take (\d{1,6})$/.exec(name)?.[1] ?? 0));
+  return `Take ${Math.max(names.length, ...numbers) + 1}`;
+}
+
+/** Resolves with false where the user gives up. Dismissing the question tries again, so only a choice loses the take. */
+async function persist(step: () => Promise<void>): Promise<boolean> {
+  for (;;) {
+    try {
+      await step();
+      return true;
+    } catch (error) {
+      const answer = await ask({
+        title: 'The take could not be saved',
+        message: messageOf(error),
+        choices: [{ value: 'discard', label: 'Discard the take', look: 'danger' }],
+        cancelLabel: 'Try again',
+      });
+      if (answer === 'discard') return false;
+    }
+  }
+}
+
+/** The file goes first, so that no record is ever without its sound. */
+export async function saveTake(take: Take, details: TakeDetails, onProgress: (fraction: number) => void): Promise<void> {
+  const { songId } = details;
+  const id = newId();
+  const fileName = takeFileName(id);
+  if (!(await persist(() => take.write(fileName, preferenceRecords.get().recordingDelayMs, onProgress)))) return;
+
+  const name = nextName(songId);
+  const createdAt = Date.now();
+  const record = { id, name, ...details, durationMs: Math.round(1000 * take.seconds()), createdAt, updatedAt: createdAt };
+  const isSaved = getSongSummary(songId) && (await persist(() => recordingRecords.save((takes) => [...takes, record])));
+  if (!isSaved) return files.remove('takes', fileName);
+  showToast(take.isFull() ? `${name} saved at the limit of ${LONGEST_TAKE_MINUTES} minutes` : `${name} saved`, {
+    label: 'Show',
+    run: () => router.navigate({ pathname: '/recordings', params: { songId } }),
+  });
+}
