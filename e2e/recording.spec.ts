@@ -5,7 +5,6 @@ import { join } from 'node:path';
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
-import { CHROMIUM } from '../scripts/chromium';
 import { pcmBytes, wavHeader } from '../src/lib/formats/wav';
 import { EXERCISES } from '../src/lib/music/exercises/exercises';
 import { control, press, shown, test } from './support/app';
@@ -16,7 +15,7 @@ const CLICK_FRAMES = 22_050;
 const CLICK_LEVEL = 20_000;
 
 test.use({
-  launchOptions: async ({}, provide) => {
+  launchOptions: async ({ launchOptions }, provide) => {
     const folder = mkdtempSync(join(tmpdir(), 'clicks-'));
     const file = join(folder, 'clicks.wav');
     const clicks = Int16Array.from({ length: 40 * CLICK_FRAMES }, (_, frame) => (
@@ -24,7 +23,7 @@ test.use({
     ));
     writeFileSync(file, Buffer.concat([wavHeader(clicks.length, 1), pcmBytes(clicks)]));
     const microphone = ['--use-fake-device-for-media-stream', `--use-file-for-fake-audio-capture=${file}`];
-    await provide({ ...CHROMIUM, args: [...CHROMIUM.args, ...microphone] });
+    await provide({ ...launchOptions, args: [...(launchOptions.args ?? []), ...microphone] });
     rmSync(folder, { recursive: true });
   },
 });
