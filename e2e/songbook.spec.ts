@@ -67,6 +67,7 @@ test('a playlist and a setting are changed, backed up, wiped and restored', asyn
   const download = page.waitForEvent('download');
   await press(page, 'Back up now');
   const path = await (await download).path();
+  await press(page, 'Yes, it is saved');
   await expect(shown(page, /^Last backup [^·]+$/)).toBeVisible();
 
   await page.evaluate(() => localStorage.clear());

@@ -46,8 +46,15 @@ function dayOf(time: number): string {
   return new Date(time - new Date(time).getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
 }
 
-/** Writes the archive and hands it to the share sheet. Resolves with a sentence for anything that it had to leave out. */
-export async function backUp(watcher: Watcher): Promise<string[]> {
+export interface OfferedBackup {
+  /** A sentence for anything that it had to leave out. */
+  omissions: string[];
+  /** Counts it as the last backup. The share sheet never says whether the file went anywhere, so the user must. */
+  markSaved: () => void;
+}
+
+/** Writes the archive and hands it to the share sheet. */
+export async function backUp(watcher: Watcher): Promise<OfferedBackup> {
   const createdAt = Date.now();
   const coveredUntil = latestChange();
   const contents = currentContents();
@@ -65,12 +72,11 @@ export async function backUp(watcher: Watcher): Promise<string[]> {
       await advance(piece.length);
     }),
   );
-  noteBackup(createdAt, coveredUntil);
 
   const omissions = readFailures();
   const damagedCount = contents.songs.length - songs.length;
   const missingCount = contents.recordings.length - recordings.length;
   if (damagedCount > 0) omissions.push(`It leaves out ${countOf(damagedCount, 'damaged song')}.`);
   if (missingCount > 0) omissions.push(`It leaves out ${countOf(missingCount, 'recording')} whose sound is missing.`);
-  return omissions;
+  return { omissions, markSaved: () => noteBackup(createdAt, coveredUntil) };
 }

@@ -2,6 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 
+import { importSongs } from '@/features/import/import-songs';
 import { deleteSong } from '@/features/library/delete-song';
 import { packRecords } from '@/features/packs/store';
 import { createPlaylist, playlistRecords, renamePlaylist } from '@/features/playlists/store';
@@ -57,7 +58,7 @@ async function fillSongbook() {
 }
 
 async function makeBackup() {
-  expect(await backUp(UNWATCHED)).toEqual([]);
+  expect((await backUp(UNWATCHED)).omissions).toEqual([]);
   return system.sharedFiles.pop().bytes;
 }
 
@@ -137,6 +138,26 @@ test.each([['storage', storage], ['file', disk]])('whichever %s write of a resto
     expect([songList.get().length, playlistRecords.get().length, disk.namesIn('takes').length]).toEqual([3, 1, 1]);
   }
   expect(failing).toBeGreaterThan(3);
+});
+
+test('whichever write of an import into a playlist fails, nothing is lost and a retry finishes', async () => {
+  const linkSongs = ['One', 'Two', 'Three'].map((title) => ({ chart: madeUpTune(title), transposition: 0, repeats: null }));
+  let failing = 0;
+  for (let hasFailed = true; hasFailed; failing++) {
+    await wipe();
+    await fillSongbook();
+    const before = songbook();
+    const run = () => importSongs(linkSongs, { id: before.playlists[0].id }, () => {});
+    let writes = 0;
+    storage.failsWrite = () => writes++ === failing;
+    hasFailed = await run().then(() => false, () => true);
+    await restart();
+    expect(songbook().songs).toMatchObject(before.songs);
+    expectNothingDangling();
+    await run();
+    expect([songList.get().length, playlistRecords.get()[0].songIds.length]).toEqual([5, 5]);
+  }
+  expect(failing).toBeGreaterThan(2);
 });
 
 test('whichever write of a delete fails, no playlist points at a missing song', async () => {

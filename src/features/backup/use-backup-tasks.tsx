@@ -5,12 +5,13 @@ import { Button } from '@/components/ui/button';
 import { ask } from '@/components/ui/dialog';
 import { ProgressBar } from '@/components/ui/notices';
 import { Sheet } from '@/components/ui/sheet';
-import { showError, showToast } from '@/components/ui/toast';
+import { showError } from '@/components/ui/toast';
 import { countOf } from '@/features/songs/describe';
 import { files } from '@/lib/device/files';
 import { messageOf } from '@/lib/state/errors';
 
 import { backUp } from './back-up';
+import type { OfferedBackup } from './back-up';
 import type { RestoreReport } from './merge-contents';
 import { CancelledError } from './progress';
 import type { Watcher } from './progress';
@@ -38,10 +39,14 @@ function describeRestore({ songs, playlists, recordings, practice, sounds, prefe
   return lines.filter(Boolean).join('\n') || 'Your songbook already has everything in this backup.';
 }
 
-async function backUpAndReport(watcher: Watcher): Promise<void> {
-  const omissions = await backUp(watcher);
-  if (omissions.length > 0) tell('The backup is not complete', omissions.join('\n'));
-  else showToast('Backup made. Keep a copy off this device.');
+async function askIfSaved({ omissions, markSaved }: OfferedBackup): Promise<void> {
+  const answer = await ask({
+    title: omissions.length > 0 ? 'The backup is not complete. Did you save it?' : 'Did you save the backup?',
+    message: [...omissions, 'Keep it off this device: in a cloud drive, in a mail or on a computer.'].join('\n'),
+    choices: [{ value: 'saved', label: 'Yes, it is saved', look: 'primary' }],
+    cancelLabel: 'Not yet',
+  });
+  if (answer) markSaved();
 }
 
 export function useBackupTasks(): BackupTasks {
@@ -77,7 +82,7 @@ export function useBackupTasks(): BackupTasks {
   }
 
   return {
-    startBackup: () => void run('Backing up', 'Could not back up', backUpAndReport),
+    startBackup: () => void run('Backing up', 'Could not back up', async (watcher) => void askIfSaved(await backUp(watcher))),
     startRestore: () => void pickAndRestore().catch(showError),
     progressSheet: running && (
       <Sheet isOpen title={running.title} onClose={cancel} footer={<Button label="Cancel" grows onPress={cancel} />}>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -11,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
 import { feelOf } from '@/features/songs/describe';
+import { RowList } from '@/features/songs/row-list';
 import { searchSongs } from '@/features/songs/search';
 import { keyLabel } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
@@ -31,12 +31,10 @@ export function FoundSongs({ songs, picked, onToggle, children }: FoundSongsProp
   const [query, setQuery] = useState('');
   const matches = new Set(searchSongs(songs.map(({ summary }) => summary), query));
   return (
-    <FlashList
+    <RowList
       data={songs.filter(({ summary }) => matches.has(summary))}
       extraData={picked}
       keyExtractor={({ summary }) => summary.id}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <YStack gap={SPACE.sm} paddingHorizontal={SPACE.sm} paddingBottom={SPACE.xs}>

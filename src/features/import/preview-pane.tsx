@@ -20,9 +20,10 @@ import { ProblemBanner } from './problem-banner';
 import { describeSkipped, describeWarnings } from './problems';
 import { TargetChips } from './target-chips';
 
-function outcomeText(added: number, chosen: number): string {
+function outcomeText(added: number, chosen: number, target: PlaylistTarget): string {
   if (added === chosen) return `Imported ${countOf(added, 'song')}`;
-  return added === 0 ? 'Already in your library' : `Imported ${countOf(added, 'song')}; your library had the rest`;
+  if (added > 0) return `Imported ${countOf(added, 'song')}; your library had the rest`;
+  return target ? 'Added to the playlist from your library' : 'Already in your library';
 }
 
 interface PreviewPaneProps {
@@ -55,7 +56,7 @@ export function PreviewPane({ preview, playlistId }: PreviewPaneProps): ReactEle
     setProgress(0);
     importSongs(chosen, target, setProgress).then(
       (added) => {
-        showToast(outcomeText(added, chosen.length));
+        showToast(outcomeText(added, chosen.length, target));
         if (!isOnScreen.current) return;
         if (playlistId) goBack();
         else router.dismissTo('/');

@@ -2,9 +2,11 @@ import { screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
 import { createPlaylist, playlistRecords } from '@/features/playlists/store';
+import { practiceRecords, setPractice } from '@/features/practice/store';
 import { preferenceRecords } from '@/features/preferences/store';
 import { recordingRecords } from '@/features/recordings/store';
 import { addSongs, songList } from '@/features/songs/store';
+import { billing } from '@/lib/device/billing';
 import { readChartLinks } from '@/lib/formats/chart-link/read';
 import { storage } from '@test/doubles/async-storage';
 import { disk } from '@test/doubles/expo-file-system';
@@ -66,7 +68,9 @@ test('acceptance 12: deleting a song takes it out of its playlists and deletes i
 
 test('a playlist is made, filled, reordered, shared, renamed and deleted', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
-  await seed();
+  const [song] = await seed();
+  setPractice(song.id, { transposition: -2, repeats: 4 });
+  await practiceRecords.save((records) => records);
   await createPlaylist('Lesson');
   await renderApp('/playlists');
   await press('New playlist');
@@ -76,7 +80,8 @@ test('a playlist is made, filled, reordered, shared, renamed and deleted', async
   for (const title of ['The Zigzag', 'Água Fria', 'Midnight Bus']) await press(title, 'checkbox');
   await press('Add 3 songs');
   await press('Reorder songs');
-  await press('Move Água Fria up');
+  for (const move of ['Água Fria down', 'Água Fria up', 'Água Fria up']) await press(`Move ${move}`);
+  expect(screen.getByLabelText('Move Água Fria up')).toBeDisabled();
   await press('Done');
   await press('More for Midnight Bus');
   await press('Remove from playlist');
@@ -85,10 +90,12 @@ test('a playlist is made, filled, reordered, shared, renamed and deleted', async
   await settle();
   const shared = readChartLinks(share.mock.calls[0][0].message);
   expect([shared.playlistName, ...shared.songs.map(({ chart }) => chart.title)]).toEqual(['Gig', 'Água Fria', 'The Zigzag']);
+  expect(shared.songs).toMatchObject([{ transposition: 10, repeats: 4 }, { transposition: 0, repeats: null }]);
 
   await press('Back');
   await press('Reorder playlists');
   await press('Move Gig up');
+  expect(screen.getByLabelText('Move Gig up')).toBeDisabled();
   await press('Done');
   await press('More for Gig');
   await press('Rename');
@@ -115,7 +122,7 @@ test('an exercise is copied to the songs, and a song is added to a new playlist'
   expect(playlistRecords.get()).toMatchObject([{ name: 'Warm-up', songIds: [songList.get()[0].id] }]);
 });
 
-test('settings are kept, and the credits give the licences', async () => {
+test('settings are kept, purchases are restored, and the credits give the licences', async () => {
   await renderApp('/settings');
   await press('B♭', 'radio');
   await press('Clean', 'radio');
@@ -123,7 +130,10 @@ test('settings are kept, and the credits give the licences', async () => {
   system.isConnected = false;
   await press('Restore purchases');
   expect(screen.getByText('You are offline')).toBeOnTheScreen();
-  await press('Cancel');
+  await billing.buy('brazil');
+  system.isConnected = true;
+  await press('Retry');
+  expect(screen.getByText('1 pack is unlocked')).toBeOnTheScreen();
 
   await renderApp('/settings');
   expect(preferenceRecords.get()).toMatchObject({ globalTransposition: 'Bb', chordFont: 'clean', recordingDelayMs: 10 });
@@ -132,12 +142,15 @@ test('settings are kept, and the credits give the licences', async () => {
   expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();
 });
 
-test('the reminder makes a backup, which a new phone restores', async () => {
+test('the reminder stays until a backup is saved, which a new phone restores', async () => {
   const [song] = await seed();
   await addTake(song.id);
   await renderApp();
-  await press('Back up');
-  await settle(1000);
+  for (const answer of ['Not yet', 'Yes, it is saved']) {
+    await press('Back up');
+    await settle(1000);
+    await press(answer);
+  }
   expect(screen.queryByText('Changes not backed up')).toBeNull();
 
   storage.reset();

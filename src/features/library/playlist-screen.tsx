@@ -57,6 +57,7 @@ function PlaylistPage({ playlist }: { playlist: Playlist }): ReactElement {
       <LibraryList
         hasTabBar={false}
         data={songs}
+        extraData={songIds}
         renderItem={renderRow}
         ListHeaderComponent={isReordering ? <ReorderHint /> : addButtons}
         ListEmptyComponent={

@@ -67,6 +67,7 @@ export function PlaylistsScreen(): ReactElement {
       </LibraryHeader>
       <LibraryList
         data={playlists}
+        extraData={playlists}
         renderItem={renderRow}
         ListEmptyComponent={<NoPlaylists onCreate={() => setIsNaming(true)} />}
         ListFooterComponent={isReordering ? <ReorderHint /> : null}

@@ -7,28 +7,29 @@ import type { Playlist } from '@/features/playlists/store';
 import { recordingRecords } from '@/features/recordings/store';
 import { shareCharts } from '@/features/share/share-charts';
 import { countOf } from '@/features/songs/describe';
-import { getSong, saveSong } from '@/features/songs/store';
+import { getSong, getSongSummary, saveSong } from '@/features/songs/store';
 import type { SongSummary } from '@/features/songs/store';
 import type { Song } from '@/lib/music/song';
 
 import { deleteSong } from './delete-song';
 
-/** Songs that cannot be opened are left out. */
-function songsWithIds(ids: readonly string[]): Song[] {
-  return ids.flatMap((id) => getSong(id) ?? []);
+function openSong(id: string): Song {
+  const song = getSong(id);
+  if (!song) throw new Error(`“${getSongSummary(id)?.title}” is damaged and cannot be opened. Delete it, then restore it from a backup.`);
+  return song;
+}
+
+export async function showSong(id: string): Promise<void> {
+  router.push(`/song/${openSong(id).id}`);
 }
 
 export async function shareSongs(ids: readonly string[], playlistName?: string): Promise<void> {
-  const songs = songsWithIds(ids);
-  if (songs.length === 0) throw new Error('There is no song to share.');
-  await shareCharts(songs, playlistName);
+  await shareCharts(ids.filter(getSongSummary).map(openSong), playlistName);
 }
 
 export async function copyExercise(id: string): Promise<void> {
-  for (const exercise of songsWithIds([id])) {
-    const copy = await saveSong(exercise);
-    showToast('Copied to your songs', { label: 'Open', run: () => router.push(`/song/${copy.id}`) });
-  }
+  const copy = await saveSong(openSong(id));
+  showToast('Copied to your songs', { label: 'Open', run: () => router.push(`/song/${copy.id}`) });
 }
 
 export async function addSongTo(playlistId: string, songId: string): Promise<void> {

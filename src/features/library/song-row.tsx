@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { ListRow, Thumbnail } from '@/components/ui/list-row';
@@ -7,22 +6,18 @@ import { usePlayerStatus } from '@/features/player/store';
 import { usePractice } from '@/features/practice/store';
 import { usePreference } from '@/features/preferences/store';
 import { feelOf } from '@/features/songs/describe';
-import { getSong } from '@/features/songs/store';
 import type { SongSummary } from '@/features/songs/store';
 import { keyLabel, transposeKey } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
 import { HORN_SEMITONES } from '@/lib/music/transpose';
+
+import { showSong } from './song-actions';
 
 interface SongRowProps {
   song: SongSummary;
   /** Its place in a numbered list, shown instead of its key. */
   number?: number;
   onMore: (song: SongSummary) => void;
-}
-
-function openSong({ id, title }: SongSummary): void {
-  if (getSong(id)) router.push(`/song/${id}`);
-  else showError(`“${title}” is damaged and cannot be opened. Delete it, then restore it from a backup.`);
 }
 
 /** The key is the one in which the chart will open. */
@@ -35,7 +30,7 @@ export function SongRow({ song, number, onMore }: SongRowProps): ReactElement {
       details={[number !== undefined && key, song.composer, feelOf(song)]}
       leading={<Thumbnail text={number === undefined ? key : String(number)} />}
       isCurrent={usePlayerStatus(song.id) !== 'stopped'}
-      onPress={() => openSong(song)}
+      onPress={() => showSong(song.id).catch(showError)}
       onMore={() => onMore(song)}
     />
   );

@@ -1,6 +1,5 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { XStack, YStack } from 'tamagui';
 
@@ -14,6 +13,7 @@ import { SPACE } from '@/constants/metrics';
 import { BackupReminder } from '@/features/backup/backup-reminder';
 import { setPreferences, usePreference } from '@/features/preferences/store';
 import { countOf } from '@/features/songs/describe';
+import { useListFromTop } from '@/features/songs/row-list';
 import { searchSongs, sortSongs } from '@/features/songs/search';
 import { songReadFailure } from '@/features/songs/shelves';
 import { useSongList } from '@/features/songs/store';
@@ -46,8 +46,7 @@ function SongList({ songs, onMore }: { songs: readonly SongSummary[]; onMore: (s
   const { isPhoneLandscape } = useWindowShape();
   const sorted = useMemo(() => sortSongs(songs, order), [songs, order]);
   const found = searchSongs(sorted, query);
-  const list = useRef<FlashListRef<SongSummary>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query, order]);
+  const list = useListFromTop<SongSummary>(`${order} ${query}`);
 
   return (
     <>

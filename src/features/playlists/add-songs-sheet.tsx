@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
 import { YStack } from 'tamagui';
 
@@ -11,8 +10,10 @@ import { SearchField } from '@/components/ui/text-field';
 import { showError } from '@/components/ui/toast';
 import { SPACE } from '@/constants/metrics';
 import { countOf, feelOf } from '@/features/songs/describe';
+import { RowList, useListFromTop } from '@/features/songs/row-list';
 import { searchSongs, sortSongs } from '@/features/songs/search';
 import { useSongList } from '@/features/songs/store';
+import type { SongSummary } from '@/features/songs/store';
 import { EXERCISES } from '@/lib/music/exercises/exercises';
 
 import { addToPlaylist } from './store';
@@ -22,8 +23,12 @@ import type { Playlist } from './store';
 export function AddSongsSheet({ playlist, onClose }: { playlist: Playlist; onClose: () => void }): ReactElement {
   const [query, setQuery] = useState('');
   const [chosen, setChosen] = useState<string[]>([]);
-  const held = new Set(playlist.songIds);
-  const offered = [...sortSongs(useSongList(), 'title'), ...EXERCISES].filter(({ id }) => !held.has(id));
+  const songs = useSongList();
+  const offered = useMemo(() => {
+    const held = new Set(playlist.songIds);
+    return [...sortSongs(songs, 'title'), ...EXERCISES].filter(({ id }) => !held.has(id));
+  }, [songs, playlist]);
+  const list = useListFromTop<SongSummary>(query);
   const toggle = (id: string): void => setChosen((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id]));
 
   const footer = (
@@ -40,12 +45,11 @@ export function AddSongsSheet({ playlist, onClose }: { playlist: Playlist; onClo
       <YStack paddingHorizontal={SPACE.lg} paddingBottom={SPACE.xs}>
         <SearchField label="Search songs to add" value={query} onChangeText={setQuery} />
       </YStack>
-      <FlashList
+      <RowList
+        ref={list}
         data={searchSongs(offered, query)}
         extraData={chosen}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingHorizontal: SPACE.md }}
         ListEmptyComponent={<EmptyState icon="search-outline" title="No other songs found" />}
         renderItem={({ item }) => (
