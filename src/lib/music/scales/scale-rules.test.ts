@@ -27,6 +27,8 @@ test.each([
   ['F', 'F7 | Bb7 | F7 | C7 | Bb7', 'mixolydian, mixolydian, mixolydian, mixolydian, mixolydian'],
   ['Am', 'Bø7 | E7b9 | Am7 | Dm7 | Fmaj7', 'locrian, phrygian dominant, aeolian, dorian, lydian'],
   ['Am', 'Am6 | AmM7 | F7 | E7 | F | G', 'melodic minor, melodic minor, lydian dominant, phrygian dominant, lydian, mixolydian'],
+  ['Dm', 'Dm7 | Ebm7 | Dm11', 'dorian, dorian, dorian'],
+  ['C', 'C | Fm6 | E7#9 | Am', 'ionian, melodic minor, Spanish phrygian, aeolian'],
   ['Am', 'Bø9 | E7b9sus | E7#5 | Am', 'locrian ♮2, phrygian, altered, aeolian'],
 ])('in %s, %s takes %s', (key, bars, scales) => {
   expect(chordSpansOf(chartOf(key, bars)).map(({ scale }) => scale).join(', ')).toBe(scales);

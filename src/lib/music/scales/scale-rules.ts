@@ -22,6 +22,8 @@ interface Role {
   target: Quality | null;
   fallsASemitone: boolean;
   followsItsDominant: boolean;
+  /** The chord before or after it is built on a note of the key and holds the key's flat sixth. */
+  isBesideFlatSixth: boolean;
 }
 
 /** `key` stands for the key's own scale, begun on the chord's root. */
@@ -62,7 +64,8 @@ const RULES: Record<QualityFamily, Rule[]> = {
   ],
   minor: [
     [({ target }) => isDominant(target), ['dorian']],
-    [({ quality, step }) => step === 0 && has(quality, '6'), ['melodic minor']],
+    [({ quality, mode, step }) => has(quality, '6') && (step === 0 || (mode === 'major' && step === 5)), ['melodic minor']],
+    [({ quality, step, isBesideFlatSixth }) => step === 0 && has(quality, 'b7') && !isBesideFlatSixth, ['dorian']],
     [always, ['key', 'dorian', 'melodic minor', 'aeolian']],
   ],
   dominant: [
@@ -74,7 +77,7 @@ const RULES: Record<QualityFamily, Rule[]> = {
   ],
   altered: [
     [hasAlteredFifth, ['altered']],
-    [aimsAtMinor, ['phrygian dominant']],
+    [aimsAtMinor, ['phrygian dominant', 'Spanish phrygian']],
     [always, ['half-whole diminished', 'mixolydian ♭6', 'altered']],
   ],
   suspended: [
@@ -89,6 +92,13 @@ const RULES: Record<QualityFamily, Rule[]> = {
   ],
 };
 
+function holdsFlatSixth(chord: Chord | null, key: Key): boolean {
+  if (!chord) return false;
+  const step = mod12(pitchClassOf(chord.root) - pitchClassOf(key.root));
+  const tones = [0, ...qualityOf(chord.quality).intervals];
+  return KEY_MODES[key.mode][step] !== undefined && tones.some((interval) => mod12(step + interval) === 8);
+}
+
 function roleOf(chord: Chord, { key, previous, next }: Surroundings): Role {
   const root = pitchClassOf(chord.root);
   const above = (other: Chord | null): number | null => other && mod12(pitchClassOf(other.root) - root);
@@ -99,6 +109,7 @@ function roleOf(chord: Chord, { key, previous, next }: Surroundings): Role {
     target: next && above(next) === 5 ? qualityOf(next.quality) : null,
     fallsASemitone: above(next) === 11,
     followsItsDominant: previous !== null && above(previous) === 7 && isDominant(qualityOf(previous.quality)),
+    isBesideFlatSixth: holdsFlatSixth(previous, key) || holdsFlatSixth(next, key),
   };
 }
 

@@ -18,6 +18,7 @@ const DEGREES = {
   'locrian ♮2': '2 b3 4 b5 b6 b7',
   altered: 'b2 b3 3 b5 b6 b7',
   'phrygian dominant': 'b2 3 4 5 b6 b7',
+  'Spanish phrygian': 'b2 b3 3 4 5 b6 b7',
   'whole tone': '2 3 #4 #5 b7',
   'half-whole diminished': 'b2 b3 3 #4 5 6 b7',
   'whole-half diminished': '2 b3 4 b5 b6 6 7',
