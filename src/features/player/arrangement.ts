@@ -42,6 +42,10 @@ function withMutes(setup: BandSetup, practice: Practice): BandSetup {
   return { ...setup, parts };
 }
 
+export function hasSameSounds(a: BandSetup, b: BandSetup): boolean {
+  return PARTS.every((part) => a.parts[part].soundId === b.parts[part].soundId);
+}
+
 export function isSameArrangement(a: Arrangement, b: Arrangement): boolean {
   const settings = ({ plan, setup }: Arrangement): string => JSON.stringify([{ ...plan, chart: null }, setup]);
   return a.plan.chart === b.plan.chart && a.style === b.style && settings(a) === settings(b);

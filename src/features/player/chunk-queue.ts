@@ -30,6 +30,7 @@ const USUAL_LEAD_FRAMES = 0.03 * SAMPLE_RATE;
 
 export function createChunkQueue(bank: Bank, opening: Arrangement, device: AudioDevice): ChunkQueue {
   const source = createChunkSource(bank, opening, device.chunkFrames);
+  const openingFrames = Math.max(device.startFrames, device.safeFrames);
   let queued: Chunk[] = [];
   /** Rendered, and waiting to be handed over together. */
   let staged: Chunk[] = [];
@@ -75,12 +76,13 @@ export function createChunkQueue(bank: Bank, opening: Arrangement, device: Audio
     work(output, heardFrame) {
       const readyFrames = (staged[staged.length - 1]?.endFrame ?? stagedFromFrame) - heardFrame;
       const extendsSound = stagedFromFrame === queueEnd.frame && queueEnd.frame > heardFrame;
-      const isEnough = source.isDone || readyFrames >= device.safeFrames;
+      const isEnough = source.isDone || readyFrames >= device.startFrames;
       if (output && staged.length > 0 && (extendsSound || isEnough)) {
         handOver(output);
         return true;
       }
-      if (source.isDone || (output ? readyFrames >= device.aheadFrames && !isReplacing() : isEnough)) return false;
+      const isFull = output ? readyFrames >= device.aheadFrames && !isReplacing() : readyFrames >= openingFrames;
+      if (source.isDone || isFull) return false;
       const chunk = source.renderSlice();
       if (chunk) staged.push(chunk);
       return true;

@@ -3,7 +3,7 @@ import { beginAudioSession } from '@/lib/device/audio-session';
 import { loadBank } from '@/lib/device/sound-bank';
 import type { Arrangement } from '@/lib/sampler/renderer';
 
-import { isSameArrangement } from './arrangement';
+import { hasSameSounds, isSameArrangement } from './arrangement';
 import { createScheduler } from './scheduler';
 import type { Scheduler, SchedulerEvents } from './scheduler';
 
@@ -51,6 +51,7 @@ export function createPerformance(opening: Arrangement, events: SchedulerEvents)
   }
   catchUp();
 
+  // Where they can, `play` and `change` act at once: a promise would put the sound behind the redraw of the same tap.
   return {
     get arrangement() {
       return wanted;
@@ -58,7 +59,6 @@ export function createPerformance(opening: Arrangement, events: SchedulerEvents)
     play() {
       if (state === 'closed') return;
       state = 'playing';
-      // Waiting for a promise would put the sound behind the redraw that the same tap causes.
       if (loaded === wanted) scheduler?.play();
       else catchUp();
     },
@@ -70,7 +70,9 @@ export function createPerformance(opening: Arrangement, events: SchedulerEvents)
     change(arrangement) {
       if (isSameArrangement(arrangement, wanted)) return;
       wanted = arrangement;
-      catchUp();
+      if (!loaded || !hasSameSounds(loaded.setup, wanted.setup)) return catchUp();
+      loaded = wanted;
+      scheduler?.change(wanted);
     },
     close,
   };

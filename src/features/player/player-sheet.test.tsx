@@ -91,8 +91,8 @@ test('remembers a song’s settings, keeps mute out of the style, and notes a lo
   const song = await openPlayer(writtenChart(TWELVE_BARS, { styleId: 'choro-carioca' }));
   expect(screen.getByText('Choro Carioca is locked')).toBeTruthy();
   for (let tap = 0; tap < 4; tap++) {
-    fireEvent.press(screen.getByLabelText('Tap the tempo'));
-    await settle(400);
+    fireEvent.press(screen.getByLabelText('Tap the tempo'), { timeStamp: 400 * tap });
+    await settle(100 * tap);
   }
   await press('Mute bass');
   await press('Loop');

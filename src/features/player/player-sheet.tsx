@@ -1,25 +1,19 @@
-import { useEffect, useState } from 'react';
 import type { ComponentType, PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
 
 import { Icon } from '@/components/ui/icon';
 import { Touchable } from '@/components/ui/touchable';
-import { DOCK, RADIUS, SHEET_SPRING, SPACE } from '@/constants/metrics';
+import { DOCK, RADIUS, SPACE } from '@/constants/metrics';
 import { useSong } from '@/features/songs/store';
 import { useColors } from '@/hooks/use-colors';
-import { useStore } from '@/lib/state/store';
 
 import { PlayerControls } from './player-controls';
 import { PassProgress, Readout } from './readout';
-import { nearestStop, sheetStop, useSheetLayout } from './sheet-layout';
+import { useSheetLayout } from './sheet-layout';
 import { PlayButton, StopButton } from './transport';
-
-/** A flick carries the sheet as far as it would travel in this time. */
-const FLICK_SECONDS = 0.15;
-/** A browser follows the end of a mouse drag with a click, which must not count as a tap. */
-const CLICK_AFTER_DRAG_MS = 100;
+import { useSheetDrag } from './use-sheet-drag';
 
 interface PlayerSheetProps {
   songId: string;
@@ -33,32 +27,9 @@ export function PlayerSheet({ songId, recordControl, StopSeat }: PlayerSheetProp
   const song = useSong(songId);
   const colors = useColors();
   const { heights, maxWidth, bottom, isBesideChart, isNarrow } = useSheetLayout();
-  const stop = useStore(sheetStop);
-  const [isDragging, setIsDragging] = useState(false);
-  const hasJustDragged = useSharedValue(false);
-  const restingHeight = heights[stop];
-  const height = useSharedValue(restingHeight);
-  const growth = useAnimatedStyle(() => ({ height: height.get() }));
-
-  useEffect(() => {
-    if (!isDragging) height.set(withSpring(restingHeight, SHEET_SPRING));
-  }, [height, restingHeight, isDragging]);
-  useEffect(() => () => sheetStop.set('docked'), []);
-
-  const drag = Gesture.Pan()
-    .runOnJS(true)
-    .activeOffsetY([-8, 8])
-    .onStart(() => setIsDragging(true))
-    .onUpdate(({ translationY }) => height.set(Math.min(heights.full, Math.max(heights.docked, restingHeight - translationY))))
-    .onEnd(({ translationY, velocityY }) => {
-      sheetStop.set(nearestStop(heights, restingHeight - translationY - velocityY * FLICK_SECONDS));
-      setIsDragging(false);
-      hasJustDragged.set(true);
-      setTimeout(() => hasJustDragged.set(false), CLICK_AFTER_DRAG_MS);
-    });
+  const { drag, growth, isOpen, toggle } = useSheetDrag(heights);
 
   if (!song) return null;
-  const isOpen = stop !== 'docked' || isDragging;
   const surface = {
     backgroundColor: isOpen ? colors.page : colors.bar,
     borderColor: colors.hairline,
@@ -71,10 +42,7 @@ export function PlayerSheet({ songId, recordControl, StopSeat }: PlayerSheetProp
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={[styles.head, isOpen && { backgroundColor: colors.bar }]}>
             <View style={[styles.handle, { backgroundColor: colors.track }]} />
-            <Touchable
-              label={isOpen ? 'Close player' : 'Open player'}
-              onPress={() => hasJustDragged.get() || sheetStop.set(isOpen ? 'docked' : 'half')}
-              style={styles.toggle}>
+            <Touchable label={isOpen ? 'Close player' : 'Open player'} onPress={toggle} style={styles.toggle}>
               <View style={styles.readout}><Readout song={song} /></View>
               {(isOpen || !isNarrow) && <Icon name={isOpen ? 'chevron-down' : 'chevron-up'} tone="muted" />}
             </Touchable>

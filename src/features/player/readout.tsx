@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { usePreference } from '@/features/preferences/store';
+import { getSongSummary } from '@/features/songs/store';
 import { useColors } from '@/hooks/use-colors';
 import { keyLabel, transposeKey } from '@/lib/music/key';
 import type { PlayedBar } from '@/lib/music/played-bar';
@@ -13,7 +14,7 @@ import type { Song } from '@/lib/music/song';
 import { HORN_SEMITONES } from '@/lib/music/transpose';
 import { useStore } from '@/lib/state/store';
 
-import { playhead, useSoundingTransposition } from './store';
+import { playhead, transport, useSoundingTransposition } from './store';
 import { useSongSettings, useTempo } from './use-song-settings';
 
 /** Two lines have to fit the bar's fixed height. */
@@ -42,6 +43,11 @@ export function Readout({ song, showsTitle }: ReadoutProps): ReactElement {
   ));
   const progress = `${useTempo(song)} BPM · ${pass}`;
   const loopText = loop && (loop.start === loop.end ? `Loop ${loop.start + 1}` : `Loop ${loop.start + 1}–${loop.end + 1}`);
+  const styleText = lockedStyle ? `${lockedStyle.name}: plays as ${style.name}` : style.name;
+  const otherTitle = useStore(transport, (now) => (
+    now?.status === 'playing' && now.songId !== song.id ? getSongSummary(now.songId)?.title : undefined
+  ));
+  const detail = otherTitle ? `Playing: ${otherTitle}` : [loopText, styleText].filter(Boolean).join(' · ');
 
   return (
     <View style={styles.row}>
@@ -62,9 +68,9 @@ export function Readout({ song, showsTitle }: ReadoutProps): ReactElement {
           </View>
         ) : (
           <View style={styles.detail}>
-            {lockedStyle && !showsTitle && <Icon name="lock-closed" tone="gold" size="small" />}
+            {lockedStyle && !showsTitle && !otherTitle && <Icon name="lock-closed" tone="gold" size="small" />}
             <Text variant="detail" tone="muted" isTabular numberOfLines={1} flexShrink={1} maxFontSizeMultiplier={LARGEST_SCALE}>
-              {showsTitle ? progress : [loopText, style.name].filter(Boolean).join(' · ')}
+              {showsTitle ? progress : detail}
             </Text>
           </View>
         )}

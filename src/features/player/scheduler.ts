@@ -29,14 +29,12 @@ export interface SchedulerEvents {
 const TICK_MS = 20;
 /** How long one turn may keep the thread. */
 const SLICE_MS = 8;
-const CHANGE_SLICE_MS = 24;
+const CHANGE_SLICE_MS = 40;
 /** With timers stopped, turns come only with the output's reports, and nobody is looking at the screen. */
 const BACKGROUND_SLICE_MS = 80;
 const TIMERS_STOPPED_MS = 500;
 /** A dragged slider must not restart the rendering at every move. */
 const CHANGE_INTERVAL_MS = 100;
-/** With less than this share of the device's safe length queued, sound comes before a smooth screen. */
-const URGENT_SHARE = 0.6;
 
 export function createScheduler(bank: Bank, opening: Arrangement, device: AudioDevice, events: SchedulerEvents): Scheduler {
   const queue = createChunkQueue(bank, opening, device);
@@ -88,7 +86,7 @@ export function createScheduler(bank: Bank, opening: Arrangement, device: AudioD
 
   function isUrgent(): boolean {
     const queuedFrames = (queue.queued[queue.queued.length - 1]?.endFrame ?? heardFrame) - heardFrame;
-    return state === 'playing' && queuedFrames < URGENT_SHARE * device.safeFrames;
+    return state === 'playing' && queuedFrames < device.safeFrames;
   }
 
   /** Returns whether work is left. */

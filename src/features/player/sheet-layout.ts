@@ -6,6 +6,7 @@ import { createStore, useStore } from '@/lib/state/store';
 
 const SHEET_STOPS = ['docked', 'half', 'full'] as const;
 type SheetStop = (typeof SHEET_STOPS)[number];
+export type SheetHeights = Record<SheetStop, number>;
 
 export const sheetStop = createStore<SheetStop>('docked');
 
@@ -21,7 +22,7 @@ const LANDSCAPE_HEADER = 48;
 const ROOMY_WIDTH = 380;
 
 interface SheetLayout {
-  heights: Record<SheetStop, number>;
+  heights: SheetHeights;
   maxWidth: number;
   /** From the bottom of the screen. */
   bottom: number;
@@ -52,6 +53,7 @@ export function usePlayerClearance(): { bottom: number; right: number } {
   return { bottom: bottom + heights[stop] + DOCK.gap, right: 0 };
 }
 
-export function nearestStop(heights: SheetLayout['heights'], height: number): SheetStop {
+export function nearestStop(heights: SheetHeights, height: number): SheetStop {
+  'worklet';
   return SHEET_STOPS.reduce((best, stop) => (Math.abs(heights[stop] - height) < Math.abs(heights[best] - height) ? stop : best));
 }

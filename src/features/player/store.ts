@@ -125,8 +125,9 @@ function play(songId: string, { fromMeasure }: { fromMeasure?: number } = {}): v
     active = prepared?.songId === songId && fromMeasure === undefined ? prepared : openSession(songId, fromMeasure ?? null);
     if (active === prepared) prepared = null;
   }
-  active.performance.change(wantedBy(active));
-  active.performance.play();
+  const { performance } = active;
+  performance.change(wantedBy(active));
+  performance.play();
   showStatus('playing');
 }
 

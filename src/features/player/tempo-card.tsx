@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import type { ReactElement } from 'react';
+import type { GestureResponderEvent } from 'react-native';
 import { XStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
@@ -21,8 +22,9 @@ export function TempoCard({ song }: { song: Song }): ReactElement {
   const tapsMs = useRef<number[]>([]);
   const setTempo = (wanted: number): void => playerActions.setTempo(song.id, wanted);
 
-  function tap(): void {
-    tapsMs.current = withTap(tapsMs.current, performance.now());
+  /** Timed by the touch itself, since the redraw after one tap can hold up the next. */
+  function tap({ timeStamp }: GestureResponderEvent): void {
+    tapsMs.current = withTap(tapsMs.current, timeStamp);
     const tapped = tappedTempo(tapsMs.current);
     if (tapped !== null) setTempo(tapped);
   }

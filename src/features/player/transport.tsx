@@ -7,8 +7,9 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, TOUCH_SIZE } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
+import { useStore } from '@/lib/state/store';
 
-import { playerActions, usePlayerStatus } from './store';
+import { playerActions, transport, usePlayerStatus } from './store';
 
 const LARGE_SIZE = 62;
 
@@ -27,8 +28,9 @@ export function PlayButton({ songId, isLarge }: { songId: string; isLarge?: bool
   );
 }
 
+/** It also stops another song that is still sounding. */
 export function StopButton({ songId, look }: { songId: string; look: 'bare' | 'inset' }): ReactElement {
-  const isStopped = usePlayerStatus(songId) === 'stopped';
+  const isStopped = useStore(transport, (now) => now?.songId !== songId && now?.status !== 'playing');
   return <IconButton icon="stop" label="Stop" look={look} tone="text" isDisabled={isStopped} onPress={playerActions.stop} />;
 }
 

@@ -34,7 +34,6 @@ interface PracticeSheetProps {
 
 export function PracticeSheet({ song, isOpen, onClose }: PracticeSheetProps): ReactElement {
   const practice = usePractice(song.id);
-  const allKeysRepeats = practice.keyChange === 'none' ? null : repeatsForAllKeys(practice);
   const setRepeats = (repeats: number): void => setPractice(song.id, { repeats });
   return (
     <Sheet isOpen={isOpen} title="Practice settings" subtitle={song.title} onClose={onClose}>
@@ -44,14 +43,6 @@ export function PracticeSheet({ song, isOpen, onClose }: PracticeSheetProps): Re
         <SettingRow label="Repeats in all">
           <Stepper label="repeats in all" value={practice.repeats} min={1} max={MAX_REPEATS} onChange={setRepeats} />
         </SettingRow>
-        {allKeysRepeats !== null && (
-          <ActionRow
-            label="Go through all 12 keys"
-            value={`${allKeysRepeats} repeats`}
-            icon="sync"
-            onPress={() => setRepeats(allKeysRepeats)}
-          />
-        )}
       </SettingsCard>
     </Sheet>
   );
@@ -68,14 +59,14 @@ function TempoSteps({ song }: { song: Song }): ReactElement {
     <SettingsCard title="Tempo" note={isOn ? tempoSummary(practice, practice.tempo ?? song.tempo) : undefined}>
       <SwitchRow label="Raise the tempo" isOn={isOn} onChange={(turnsOn) => setStep(turnsOn ? USUAL_TEMPO_STEP : 0)} />
       {isOn && (
-        <SettingRow label={`By ${tempoStep} BPM`}>
+        <SettingRow label="BPM each time">
           <Stepper label="tempo step" value={tempoStep} valueText={`+${tempoStep}`} min={1} max={MAX_TEMPO_STEP} onChange={setStep} />
         </SettingRow>
       )}
       {isOn && <EveryRow step="tempo steps" value={tempoEvery} onChange={(every) => setPractice(song.id, { tempoEvery: every })} />}
       {isOn && (
         <YStack>
-          <SettingRow label={`Up to ${tempoMax} BPM`}><Stepper label="tempo ceiling" {...ceiling} /></SettingRow>
+          <SettingRow label="Up to"><Stepper label="tempo ceiling" {...ceiling} /></SettingRow>
           <Slider label="Tempo ceiling" valueText={`${tempoMax} BPM`} step={5} {...ceiling} />
         </YStack>
       )}
@@ -86,6 +77,7 @@ function TempoSteps({ song }: { song: Song }): ReactElement {
 function KeySteps({ songId }: { songId: string }): ReactElement {
   const practice = usePractice(songId);
   const isOn = practice.keyChange !== 'none';
+  const allKeysRepeats = isOn ? repeatsForAllKeys(practice) : null;
   return (
     <SettingsCard title="Key change" note={isOn ? keySummary(practice) : undefined}>
       <YStack role="radiogroup" aria-label="Key change" paddingVertical={SPACE.xs}>
@@ -101,6 +93,14 @@ function KeySteps({ songId }: { songId: string }): ReactElement {
           ))}
         </ChipRow>
       </YStack>
+      {allKeysRepeats !== null && (
+        <ActionRow
+          label="Go through all 12 keys"
+          value={`${allKeysRepeats} repeats`}
+          icon="sync"
+          onPress={() => setPractice(songId, { repeats: allKeysRepeats })}
+        />
+      )}
       {isOn && <EveryRow step="key changes" value={practice.keyEvery} onChange={(keyEvery) => setPractice(songId, { keyEvery })} />}
     </SettingsCard>
   );

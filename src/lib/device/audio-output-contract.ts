@@ -20,13 +20,15 @@ export interface AudioOutput {
 export interface OutputEvents {
   /** Comes even while timers are stopped, as they are in Android's background. */
   onProgress(): void;
-  /** The system stopped the sound: a call, another app, unplugged headphones. */
+  /** The system stopped the sound: a call, another app or, on iOS, unplugged headphones. */
   onInterrupted(): void;
 }
 
 export interface AudioDevice {
   chunkFrames: number;
   /** How much must be ready before sound starts, or before queued chunks are replaced. */
+  startFrames: number;
+  /** With less than this queued, sound comes before a smooth screen and rendering does not yield. */
   safeFrames: number;
   /** How much is kept queued. */
   aheadFrames: number;

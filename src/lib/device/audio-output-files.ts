@@ -10,7 +10,6 @@ export function writeChunkFile(pcm: Int16Array): File {
   const folder = new Directory(Paths.cache, 'band');
   // Anything found before the first write was left by a run that was killed.
   if (filesWritten === 0 && folder.exists) folder.delete();
-  folder.create({ idempotent: true });
 
   const header = wavHeader(pcm.length / CHANNELS);
   const bytes = new Uint8Array(header.length + pcm.byteLength);
@@ -18,6 +17,7 @@ export function writeChunkFile(pcm: Int16Array): File {
   bytes.set(pcmBytes(pcm), header.length);
   const file = new File(folder, `${filesWritten++}.wav`);
   try {
+    folder.create({ idempotent: true });
     file.write(bytes);
   } catch (cause) {
     deleteChunkFile(file);

@@ -176,7 +176,8 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
 
 export const audioDevice: AudioDevice = {
   chunkFrames: SAMPLE_RATE,
-  safeFrames: 2 * SAMPLE_RATE,
+  startFrames: 2 * SAMPLE_RATE,
+  safeFrames: 1.2 * SAMPLE_RATE,
   aheadFrames: 4 * SAMPLE_RATE,
   open,
 };

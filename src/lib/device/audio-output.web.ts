@@ -34,6 +34,13 @@ function toBuffer({ pcm }: PcmChunk): AudioBuffer {
   return buffer;
 }
 
+function cancel({ source }: Entry): void {
+  if (!source) return;
+  source.onended = null;
+  source.stop();
+  source.disconnect();
+}
+
 function open(startFrame: number, events: OutputEvents): AudioOutput {
   const context = audioContext();
   let entries: Entry[] = [];
@@ -85,6 +92,15 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
     run = null;
   }
 
+  function append(chunk: PcmChunk): void {
+    const buffer = toBuffer(chunk);
+    endFrame = chunk.startFrame + buffer.length;
+    const entry = { startFrame: chunk.startFrame, endFrame, buffer, source: null };
+    entries.push(entry);
+    if (run) schedule(entry, run);
+    else beginRun();
+  }
+
   function onStateChange(): void {
     if (run && context.state !== 'running') events.onInterrupted();
   }
@@ -92,18 +108,17 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
 
   return {
     write(chunks) {
-      const added = chunks.map((chunk): Entry => {
-        const buffer = toBuffer(chunk);
-        return { startFrame: chunk.startFrame, endFrame: chunk.startFrame + buffer.length, buffer, source: null };
-      });
       // After an underrun the stream goes on from where it ran dry, in a new run.
       if (streamFrame(0) >= endFrame) endRun();
-      const from = added[0].startFrame;
-      for (const entry of entries) if (entry.startFrame >= from) entry.source?.stop();
-      entries = [...entries.filter((entry) => entry.startFrame < from && entry.endFrame > streamFrame(0)), ...added];
-      endFrame = added[added.length - 1].endFrame;
-      if (run) for (const entry of added) schedule(entry, run);
-      else beginRun();
+      const from = chunks[0].startFrame;
+      const heard = streamFrame(0);
+      const replaced = entries.filter((entry) => entry.startFrame >= from);
+      entries = entries.filter((entry) => entry.startFrame < from && entry.endFrame > heard);
+      // The first chunk is due soonest, so it waits neither for the others nor for the old ones to be cleared away.
+      replaced.slice(0, 1).forEach(cancel);
+      append(chunks[0]);
+      replaced.slice(1).forEach(cancel);
+      chunks.slice(1).forEach(append);
     },
     // Safari before 18.4 has no `outputLatency`.
     heardFrame: () => streamFrame(-(context.baseLatency + (context.outputLatency ?? 0))),
@@ -125,8 +140,9 @@ function open(startFrame: number, events: OutputEvents): AudioOutput {
 }
 
 export const audioDevice: AudioDevice = {
-  chunkFrames: 4096,
+  chunkFrames: 2048,
+  startFrames: 0.2 * SAMPLE_RATE,
   safeFrames: 0.6 * SAMPLE_RATE,
-  aheadFrames: 4 * SAMPLE_RATE,
+  aheadFrames: 3 * SAMPLE_RATE,
   open,
 };
