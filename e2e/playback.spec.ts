@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 
 import { writeChartLink } from '../src/lib/formats/chart-link/write';
+import { seededRandom } from '../src/lib/music/random';
 import type { Chart } from '../src/lib/music/song';
 import { SAMPLE_RATE } from '../src/lib/sampler/audio-format';
 import type { Arrangement } from '../src/lib/sampler/renderer';
@@ -118,11 +119,69 @@ test('a change while playing joins without a seam, and the band goes on away fro
   expect(isSeamless).toBe(true);
 });
 
-test('after hammering Play, Stop and navigation, one band plays and no highlight is left', async ({ page }) => {
-  await openPlayer(page, BLUES);
-  for (const name of ['Play', 'Pause', 'Play', 'Stop', 'Play', 'Solo bass', 'Solo bass', 'Back', 'Pause', 'Play', 'Show the chart of Tune', 'Stop']) {
-    await control(page, name).dispatchEvent('click');
+test('a student takes a ii–V–I from a fresh install round the keys, with rising tempo', async ({ page }) => {
+  await page.goto('/');
+  await press(page, 'Exercises', 'tab');
+  await page.getByRole('button', { name: /^Major ii–V–I/ }).first().click();
+  await control(page, /^Measure 2:/).click({ delay: 700 });
+  await press(page, 'Done');
+  await press(page, 'Open player');
+  await press(page, 'Count-in', 'switch');
+  const { width } = (await control(page, 'Tempo', 'slider').boundingBox())!;
+  await control(page, 'Tempo', 'slider').click({ position: { x: width - 1, y: 22 } });
+  for (let step = 0; step < 2; step++) await control(page, 'Decrease tempo').click({ delay: 700 });
+  await press(page, 'Practice settings');
+  await press(page, 'Raise the tempo', 'switch');
+  for (let step = 5; step > 1; step--) await press(page, 'Decrease tempo step');
+  await press(page, 'Up a fourth', 'radio');
+  await press(page, /^Go through all 12 keys/);
+  await press(page, 'Close');
+
+  const readouts = await control(page, 'Close player').evaluateHandle((readout) => {
+    const seen = new Set<string>();
+    new MutationObserver(() => seen.add(readout.textContent)).observe(readout, { subtree: true, childList: true, characterData: true });
+    return seen;
+  });
+  await press(page, 'Play');
+  await expect(shown(page, /Pass 12\/12/)).toBeVisible({ timeout: 20_000 });
+  await expect(shown(page, '280 BPM · 12 passes')).toBeVisible();
+  const passes = (await readouts.evaluate((seen) => [...seen])).filter((text) => text.includes('Pass'));
+  const keys = 'C F B♭ E♭ A♭ D♭ G♭ B E A D G'.split(' ');
+  expect(passes).toEqual(keys.map((key, pass) => expect.stringContaining(
+    `${key}${280 + pass} BPM · Pass ${pass + 1}/12${pass < 11 ? `Next key: ${keys[pass + 1]}` : ''}`,
+  )));
+});
+
+test('the Player is dragged open, to its full height and shut', async ({ page }) => {
+  await page.goto((await seedSongs(page, [BLUES]))[0]);
+  const sheet = page.getByRole('region', { name: 'Player' });
+  async function dragBy(points: number): Promise<void> {
+    const { y } = (await sheet.boundingBox())!;
+    await page.mouse.move(150, y + 20);
+    await page.mouse.down();
+    await page.mouse.move(150, y + 20 + points, { steps: 12 });
+    await page.mouse.up();
   }
+  await dragBy(-600);
+  await expect(control(page, 'Drums volume', 'slider')).toBeInViewport();
+  await expect.poll(async () => (await sheet.boundingBox())!.height).toBeGreaterThan(600);
+  await dragBy(560);
+  await expect(control(page, 'Open player')).toBeVisible();
+  await expect(page.getByRole('slider')).toHaveCount(0);
+});
+
+test('after hammering the transport and navigation, one band plays and no highlight is left', async ({ page }) => {
+  await openPlayer(page, BLUES);
+  await press(page, 'Close player');
+  await press(page, 'Back');
+  const random = seededRandom(4);
+  const names = /^(Play|Pause|Stop|Back|Tune,.*|Show the chart of Tune|Open player|Close player)$/;
+  const buttons = page.getByRole('button', { name: names, disabled: false }).filter({ visible: true });
+  for (let step = 0; step < 40; step++) {
+    await buttons.evaluateAll((all: HTMLElement[], chance) => all[Math.floor(chance * all.length)]?.click(), random());
+  }
+  if (!page.url().includes('/song/')) await press(page, /^Tune,/);
+  await control(page, 'Stop').dispatchEvent('click');
   await expect(page.getByTestId('playing-measure')).toHaveCount(0);
   await page.waitForTimeout(300);
   await play(page);

@@ -2,6 +2,7 @@ import { speaker } from '@test/doubles/expo-audio/speaker';
 import { defaultArrangement, renderOffline, secondsAlike, secondsOf } from '@test/support/offline-audio';
 import { loadStores, nudge, press, renderApp, settle } from '@test/support/render-app';
 import { writtenChart } from '@test/support/written-chart';
+import { router } from 'expo-router';
 import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { playableStyle } from '@/features/packs/store';
@@ -100,4 +101,20 @@ test('remembers a song’s settings, keeps mute out of the style, and notes a lo
   await renderApp(`/song/${song.id}`);
   expect(getPractice(song.id)).toMatchObject({ tempo: 150, mutedParts: ['bass'], loopStart: 0, loopEnd: 3 });
   expect(getBandSetup(playableStyle(song.styleId).style.id).parts).toMatchObject({ bass: { volume: 80 }, drums: { volume: 77 } });
+});
+
+test('names the song that is sounding on another chart, where Play swaps to that chart and Stop ends either', async () => {
+  const first = await openPlayer(writtenChart(TWELVE_BARS, { title: 'First' }));
+  const second = await act(() => saveSong(writtenChart('C6', { title: 'Second' })));
+  await press('Play');
+  await act(() => router.replace(`/song/${second.id}`));
+  await settle(300);
+  expect(screen.getByText('Playing: First')).toBeTruthy();
+  expect(screen.queryByTestId('playing-measure')).toBeNull();
+  await press('Play');
+  await act(() => router.replace(`/song/${first.id}`));
+  await settle(300);
+  expect([playhead.get().songId, speaker.playlists.size]).toEqual([second.id, 1]);
+  await press('Stop');
+  expect([playhead.get(), speaker.playlists.size]).toEqual([null, 0]);
 });

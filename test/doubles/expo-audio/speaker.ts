@@ -1,6 +1,9 @@
 /** What the phone's speaker has played, and what the system can do to the players that feed it. */
 
+import type { AudioPlaylistStatus } from 'expo-audio';
+
 interface SystemControl {
+  readonly currentStatus: AudioPlaylistStatus;
   advance(): void;
   interrupt(): void;
   endInterruption(): void;
