@@ -17,7 +17,7 @@ export function MeasureBar({ picked, gestures }: { picked: PickedMeasure; gestur
         <Text variant="button" tone={isLoopAnchor ? 'gold' : 'accent'} numberOfLines={1}>
           {isLoopAnchor ? `Looping bar ${measure + 1}` : `Bar ${measure + 1}`}
         </Text>
-        {isLoopAnchor && <Text variant="detail" tone="muted" numberOfLines={1}>Tap another bar to extend it</Text>}
+        {isLoopAnchor && <Text variant="detail" tone="muted" numberOfLines={1}>Drag, or tap another bar</Text>}
       </YStack>
       {isLoopAnchor ? (
         <>

@@ -43,6 +43,8 @@ export function SongGrid({ song, gestures, fitHeight, footer }: SongGridProps): 
       playing={playingMeasureOf(song.id)}
       onPressMeasure={gestures.tap}
       onLongPressMeasure={gestures.beginLoop}
+      onSweep={gestures.sweep}
+      onSweepEnd={gestures.endSweep}
       onPressSection={isChoosingLoopEnd ? undefined : gestures.toggleSectionLoop}
       onPressChord={isChoosingLoopEnd || instrument === 'off' ? undefined : lookUp}
     />

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { rangeBetween } from '@/features/measure-grid/grid-types';
 import type { MeasureRange } from '@/features/measure-grid/grid-types';
 import { playerActions } from '@/features/player/store';
 import { loopOf, setPractice, usePractice } from '@/features/practice/store';
@@ -17,6 +18,9 @@ export interface MeasureGestures {
   loop: MeasureRange | null;
   tap: (measure: number) => void;
   beginLoop: (measure: number) => void;
+  /** Shows a range under the finger; the band hears of it only at `endSweep`. */
+  sweep: (range: MeasureRange) => void;
+  endSweep: (range: MeasureRange) => void;
   toggleSectionLoop: (measure: number) => void;
   clearLoop: () => void;
   playFrom: (measure: number) => void;
@@ -25,6 +29,7 @@ export interface MeasureGestures {
 
 export function useMeasureGestures({ id, measures }: Song): MeasureGestures {
   const [lastPicked, setPicked] = useState<PickedMeasure | null>(null);
+  const [swept, setSwept] = useState<MeasureRange | null>(null);
   const loop = loopOf(usePractice(id), measures.length);
   // Editing may have taken the measure away, and the Player may have switched the loop off.
   const picked = lastPicked && lastPicked.measure < measures.length && (loop || !lastPicked.isLoopAnchor) ? lastPicked : null;
@@ -36,14 +41,19 @@ export function useMeasureGestures({ id, measures }: Song): MeasureGestures {
 
   return {
     picked,
-    loop,
+    loop: swept ?? loop,
     tap(measure) {
-      if (picked?.isLoopAnchor) setLoop({ start: Math.min(picked.measure, measure), end: Math.max(picked.measure, measure) });
+      if (picked?.isLoopAnchor) setLoop(rangeBetween(picked.measure, measure));
       else setPicked(picked?.measure === measure ? null : { measure, isLoopAnchor: false });
     },
     beginLoop(measure) {
       setLoop({ start: measure, end: measure });
       setPicked({ measure, isLoopAnchor: true });
+    },
+    sweep: setSwept,
+    endSweep(range) {
+      setSwept(null);
+      if (range.start < range.end) setLoop(range);
     },
     toggleSectionLoop(start) {
       const end = sectionEnd(measures, start);

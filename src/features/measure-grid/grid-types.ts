@@ -16,10 +16,17 @@ export interface MeasureRange {
   end: number;
 }
 
+export function rangeBetween(one: number, other: number): MeasureRange {
+  return { start: Math.min(one, other), end: Math.max(one, other) };
+}
+
 export interface GridHandlers {
   onPressMeasure?: (measure: number) => void;
   onPressBeat?: (measure: number, beat: number) => void;
   onLongPressMeasure?: (measure: number) => void;
+  /** Lets a long press go on as a drag, and reports each range that it reaches. */
+  onSweep?: (range: MeasureRange) => void;
+  onSweepEnd?: (range: MeasureRange) => void;
   /** Makes each chord a button of its own; `place` counts the measure's chords from 0. */
   onPressChord?: (measure: number, place: number) => void;
   /** Makes each section mark a button. */

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { GestureResponderEvent } from 'react-native';
@@ -38,7 +39,7 @@ function pressOffset(event: GestureResponderEvent | undefined): number {
 }
 
 /** The button and the coloured ground behind one measure. Its row draws the music on top. */
-export function MeasureCell(props: MeasureCellProps): ReactElement {
+function CellContent(props: MeasureCellProps): ReactElement {
   const { placed, layout, numberKey, playing, handlers, isSelected, isLooped, cursor, error } = props;
   const { index, measure, isSpare } = placed.cell;
   const colors = useColors();
@@ -83,6 +84,8 @@ export function MeasureCell(props: MeasureCellProps): ReactElement {
     </Pressable>
   );
 }
+
+export const MeasureCell = memo(CellContent);
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute' },

@@ -17,7 +17,9 @@ import { createStore } from '@/lib/state/store';
 import type { GridCursor, GridHandlers, MeasureRange, PlayingMeasure } from './grid-types';
 import type { MeasureMarks } from './measure-cell';
 import { MeasureRow, ROW_MARGIN } from './measure-row';
+import { SweepArea } from './sweep-area';
 import { reveal, useFollow } from './use-follow';
+import { useSteadyHandlers, useSteadyPlan } from './use-steady';
 
 const NOTHING_PLAYING = createStore<number | null>(null);
 const READING_SIZES = { minSize: 26, maxSize: 76 };
@@ -51,22 +53,6 @@ function holds(range: MeasureRange | null | undefined, index: number): boolean {
   return Boolean(range && range.start <= index && index <= range.end);
 }
 
-/** Handlers that never change and call the latest props, so that new callbacks redraw no row. */
-function useSteadyHandlers(handlers: GridHandlers): GridHandlers {
-  const latest = useRef(handlers);
-  useEffect(() => {
-    latest.current = handlers;
-  });
-  const [steady] = useState<GridHandlers>(() => ({
-    onPressMeasure: (measure) => latest.current.onPressMeasure?.(measure),
-    onPressBeat: (measure, beat) => latest.current.onPressBeat?.(measure, beat),
-    onLongPressMeasure: (measure) => latest.current.onLongPressMeasure?.(measure),
-    onPressChord: (measure, place) => latest.current.onPressChord?.(measure, place),
-    onPressSection: (measure) => latest.current.onPressSection?.(measure),
-  }));
-  return steady;
-}
-
 /** The chart on its sheet of paper, for reading and for editing. It fills its parent and scrolls. */
 export function MeasureGrid(props: MeasureGridProps): ReactElement {
   const { chart, numberKey, fitHeight, hasSpareMeasure, cursor, selection, loop, errors, measureInView } = props;
@@ -77,21 +63,22 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
   // Until it is measured, the grid takes itself to span the screen, which spares the Chart a second drawing.
   const [width, setWidth] = useState(window.width - 2 * SPACE.sm);
   const [viewHeight, setViewHeight] = useState(window.height);
+  const [isLoaded, setIsLoaded] = useState(false);
   const list = useRef<FlashListRef<Row>>(null);
   const handlers = useSteadyHandlers(props);
   const onScroll = useFollow(list, playing, viewHeight);
 
-  const rows = planRows(chart, hasSpareMeasure);
+  const plannedRows = planRows(chart, hasSpareMeasure);
   const room =
     fitHeight === undefined
       ? { ...EDITING_SIZES, height: null }
       : { ...READING_SIZES, height: fitHeight - PAPER_PADDING.paddingTop - PAPER_PADDING.paddingBottom };
-  const sheet = fitSheet(rows, { ...room, width: width - 2 * ROW_MARGIN }, { font: chordFont, numberKey });
+  const fitted = fitSheet(plannedRows, { ...room, width: width - 2 * ROW_MARGIN }, { font: chordFont, numberKey });
+  const { rows, sheet } = useSteadyPlan({ rows: plannedRows, sheet: fitted });
 
-  const keepInView = () => {
-    if (list.current && typeof measureInView === 'number') reveal(list.current, measureInView, viewHeight);
-  };
-  useEffect(keepInView, [measureInView, viewHeight, chart]);
+  useEffect(() => {
+    if (isLoaded && list.current && typeof measureInView === 'number') reveal(list.current, measureInView, viewHeight);
+  }, [isLoaded, measureInView, viewHeight, chart]);
 
   const marksOf = ({ index }: Cell): MeasureMarks => ({
     isSelected: holds(selection, index),
@@ -101,8 +88,9 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
   });
   const buttons = { hasChordButtons: Boolean(props.onPressChord), hasSectionButtons: Boolean(props.onPressSection) };
 
-  return (
+  const paper = (
     <View
+      collapsable={false}
       testID="measure-grid"
       style={[styles.paper, { backgroundColor: card }]}
       onLayout={({ nativeEvent: { layout } }) => {
@@ -123,11 +111,13 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
         maintainVisibleContentPosition={NO_ANCHORING}
         overrideProps={LARGE_BATCHES}
         keyboardShouldPersistTaps="handled"
-        onLoad={keepInView}
+        onLoad={() => setIsLoaded(true)}
         onScroll={onScroll}
       />
     </View>
   );
+  if (!props.onSweep) return paper;
+  return <SweepArea list={list} sheet={sheet} handlers={handlers}>{paper}</SweepArea>;
 }
 
 const styles = StyleSheet.create({

@@ -12,6 +12,7 @@ import type { GridHandlers, PlayingMeasure } from './grid-types';
 import { MeasureCell } from './measure-cell';
 import type { MeasureMarks } from './measure-cell';
 import { ChordButtons, SectionButtons } from './row-buttons';
+import { hasSameFields, hasSameItems } from './use-steady';
 
 /** The paper beside the outer barlines. */
 export const ROW_MARGIN = SPACE.sm;
@@ -44,10 +45,9 @@ function RowContent(props: MeasureRowProps): ReactElement {
   );
 }
 
-/** Rows are planned afresh after every edit, so they are compared by content: only a changed one is drawn again. */
 export const MeasureRow = memo(
   RowContent,
-  (before, after) => before.playing === after.playing && JSON.stringify(before) === JSON.stringify(after),
+  ({ marks: marksBefore, ...before }, { marks, ...after }) => hasSameFields(before, after) && hasSameItems(marksBefore, marks),
 );
 
 const styles = StyleSheet.create({ row: { marginHorizontal: ROW_MARGIN } });

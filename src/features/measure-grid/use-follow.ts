@@ -14,10 +14,15 @@ const PAUSE_AFTER_SCROLL_MS = 3500;
 /** Scrolling reported this soon after the grid's own is not the user's. */
 const OWN_SCROLL_MS = 900;
 
-type List = FlashListRef<Row>;
+export type List = FlashListRef<Row>;
 
 function rowOf(list: List, measure: number): number {
   return list.props.data?.findIndex(({ cells }) => cells[cells.length - 1].index >= measure) ?? -1;
+}
+
+/** From the top of the view. */
+export function rowTop(list: List, index: number): number {
+  return (list.getLayout(index)?.y ?? 0) + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
 }
 
 /** Scrolls no further than it takes to show the measure's row whole. */
@@ -25,7 +30,7 @@ export function reveal(list: List, measure: number, viewHeight: number): void {
   const index = rowOf(list, measure);
   const layout = list.getLayout(index);
   if (!layout) return;
-  const top = layout.y + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
+  const top = rowTop(list, index);
   const scroll = (viewPosition: number, viewOffset: number) =>
     void list.scrollToIndex({ index, viewPosition, viewOffset, animated: false });
   if (top < 0) scroll(0, -SPACE.md);

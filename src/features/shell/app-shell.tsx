@@ -16,6 +16,11 @@ import { startUp } from './start-up';
 
 void preventAutoHideAsync();
 
+/** The router runs a screen's modules at its first visit. The Chart's are run earlier, while the Library is being read. */
+const CHART_PRELOAD_DELAY_MS = 200;
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- `import()` would split the web bundle.
+const preloadChart = (): void => require('@/features/chart/chart-screen');
+
 export function AppShell(): ReactElement | null {
   const [problems, setProblems] = useState<string[] | null>(null);
   const load = (): void => void startUp().then(setProblems).then(hideAsync);
@@ -25,6 +30,11 @@ export function AppShell(): ReactElement | null {
     const subscription = AppState.addEventListener('change', flushRecords);
     return () => subscription.remove();
   }, []);
+  useEffect(() => {
+    if (problems === null) return;
+    const timer = setTimeout(preloadChart, CHART_PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [problems]);
 
   if (problems === null) return null;
   return (
