@@ -64,6 +64,55 @@ test('a 32-bar standard shows whole above the mini player, and a long press star
   await expect(control(page, 'Clear loop 5–8')).toBeVisible();
 });
 
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('a long press that goes on as a drag loops the bars under it, and a plain drag scrolls', async ({ page }) => {
+    await open(page, writtenChart(Array(200).fill('C7').join(' | ')));
+    const session = await page.context().newCDPSession(page);
+    const drag = async (fromMeasure: number, toMeasure: number, holdMs: number) => {
+      const [from, to] = [(await measure(page, fromMeasure).boundingBox())!, (await measure(page, toMeasure).boundingBox())!];
+      const at = (share: number) => [{ x: from.x + (to.x - from.x) * share + 30, y: from.y + (to.y - from.y) * share + 20 }];
+      await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: at(0) });
+      await page.waitForTimeout(holdMs);
+      for (const share of [0.25, 0.5, 0.75, 1]) {
+        await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: at(share) });
+      }
+      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    };
+    await drag(15, 6, 700);
+    await expect(control(page, 'Clear loop 6–15')).toBeVisible();
+    await expect(measure(page, 1)).toBeInViewport({ ratio: 1 });
+    await drag(25, 1, 0);
+    await expect(measure(page, 1)).not.toBeInViewport();
+    await expect(control(page, 'Clear loop 6–15')).toBeVisible();
+  });
+});
+
+test('on a small phone, diagrams give way to the open Player and return when asked for', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await open(page, writtenChart(Array(32).fill('C7').join(' | ')));
+  await press(page, 'Diagrams: Off');
+  await press(page, 'Guitar', 'radio');
+  await press(page, 'Open player');
+  await expect(measure(page, 12)).toBeInViewport({ ratio: 1 });
+  await press(page, 'Scales', 'switch');
+  await expect(page.getByLabel('Fingerings and scales')).toBeVisible();
+});
+
+test('a live switch to dark reaches every piece of text', async ({ page }) => {
+  await page.goto('/lookup');
+  const colors = () => page.locator('[dir="auto"], svg text').evaluateAll((texts) =>
+    texts.map((text) => getComputedStyle(text)[text.tagName === 'text' ? 'fill' : 'color']));
+  await expect(control(page, 'Back')).toBeVisible();
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await expect(page.getByRole('heading', { name: 'Chord lookup' })).toHaveCSS('color', 'rgb(245, 245, 247)');
+  const switched = new Set(await colors());
+  await page.reload();
+  await expect(control(page, 'Back')).toBeVisible();
+  expect(new Set(await colors())).toEqual(switched);
+});
+
 test('a 999-bar chart draws only what is near, and follows the band', async ({ page }) => {
   await open(page, writtenChart(Array(999).fill('C7').join(' | '), { tempo: 300, timeSig: '2/4' }));
   await measure(page, 32).click();
@@ -73,22 +122,34 @@ test('a 999-bar chart draws only what is near, and follows the band', async ({ p
   expect(await page.getByTestId('measure-row').count()).toBeLessThan(30);
 });
 
-test('no symbol overlaps or is cut on a screen 360 wide', async ({ page }) => {
-  await page.setViewportSize({ width: 360, height: 1600 });
-  const [chart] = sharedCharts('all-symbols.html');
-  await open(page, chart);
-  await expect(measure(page, chart.measures.length)).toBeVisible();
-  expect((await page.getByTestId('measure-row').first().boundingBox())?.width).toBe(NARROW_PHONE.width);
-  expect(await page.evaluate(findInkFaults)).toEqual([]);
-});
+const drawnRows = (page: Page) => page.locator('[data-testid="measure-row"] > svg, .row > svg').evaluateAll((rows) =>
+  rows.map(({ innerHTML }) => innerHTML.replace(/ (fill|stroke)="[^"]*"/g, '')).sort());
 
-// The screen's own layout, drawn by the printed page: opening 400 screens would take minutes.
-for (const font of ['handwritten', 'clean'] as const) {
+for (const [font, fontName] of [['handwritten', 'Handwritten'], ['clean', 'Clean']] as const) {
+  const pageOf = (chart: Chart, fontFiles = {}) => writePrintedPage(chart, { font, feel: '', part: '', fontFiles }, NARROW_PHONE);
+
+  test(`a screen 360 wide draws every symbol clear of the others, and just as the printed page does: ${font}`, async ({ page }) => {
+    await page.setViewportSize({ width: 360, height: NARROW_PHONE.height });
+    const [chart] = sharedCharts('all-symbols.html');
+    await seedSongs(page, [chart]);
+    await page.goto('/');
+    await press(page, 'Settings');
+    await press(page, new RegExp(`^${fontName}`), 'radio');
+    await press(page, 'Back');
+    await press(page, chart.title);
+    await expect(measure(page, chart.measures.length)).toBeVisible();
+    expect(await page.evaluate(findInkFaults)).toEqual([]);
+    const onScreen = await drawnRows(page);
+    const paper = await page.context().newPage();
+    await paper.setContent(pageOf(chart));
+    expect(await drawnRows(paper)).toEqual(onScreen);
+  });
+
+  // The test above lets the page stand in for the screen: opening 400 screens would take minutes.
   test(`nothing overlaps or is cut in 200 real charts at that width: ${font}`, async ({ page }) => {
     const everyNth = (file: string, step: number) => sharedCharts(file).filter((_, index) => index % step === 0);
     const charts = [...everyNth('latin50.txt', 2), ...everyNth('jazz1460.txt', 8)].slice(0, 200);
     expect(charts).toHaveLength(200);
-    const pageOf = (chart: Chart, fontFiles = {}) => writePrintedPage(chart, { font, feel: '', part: '', fontFiles }, NARROW_PHONE);
     const files = Object.entries(FONT_FILES).map(([face, file]) => [face, readFileSync(`node_modules/${file}`, 'base64')]);
     await page.setViewportSize({ width: NARROW_PHONE.width, height: 640 });
     await page.setContent(pageOf(charts[0], Object.fromEntries(files)));

@@ -20,11 +20,13 @@ import { getSongSummary, useSong } from '@/features/songs/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import type { Song } from '@/lib/music/song';
 
+import { useHasRoomForAids } from './aid-room';
 import { ChartToolbar } from './chart-toolbar';
 import { COPY_BUTTON_HEIGHT, CopyExerciseButton } from './copy-exercise-button';
 import { MeasureBar } from './measure-bar';
 import { SongAids } from './song-aids';
 import { SongGrid } from './song-grid';
+import { StartButton } from './start-button';
 import { useMeasureGestures } from './use-measure-gestures';
 
 export function ChartScreen({ songId }: { songId: string }): ReactElement {
@@ -58,6 +60,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
   const { isPhoneLandscape } = useWindowShape();
   const restingHeight = useRestingHeight();
   const clearance = usePlayerClearance();
+  const hasRoomForAids = useHasRoomForAids();
   const gestures = useMeasureGestures(song);
   const { picked } = gestures;
   useFocusEffect(useCallback(() => playerActions.prepare(id), [id]));
@@ -71,6 +74,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
           <IconButton icon="create-outline" label="Edit" onPress={() => router.push({ pathname: '/edit', params: { id } })} />
         )}
         <IconButton icon="share-outline" label="Share" onPress={() => setIsSharing(true)} />
+        <StartButton songId={id} />
       </Header>
       {!isPhoneLandscape && <View style={styles.tools}>{tools}</View>}
       <View style={[styles.stage, { marginBottom: clearance.bottom, marginRight: clearance.right }]}>
@@ -82,7 +86,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
             footer={isExercise ? <CopyExerciseButton exercise={song} /> : undefined}
           />
         </View>
-        <SongAids song={song} pickedMeasure={picked?.measure} />
+        {hasRoomForAids && <SongAids song={song} pickedMeasure={picked?.measure} />}
       </View>
       <PlayerSheet songId={id} recordControl={<RecordControl songId={id} />} StopSeat={TakeDisc} />
       <ExportSheet songId={id} isOpen={isSharing} onClose={() => setIsSharing(false)} />

@@ -6,6 +6,7 @@ import { Chip, ChipRow } from '@/components/ui/chip';
 import { Segments } from '@/components/ui/segments';
 import { Sheet } from '@/components/ui/sheet';
 import { SPACE } from '@/constants/metrics';
+import { sheetStop } from '@/features/player/sheet-layout';
 import { useSoundingTransposition } from '@/features/player/store';
 import { setPreferences, usePreference } from '@/features/preferences/store';
 import { keyLabel, transposeKey } from '@/lib/music/key';
@@ -14,6 +15,7 @@ import { keyOf } from '@/lib/music/song';
 import type { Song } from '@/lib/music/song';
 import { HORN_SEMITONES } from '@/lib/music/transpose';
 
+import { useHasRoomForAids } from './aid-room';
 import { TransposeSheet } from './transpose-sheet';
 import type { MeasureGestures } from './use-measure-gestures';
 
@@ -37,6 +39,11 @@ export function ChartToolbar({ song, gestures }: { song: Song; gestures: Measure
   const diagrams = DIAGRAM_MODES.find(({ value }) => value === diagramMode)?.label;
   const { loop } = gestures;
   const loopText = loop && (loop.start === loop.end ? `${loop.start + 1}` : `${loop.start + 1}–${loop.end + 1}`);
+  const hasRoomForAids = useHasRoomForAids();
+  const setAids = (change: Parameters<typeof setPreferences>[0]) => {
+    setPreferences(change);
+    if (!hasRoomForAids) sheetStop.set('docked');
+  };
 
   return (
     <>
@@ -64,7 +71,7 @@ export function ChartToolbar({ song, gestures }: { song: Song; gestures: Measure
           isOn={diagramMode !== 'off'}
           onPress={() => setSheet('diagrams')}
         />
-        <Chip label="Scales" role="switch" isOn={showScales} onPress={() => setPreferences({ showScales: !showScales })} />
+        <Chip label="Scales" role="switch" isOn={showScales} onPress={() => setAids({ showScales: !showScales })} />
         <Chip
           label="Recordings"
           icon="mic-outline"
@@ -78,7 +85,7 @@ export function ChartToolbar({ song, gestures }: { song: Song; gestures: Measure
           options={DIAGRAM_MODES}
           value={diagramMode}
           onChange={(mode) => {
-            setPreferences({ diagramMode: mode });
+            setAids({ diagramMode: mode });
             close();
           }}
         />

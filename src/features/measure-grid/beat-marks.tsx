@@ -10,6 +10,8 @@ import type { GridCursor } from './grid-types';
 const TICK_SIZE = 3;
 const CURSOR_MARGIN = 2;
 const MIN_CURSOR_WIDTH = 14;
+/** The height of the cursor for alternate chords, as a multiple of the chords' size. */
+export const ALTERNATE_LANE = 0.72;
 
 /** From the measure's left edge: the chord on that beat, or the beat's share of the measure. */
 function beatSpan({ x, room, chords }: PlacedMeasure, beat: number): { left: number; width: number } {
@@ -32,7 +34,7 @@ export function BeatMarks({ placed, cursor }: { placed: PlacedMeasure; cursor: G
   const { x, room } = placed;
   const span = beatSpan(cursor.isAlternate ? { ...placed, chords: [] } : placed, cursor.beat);
   const box = { left: span.left - CURSOR_MARGIN, width: Math.max(MIN_CURSOR_WIDTH, span.width + 2 * CURSOR_MARGIN) };
-  const lane = cursor.isAlternate ? { top: -0.66 * room.size, height: 0.66 * room.size } : styles.onStaff;
+  const lane = cursor.isAlternate ? { top: -ALTERNATE_LANE * room.size, height: ALTERNATE_LANE * room.size } : styles.onStaff;
   return (
     <>
       <View testID="cursor" style={[styles.cursor, box, lane, { borderColor: accent, backgroundColor: wash }]} />

@@ -103,7 +103,11 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
         ref={list}
         data={rows}
         renderItem={({ item: row }) => (
-          <MeasureRow {...{ row, sheet, playing, handlers }} {...buttons} marks={row.cells.map(marksOf)} />
+          <MeasureRow
+            {...{ row, sheet, playing, handlers, ...buttons }}
+            marks={row.cells.map(marksOf)}
+            hasAlternateCursor={row.cells.some(({ index }) => cursor?.isAlternate && cursor.measure === index)}
+          />
         )}
         ListHeaderComponent={props.header}
         ListFooterComponent={props.footer}

@@ -7,6 +7,7 @@ import { layOutRow } from '@/lib/formats/lead-sheet/row-layout';
 import type { Row } from '@/lib/formats/lead-sheet/rows';
 import type { SheetStyle } from '@/lib/formats/lead-sheet/staff';
 
+import { ALTERNATE_LANE } from './beat-marks';
 import { DrawingView } from './drawing-view';
 import type { GridHandlers, PlayingMeasure } from './grid-types';
 import { MeasureCell } from './measure-cell';
@@ -22,6 +23,8 @@ interface MeasureRowProps {
   sheet: SheetStyle;
   /** One for each measure of the row. */
   marks: MeasureMarks[];
+  /** Makes room over the staff, so that the cursor stays out of the row above. */
+  hasAlternateCursor: boolean;
   hasChordButtons: boolean;
   hasSectionButtons: boolean;
   playing: PlayingMeasure;
@@ -29,8 +32,8 @@ interface MeasureRowProps {
 }
 
 function RowContent(props: MeasureRowProps): ReactElement {
-  const { row, sheet, marks, hasChordButtons, hasSectionButtons, playing, handlers } = props;
-  const layout = layOutRow(row, sheet);
+  const { row, sheet, marks, hasAlternateCursor, hasChordButtons, hasSectionButtons, playing, handlers } = props;
+  const layout = layOutRow(row, sheet, hasAlternateCursor ? ALTERNATE_LANE : undefined);
   // The music is drawn first. Its buttons, which cost more and show nothing, follow without holding up that frame.
   const isTouchable = useDeferredValue(true, false);
   return (

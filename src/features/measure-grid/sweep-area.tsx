@@ -1,13 +1,16 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { ReactElement, RefObject } from 'react';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
 
 import { layOutRow } from '@/lib/formats/lead-sheet/row-layout';
 import type { SheetStyle } from '@/lib/formats/lead-sheet/staff';
+import { createStore } from '@/lib/state/store';
+import type { Store } from '@/lib/state/store';
 
 import { LONG_PRESS_MS, rangeBetween } from './grid-types';
 import type { GridHandlers } from './grid-types';
+import { holdScrollingWhile } from './hold-scrolling';
 import { ROW_MARGIN } from './measure-row';
 import { rowTop } from './use-follow';
 import type { List } from './use-follow';
@@ -34,32 +37,41 @@ interface SweepTarget {
   handlers: GridHandlers;
 }
 
-function sweepGesture({ list, sheet, handlers }: SweepTarget): PanGesture {
-  let sweep: { anchor: number; head: number } | null = null;
+/** Where the finger came to rest, and the measure that it has reached. */
+interface Sweep {
+  anchor: number;
+  head: number;
+}
+
+function sweepGesture(sweep: Store<Sweep | null>, { list, sheet, handlers }: SweepTarget): PanGesture {
   const measureUnder = (point: Point) => (list.current ? measureAt(list.current, sheet, point) : undefined);
   return Gesture.Pan()
-    .withTestId('sweep')
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
     .onStart((point) => {
       const anchor = measureUnder(point);
-      sweep = anchor === undefined ? null : { anchor, head: anchor };
+      if (anchor === undefined) return;
+      sweep.set({ anchor, head: anchor });
       // On a phone this gesture cancels the touch of the measure's own button, whose timer may not have fired yet.
-      if (sweep) handlers.onLongPressMeasure?.(sweep.anchor);
+      handlers.onLongPressMeasure?.(anchor);
     })
     .onUpdate((point) => {
-      const head = measureUnder(point);
-      if (!sweep || head === undefined || head === sweep.head) return;
-      sweep.head = head;
-      handlers.onSweep?.(rangeBetween(sweep.anchor, head));
+      const [now, head] = [sweep.get(), measureUnder(point)];
+      if (!now || head === undefined || head === now.head) return;
+      sweep.set({ ...now, head });
+      handlers.onSweep?.(rangeBetween(now.anchor, head));
     })
     .onEnd(() => {
-      if (sweep) handlers.onSweepEnd?.(rangeBetween(sweep.anchor, sweep.head));
+      const last = sweep.get();
+      sweep.set(null);
+      if (last) handlers.onSweepEnd?.(rangeBetween(last.anchor, last.head));
     });
 }
 
 /** Takes a long press that goes on as a drag across measures. A drag that starts at once is left to the scroll view. */
 export function SweepArea({ list, sheet, handlers, children }: SweepTarget & { children: ReactElement }): ReactElement {
-  const gesture = useMemo(() => sweepGesture({ list, sheet, handlers }), [list, sheet, handlers]);
+  const [sweep] = useState(() => createStore<Sweep | null>(null));
+  const gesture = useMemo(() => sweepGesture(sweep, { list, sheet, handlers }), [sweep, list, sheet, handlers]);
+  useEffect(() => holdScrollingWhile(() => sweep.get() !== null), [sweep]);
   return <GestureDetector gesture={gesture} touchAction="pan-y">{children}</GestureDetector>;
 }

@@ -10,6 +10,7 @@ const STROKE_GAP = 0.06;
 const DOT_SPREAD = 0.17;
 const REPEAT: Stroke[] = ['thick', 'thin', 'dots'];
 const METER_SIZE = 0.92;
+const METER_GAP = 0.11;
 const METER_DIGIT_ZERO = 0xe080;
 
 export interface Barline {
@@ -61,5 +62,5 @@ export function drawMeter({ meter, showsMeter }: Cell, size: number): Drawing & 
   });
   const widest = Math.max(...numbers.map(({ end }) => end));
   const runs = numbers.flatMap(({ runs: [run], end }) => ({ ...run, x: (widest - end) / 2 }));
-  return { runs, boxes: [], width: widest + STROKE_GAP * size };
+  return { runs, boxes: [], width: widest + METER_GAP * size };
 }

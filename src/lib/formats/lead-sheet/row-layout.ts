@@ -19,12 +19,15 @@ export interface RowLayout extends Drawing {
 const ROW_GAP = 0.14;
 const PLAIN_ROW_GAP = 0.3;
 
-/** One row of the chart, for the screen and the page alike. It depends on no other row. */
-export function layOutRow(row: Row, style: SheetStyle): RowLayout {
+/**
+ * One row of the chart, for the screen and the page alike. It depends on no other row.
+ * `headroom` keeps at least so many sizes free above the staff.
+ */
+export function layOutRow(row: Row, style: SheetStyle, headroom = PLAIN_ROW_GAP): RowLayout {
   const staff = layOutStaff(row, style);
   const above = layOutSignsAbove(staff.measures, style);
   const below = layOutWordsBelow(staff.measures, style);
-  const staffTop = Math.round(Math.max(above.height + ROW_GAP * style.size, PLAIN_ROW_GAP * style.size)) + style.extraGap;
+  const staffTop = Math.round(Math.max(above.height + ROW_GAP * style.size, headroom * style.size)) + style.extraGap;
   const drawings = [moveDrawing(joinDrawings([staff, above]), 0, staffTop), moveDrawing(below, 0, staffTop + staff.height)];
   return {
     ...joinDrawings(drawings),

@@ -36,7 +36,7 @@ export interface Staff extends Drawing {
 /** Lengths are multiples of the size. */
 export const STAFF_HEIGHT = 1.45;
 const BASS_CLEARANCE = 0.12;
-const LEFT_PADDING = 0.1;
+const LEFT_PADDING = 0.13;
 const RIGHT_PADDING = 0.05;
 /** Barlines stay in columns unless a measure's chords would shrink below this share of their size. */
 const SHRINK_BEFORE_WIDENING = 0.85;
