@@ -9,6 +9,7 @@ import { readChartLinks } from '@/lib/formats/chart-link/read';
 import { EXERCISES } from '@/lib/music/exercises/exercises';
 import { measuresOf } from '@/lib/music/exercises/shorthand';
 import { disk } from '@test/doubles/expo-file-system';
+import { printAsync } from '@test/doubles/expo-print';
 import { system } from '@test/doubles/system';
 import { loadStores, press, renderApp, settle } from '@test/support/render-app';
 
@@ -56,6 +57,20 @@ test('each format reaches the share sheet under a safe name, and only the last f
   expect([disk.namesIn('outbox'), disk.openHandles]).toEqual([['b & x.mid'], 0]);
 });
 
+test('PDF and Print get the chart as shown, with its fonts inside, and closing the print dialog is no error', async () => {
+  await openSheet();
+  const { name, bytes } = await exportAs('PDF');
+  const page = String(bytes);
+  expect([name, disk.namesIn('Print')]).toEqual(['b & x.pdf', []]);
+  expect(page).toContain('<h1>&lt;b&gt;&amp;&quot;../x</h1>');
+  expect(page).toContain('B♭ part · Key of G');
+  expect(page.match(/@font-face [^}]*base64,T1RUT/g)).toHaveLength(2);
+
+  printAsync.mockRejectedValueOnce(Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' }));
+  await exportAs('Print');
+  expect(printAsync).toHaveBeenCalledWith(expect.objectContaining({ html: page, textZoom: 100 }));
+});
+
 test('a locked style is exported as the included style that stands in for it', async () => {
   await openSheet({ styleId: 'texas-shuffle' });
   const locked = await exportAs('MIDI');
@@ -64,14 +79,16 @@ test('a locked style is exported as the included style that stands in for it', a
   expect((await exportAs('MIDI')).bytes).toEqual(locked.bytes);
 });
 
-test.each(['Cancel', 'Close'])('%s stops a long export and leaves no file', async (button) => {
+test.each([['Cancel', 'WAV'], ['Close', 'AAC'], ['Cancel', 'MIDI']])('%s stops a long %s export and leaves no file', async (button, label) => {
   await openSheet({ repeats: 99 });
-  // The clock is faked, so each write is made to take long enough for the export to let the screen draw.
-  disk.failsWrite = () => void jest.setSystemTime(Date.now() + 100) ?? false;
-  fireEvent.press(screen.getByRole('button', { name: 'WAV' }));
+  // The clock is faked, so each step is made to look long enough for the export to let the screen draw.
+  let nowMs = Date.now();
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => (nowMs += 2));
+  fireEvent.press(screen.getByRole('button', { name: label }));
   await settle(2);
-  expect(screen.getByText(/^Making the WAV file: [1-9]%$/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'MIDI' })).toBeDisabled();
+  clock.mockRestore();
+  expect(screen.getByText(new RegExp(`^Making the ${label} file: \\d\\d?%$`))).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'PDF' })).toBeDisabled();
 
   await press(button);
   expect(screen.queryByRole('progressbar', { name: /Making/ })).toBeNull();

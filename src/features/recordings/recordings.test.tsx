@@ -21,7 +21,7 @@ import { addTake, madeUpTune } from '@test/support/songbook';
 
 import { record, recorderState } from './recorder';
 import { recordingRecords, takeFileName } from './store';
-import { startTake } from './take';
+import * as takes from './take';
 
 const appStateListeners = new Set<(state) => void>();
 let songId: string;
@@ -228,13 +228,27 @@ test('a take holds 60 minutes and no more', async () => {
   let writtenBytes = 0;
   const writer = { write: async (bytes) => void (writtenBytes += bytes.length), close: async () => undefined };
   jest.spyOn(files, 'create').mockResolvedValueOnce(writer);
-  const take = await startTake(microphone as never);
+  const take = await takes.startTake(microphone as never);
   const second = new Int16Array(2 * 44_100);
   for (let count = 1; count < 3600; count++) await take.addBand(second);
   await take.addBand(second.subarray(2));
   expect(take.isFull()).toBe(false);
   await take.addBand(second);
   expect([take.isFull(), take.seconds(), writtenBytes]).toEqual([true, 3600, 3600 * second.byteLength]);
+});
+
+test('a take that reaches the limit stops the band and is saved', async () => {
+  const { startTake } = takes;
+  jest.spyOn(takes, 'startTake').mockImplementationOnce(async (microphone) => {
+    const take = await startTake(microphone);
+    return { ...take, isFull: () => take.seconds() >= 1 };
+  });
+  await openChart();
+  await press('Record');
+  await settle(1200);
+  expect(screen.getByText('Take 1 saved at the limit of 60 minutes')).toBeOnTheScreen();
+  expect(transport.get()).toBeNull();
+  expectNothingLeftOver();
 });
 
 test('start-up removes what a killed app left, but no take whose record may exist', async () => {

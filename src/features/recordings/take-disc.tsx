@@ -6,7 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } fr
 
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { RADIUS, TOUCH_SIZE } from '@/constants/metrics';
+import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/metrics';
 import { playerActions, usePlayerStatus } from '@/features/player/store';
 import { useColors } from '@/hooks/use-colors';
 import { useStore } from '@/lib/state/store';
@@ -63,7 +63,7 @@ function SavingDisc({ percent }: { percent: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  seat: { width: TOUCH_SIZE, height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  seat: { width: TOUCH_SIZE, height: TOUCH_SIZE, marginHorizontal: SPACE.xs, alignItems: 'center', justifyContent: 'center' },
   disc: { width: DISC_SIZE, height: DISC_SIZE, borderRadius: RADIUS.pill, alignItems: 'center', justifyContent: 'center' },
   behind: { position: 'absolute' },
   stopSign: { width: 10, height: 10, borderRadius: 2, marginBottom: 1 },

@@ -39,8 +39,12 @@ test.each(['wav', 'aac'] as const)('%s comes in small pieces with rising progres
   expect(sizes.reduce((sum, size) => sum + size) / estimateAudioBytes(arrangementOf().plan, format)).toBeLessThan(1.02);
 });
 
-test('more than an hour is refused before anything is rendered', () => {
-  const chart = { ...twoBars, measures: Array(10).fill(twoBars.measures[0]) };
-  expect(() => encodeAudio(bank, arrangementOf({ chart, tempo: 40, repeats: 61 }), 'aac')).toThrow('60 minutes at most');
-  expect(() => encodeAudio(bank, arrangementOf({ chart, tempo: 40, repeats: 59 }), 'aac')).not.toThrow();
+test('an hour is taken, and two bars more is refused before anything is rendered', () => {
+  // A loop has no ending, and at this tempo a bar's length is no exact number.
+  const loopOf = (bars, repeats) => {
+    const chart = { ...twoBars, measures: Array(bars).fill(twoBars.measures[0]) };
+    return arrangementOf({ chart, tempo: 70, loop: { start: 0, end: bars - 1 }, repeats });
+  };
+  expect(() => encodeAudio(bank, loopOf(21, 50), 'aac')).not.toThrow();
+  expect(() => encodeAudio(bank, loopOf(263, 4), 'aac')).toThrow('60 minutes at most');
 });

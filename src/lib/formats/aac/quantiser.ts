@@ -1,8 +1,7 @@
 import { BLOCK_SIZE } from './mdct';
 import { BAND_OFFSETS } from './tables';
 
-/** The bands up to 20 kHz. */
-export const BAND_COUNT = 48;
+export const BAND_COUNT = BAND_OFFSETS.length - 1;
 /** The standard's offset for rounding a companded line. */
 export const ROUNDING = 0.4054;
 
@@ -10,6 +9,8 @@ const LARGEST_VALUE = 8191;
 /** Finer steps than this would only code the rounding noise of 16-bit samples. */
 const FINEST_GAIN = 112;
 const COARSEST_GAIN = 255;
+/** The mean energy of noise-like lines, over that of a line of their mean companded size. */
+const GAUSSIAN_ENERGY = 1.8;
 
 /** One channel of a block. */
 export interface Spectrum {
@@ -84,4 +85,26 @@ export function chooseGain(spectra: Spectrum[], budgetBits: number, previousGain
     while (gain < COARSEST_GAIN && !fits(gain));
   }
   return gain;
+}
+
+/** A block's energy, and the energy of its rounding noise at a scale of 1, both judged from the band means. */
+export function estimateEnergies(spectra: Spectrum[]): { signal: number; noise: number } {
+  let signal = 0;
+  let noise = 0;
+  for (const { bandMeans } of spectra) {
+    for (let band = 0; band < BAND_COUNT; band++) {
+      const width = BAND_OFFSETS[band + 1] - BAND_OFFSETS[band];
+      const rootOfLine = bandMeans[band] ** (2 / 3);
+      const line = rootOfLine * rootOfLine;
+      signal += width * GAUSSIAN_ENERGY * line * line;
+      // Rounding leaves a twelfth of a step squared, and companding makes a step 4/3 of the line's fourth root.
+      noise += width * (4 / 27) * rootOfLine;
+    }
+  }
+  return { signal, noise };
+}
+
+/** The coarsest gain whose scale is at least this. */
+export function gainAt(scale: number): number {
+  return Math.floor(100 - (16 / 3) * Math.log2(scale));
 }
