@@ -12,28 +12,34 @@ import { bank, withPart } from '@test/support/play-notes';
 
 import { type LineUp, referenceArrangement } from '../scripts/reference-chart';
 
-/** Not the tune on which the sounds were levelled. */
-const MEASURES = measuresOf('Bb7 | Eb7 | Bb7 | Fm7 Bb7 | Eb7 | Edim7 | Bb7 | G7 | Cm7 | F7 | Bb7 G7 | Cm7 F7', '4/4');
-const SWAP_STYLE_IDS = process.env.ALL_STYLES ? STYLES.map(({ id }) => id) : ['medium-swing', 'samba'];
+const BLUES = 'Bb7 | Eb7 | Bb7 | Fm7 Bb7 | Eb7 | Edim7 | Bb7 | G7 | Cm7 | F7 | Bb7 G7 | Cm7 F7';
+const TRIADS = 'Bb | F/A | Gm | Eb | Bb | F | Eb | %';
+const VAMP = 'Cm7 | % | % | %';
+const SWAP_TEMPOS = [[40, VAMP], [130, TRIADS], [300, BLUES]] as const;
+const SWAPS = process.env.ALL_STYLES
+  ? STYLES.flatMap(({ id }) => SWAP_TEMPOS.map((swap) => [id, ...swap] as const))
+  : ([['ballad-swing', 40, VAMP], ['pop', 130, TRIADS], ['medium-swing', 300, BLUES]] as const);
 const CEILING = 31_000;
 const buffer = new Int16Array(2 * 44_100 * 70);
 
-function blues(styleId: string, lineUp: LineUp = {}): Arrangement {
+function blues(styleId: string, lineUp: LineUp = {}, tune = BLUES, plan = {}): Arrangement {
   const arrangement = referenceArrangement(styleId, lineUp);
-  return { ...arrangement, plan: plainPlan({ ...arrangement.plan.chart, keyRoot: 'Bb', measures: MEASURES }) };
+  return { ...arrangement, plan: plainPlan({ ...arrangement.plan.chart, keyRoot: 'Bb', measures: measuresOf(tune, '4/4') }, plan) };
 }
 
 function render(arrangement: Arrangement, seconds = 70): Int16Array {
   return buffer.subarray(0, 2 * createRenderer(bank, arrangement).render(buffer.subarray(0, 2 * 44_100 * seconds)));
 }
 
-function soloLoudness(styleId: string, part: Part, soundId: string): number {
-  const arrangement = blues(styleId, { [part]: soundId });
-  const setup = PARTS.reduce(
-    (muted, other) => (other === part ? muted : withPart(muted, other, { volume: 0 })),
-    arrangement.setup,
-  );
-  return loudnessLufs(render({ ...arrangement, setup }));
+/** How far the loudest of a part's sounds is from the softest, heard alone. */
+function spreadLu(arrangement: Arrangement, part: Part, soundIds: string[], controls = {}): number {
+  // The layer fits itself round the chords, so they must still be there.
+  const silence = (other: Part) => (other === 'chords' ? { volume: 0 } : { soundId: null });
+  const alone = PARTS.reduce((setup, other) => (other === part ? setup : withPart(setup, other, silence(other))), arrangement.setup);
+  const loudness = soundIds.map((soundId) => (
+    loudnessLufs(render({ ...arrangement, setup: withPart(alone, part, { ...controls, soundId }) }))
+  ));
+  return Math.max(...loudness) - Math.min(...loudness);
 }
 
 test('the loudness measure agrees with ffmpeg', () => {
@@ -43,13 +49,21 @@ test('the loudness measure agrees with ffmpeg', () => {
   expect(Math.abs(loudnessLufs(pcm) - Number(/Integrated loudness:\s+I:\s+(\S+)/.exec(stderr)[1]))).toBeLessThan(0.2);
 });
 
-describe.each(SWAP_STYLE_IDS)('in %s', (styleId) => {
+describe.each(SWAPS)('in %s at %i BPM', (styleId, tempo, tune) => {
   test.each(PARTS)('any two sounds for %s are within 1.5 LU', (part) => {
-    const loudness = SOUNDS.filter(({ parts }) => parts.includes(part)).map(({ id }) =>
-      soloLoudness(styleId, part, id),
-    );
-    expect(Math.max(...loudness) - Math.min(...loudness)).toBeLessThanOrEqual(1.5);
+    const soundIds = SOUNDS.filter(({ parts }) => parts.includes(part)).map(({ id }) => id);
+    expect(spreadLu(blues(styleId, {}, tune, { tempo }), part, soundIds)).toBeLessThanOrEqual(1.5);
   });
+});
+
+test.each([
+  ['sparse and high', { density: 'sparse', register: 'high' }, {}],
+  ['busy and low', { density: 'busy', register: 'low' }, {}],
+  ['over five choruses', {}, { repeats: 5, tempo: 240 }],
+  ['in a loop', {}, { repeats: 3, loop: { start: 6, end: 7 } }],
+])('unlike chord sounds stay within 1.5 LU %s', (_, controls, plan) => {
+  const soundIds = ['tine-piano', 'drawbar-organ', 'marimba', 'steel-guitar'];
+  expect(spreadLu(blues('medium-swing', {}, BLUES, plan), 'chords', soundIds, controls)).toBeLessThanOrEqual(1.5);
 });
 
 describe.each(STYLES.map((style, index) => ({ ...style, index })))('$id', ({ id, index }) => {

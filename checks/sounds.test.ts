@@ -8,6 +8,7 @@ import {
   levelsDb,
   onsetSeconds,
   peakOf,
+  periodCentsFromKey,
   phoneShareDb,
 } from '@test/support/audio-measures';
 import { bank, playDry } from '@test/support/play-notes';
@@ -32,11 +33,9 @@ describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ 
   });
   afterAll(() => void (notes = []));
 
-  test('is in tune', () => {
+  test.each([['first partials', centsFromKey], ['period', periodCentsFromKey]])('is in tune by its %s', (_, centsOf) => {
     const [from, to] = technique === 'sustain' ? [0.1, 2.5] : [0.03, 0.75];
-    expect(
-      faults(({ key, signal }) => Math.abs(centsFromKey(between(signal, from, to), key)), isEnsemble ? 6 : 3),
-    ).toEqual([]);
+    expect(faults(({ key, signal }) => Math.abs(centsOf(between(signal, from, to), key)), isEnsemble ? 6 : 3)).toEqual([]);
   });
 
   if (technique !== 'sustain') {

@@ -10,32 +10,12 @@ const INSTALLED = 'node_modules/.package-lock.json';
 const BANK = 'assets/bank';
 const STAMP = `${BANK}/stamp.json`;
 const TO_STDERR = { stdio: ['ignore', 2, 2] };
-
-/** A step runs again when its inputs have changed or the step before it has run. */
-const STEPS = [
-  {
-    script: 'scripts/bake/bake.ts',
-    news: 'Baking the sound bank, which takes up to a minute…',
-    inputs: [
-      'scripts/bake',
-      'src/lib/band/sounds.ts',
-      'src/lib/band/drum-keys.ts',
-      'src/lib/sampler/adpcm.ts',
-      'src/lib/sampler/bank-file.ts',
-    ],
-  },
-  {
-    script: 'scripts/level/level.ts',
-    news: 'Levelling the sounds for each style…',
-    inputs: [
-      'scripts/level',
-      'scripts/reference-chart.ts',
-      'src/lib/band',
-      'src/lib/music/fingering',
-      'src/lib/sampler/levels.ts',
-      'src/lib/sampler/strokes.ts',
-    ],
-  },
+const BAKE_INPUTS = [
+  'scripts/bake',
+  'src/lib/band/sounds.ts',
+  'src/lib/band/drum-keys.ts',
+  'src/lib/sampler/adpcm.ts',
+  'src/lib/sampler/bank-file.ts',
 ];
 
 const readJson = (path) => JSON.parse(readFileSync(path, 'utf8'));
@@ -55,29 +35,17 @@ function sourcesIn(path) {
   return path.endsWith('.ts') && !path.endsWith('.test.ts') ? [path] : [];
 }
 
-function hashOf({ inputs }) {
-  return inputs
-    .flatMap(sourcesIn)
-    .reduce((hash, path) => hash.update(readFileSync(path)), createHash('sha256'))
-    .digest('hex');
-}
-
 function prepareBank() {
   const stamp = existsSync(STAMP) ? readJson(STAMP) : {};
-  const hashes = STEPS.map(hashOf);
-  const isWhole = stamp.files?.every((name) => existsSync(`${BANK}/${name}`));
-  const firstStale = hashes.findIndex((hash, step) => !isWhole || hash !== stamp.hashes?.[step]);
-  if (firstStale < 0) return;
+  const hash = BAKE_INPUTS.flatMap(sourcesIn)
+    .reduce((sum, path) => sum.update(readFileSync(path)), createHash('sha256'))
+    .digest('hex');
+  if (hash === stamp.hash && stamp.files.every((name) => existsSync(`${BANK}/${name}`))) return;
   // An interrupted bake must not pass for a finished one.
-  if (firstStale === 0) rmSync(STAMP, { force: true });
-  for (const { script, news } of STEPS.slice(firstStale)) {
-    console.error(news);
-    execFileSync(process.execPath, ['node_modules/tsx/dist/cli.mjs', script], TO_STDERR);
-  }
-  writeFileSync(
-    STAMP,
-    JSON.stringify({ hashes, files: readdirSync(BANK).filter((name) => /\.(bank|ts)$/.test(name)) }),
-  );
+  rmSync(STAMP, { force: true });
+  console.error('Baking the sound bank, which takes up to a minute…');
+  execFileSync(process.execPath, ['node_modules/tsx/dist/cli.mjs', 'scripts/bake/bake.ts'], TO_STDERR);
+  writeFileSync(STAMP, JSON.stringify({ hash, files: readdirSync(BANK).filter((name) => /\.(bank|ts)$/.test(name)) }));
 }
 
 process.chdir(fileURLToPath(new URL('..', import.meta.url)));

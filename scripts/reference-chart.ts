@@ -6,24 +6,19 @@ import { plainPlan } from '@/lib/music/passes';
 import type { Chart } from '@/lib/music/song';
 import type { Arrangement } from '@/lib/sampler/renderer';
 
-export const TUNE_WITH_BRIDGE = `
+const TUNE = `
   [A] F6 | Dm7 | Gm7 | C7 | F | F7 | Bb | Bbm6 | Am7 | D7b9 | Gm7 C7 | F |
   [B] Cm7 | F7 | Bbmaj7 | % | Dm | G7 | Gm7 | C7 |
   [A] Fmaj7 | Em7b5 A7 | Dm | G7 | Gm7 | C7 | F Dm7 | Gm7 C7`;
 
-export const TUNE_WITHOUT_SECTIONS = `
-  F7 | % | Bb7 | F7 | Am7b5 D7 | Gm7 | Bbm7 Eb7 | Abmaj7 | Dm | Bb | Fmaj7 D9 | G7 | Gm7 C7 | F Eb9 | Dm7 | C7`;
-
 export type LineUp = Partial<Record<Part, string | null>>;
 
-/** A tune of ordinary chords and pace in the given style, on which sounds are levelled and benchmarks run. */
-export function referenceArrangement(
-  styleId: string, lineUp: LineUp = {}, repeats = 1, tune = TUNE_WITH_BRIDGE,
-): Arrangement {
+/** A tune of ordinary chords and pace in the given style, for benchmarks and checks. */
+export function referenceArrangement(styleId: string, lineUp: LineUp = {}, repeats = 1): Arrangement {
   const style = styleOf(styleId);
   const chart: Chart = {
     title: 'Reference', composer: '', keyRoot: 'F', keyMode: 'major', timeSig: '4/4',
-    styleId, tempo: style.tempo, measures: measuresOf(tune, '4/4'),
+    styleId, tempo: style.tempo, measures: measuresOf(TUNE, '4/4'),
   };
   return { plan: plainPlan(chart, { repeats }), style, setup: plainSetup({ ...style.defaultSounds, ...lineUp }) };
 }

@@ -35,7 +35,7 @@ export interface PitchedRecipe {
 
 const RINGING: LoopPlan = { seconds: 0.7, decayDbPerSecond: [3, 5] };
 const steadyLoop = (seconds: number): LoopPlan => ({ seconds, decayDbPerSecond: [0, 0] });
-const PLAIN = { loop: RINGING, velocities: [88], partials: 4, driftSeconds: 0.12, fastestFallDb: 18, onsetShare: 0.3 };
+const PLAIN = { loop: RINGING, velocities: [88], partials: 5, driftSeconds: 0.12, fastestFallDb: 18, onsetShare: 0.3 };
 const TWO_LAYERS = [62, 100];
 
 const BY_TECHNIQUE: Partial<Record<Technique, PitchedRecipe>> = {
@@ -69,7 +69,7 @@ const BY_SOUND: Record<string, Partial<PitchedRecipe>> = {
   accordion: { leadSeconds: 0.02 },
   'twelve-string': { bank: 0, hasPairedStrings: true, driftSeconds: 1 },
   ukulele: { fastestFallDb: 22 },
-  banjo: { partials: 3, driftSeconds: 0.05, fastestFallDb: 25 },
+  banjo: { partials: 6, driftSeconds: 0.05, fastestFallDb: 25 },
   'jazz-guitar': { velocities: TWO_LAYERS },
   'muted-guitar': { seconds: 1, loop: null, releaseSeconds: 0.05, driftSeconds: 0.03, fastestFallDb: 55 },
   'driven-guitar': { lowCutHertz: 140, driftSeconds: 0.08 },

@@ -10,7 +10,7 @@ import { type PitchedRecipe, recipeOf } from './pitched-recipes';
 import { fittingRate, resampled } from './resample';
 import { framesIn, hertzOf, levelDb } from './signal';
 import type { Source } from './source';
-import { tuningSpeed, withAlignedFundamental } from './tuning';
+import { tuningSpeed, withAlignedPartials } from './tuning';
 
 const ZONE_KEYS = 3;
 const HARD_LAYER_VELOCITY = 80;
@@ -18,9 +18,9 @@ const RATE_ERROR_DB = -46;
 /** How much of a bass note a phone's speaker must get. */
 const PHONE_SHARE_DB = -9.5;
 const MAX_LIFT_DB = 16;
+const MAX_ALIGNING_SECONDS = 0.6;
 /** On a twelve-string the pairs from here up are in unison, and the lower ones in octaves. */
 const LOWEST_UNISON_KEY = 59;
-const LOWEST_THIN_STRING_KEY = 60;
 
 /** Lifts the overtones of a bass note until a phone can play enough of it. */
 function audibleOnPhones(note: Float32Array): Float32Array {
@@ -43,12 +43,12 @@ function playNote(source: Source, sound: Sound, recipe: PitchedRecipe, key: numb
   });
   // Nothing musical lies this far under the note: only thumps and rumble, which chords would pile up.
   let note = highPass(played, lowCutHertz ?? 0.4 * Math.min(hertzOf(key), 300));
-  if (sound.technique !== 'sustain' && key < LOWEST_THIN_STRING_KEY)
-    note = withAlignedFundamental(note, hertzOf(key), recipe.partials);
   if (trebleDb) note = highShelf(note, 1500, trebleDb);
   if (tailHertz) note = withDarkTail(note, tailHertz);
   if (sound.parts.includes('bass')) note = audibleOnPhones(note);
-  return withoutLateStart(note, recipe.onsetShare, recipe.leadSeconds).subarray(0, framesIn(seconds));
+  note = withoutLateStart(note, recipe.onsetShare, recipe.leadSeconds).subarray(0, framesIn(seconds));
+  if (sound.technique === 'sustain') return note;
+  return withAlignedPartials(note, hertzOf(key), recipe.partials, Math.min(MAX_ALIGNING_SECONDS, 2 * recipe.driftSeconds));
 }
 
 /** Two strings struck by one stroke, each tuned by itself: the source's own pairs are up to 20 cents apart. */

@@ -5,7 +5,8 @@ import { clamp, curveThrough, framesIn, hann, shaped } from './signal';
 
 const WINDOW_PERIODS = 10;
 const MAX_CORRECTION = 0.02;
-const ALIGNING_SECONDS = 0.6;
+/** A partial that sways the note's pitch by less is left where it is. */
+const NEGLIGIBLE_CENTS = 0.3;
 
 interface Reading {
   frame: number;
@@ -14,46 +15,55 @@ interface Reading {
   weightedError: number;
 }
 
-/** Reads how far the first partials lie from their places, by comparing a window with its own derivative. */
-function readPitch(signal: Float32Array, hertz: number, partials: number): Reading[] {
+function wavesOf(turn: number, frames: number): [cos: Float64Array, sin: Float64Array] {
+  const [cos, sin] = [new Float64Array(frames), new Float64Array(frames)];
+  const [stepCos, stepSin] = [Math.cos(turn), Math.sin(turn)];
+  cos[0] = 1;
+  for (let i = 1; i < frames; i++) {
+    cos[i] = cos[i - 1] * stepCos - sin[i - 1] * stepSin;
+    sin[i] = cos[i - 1] * stepSin + sin[i - 1] * stepCos;
+  }
+  return [cos, sin];
+}
+
+/** Reads how far a partial lies from its place, by comparing a window with its own derivative. */
+function readPartial(signal: Float32Array, hertz: number, partial: number): Reading[] {
   const size = Math.round((WINDOW_PERIODS * SAMPLE_RATE) / hertz);
   const hop = Math.max(size >> 2, framesIn(0.015));
+  const turn = (2 * Math.PI * hertz * partial) / SAMPLE_RATE;
+  const [cos, sin] = wavesOf(turn, size);
+  const window = cos.map((_, i) => hann(i / size));
+  const slope = cos.map((_, i) => (Math.PI / size) * Math.sin((2 * Math.PI * i) / size));
   const readings: Reading[] = [];
   for (let from = framesIn(0.01); from + size <= signal.length; from += hop) {
-    readings.push({ frame: from + size / 2, power: 0, weightedError: 0 });
-  }
-  for (let partial = 1; partial <= partials; partial++) {
-    const turn = (2 * Math.PI * hertz * partial) / SAMPLE_RATE;
-    const [cos, sin] = [Math.cos, Math.sin].map((wave) => Float64Array.from({ length: size }, (_, i) => wave(turn * i)));
-    const window = cos.map((_, i) => hann(i / size));
-    const slope = cos.map((_, i) => (Math.PI / size) * Math.sin((2 * Math.PI * i) / size));
-    for (const reading of readings) {
-      const from = reading.frame - size / 2;
-      let real = 0, imaginary = 0, slopeReal = 0, slopeImaginary = 0;
-      for (let i = 0; i < size; i++) {
-        const along = signal[from + i] * cos[i];
-        const across = -signal[from + i] * sin[i];
-        real += along * window[i];
-        imaginary += across * window[i];
-        slopeReal += along * slope[i];
-        slopeImaginary += across * slope[i];
-      }
-      // Higher partials of a stiff string run sharp, so they count for less.
-      reading.power += (real ** 2 + imaginary ** 2) / partial;
-      reading.weightedError += (slopeReal * imaginary - slopeImaginary * real) / turn / partial;
+    let real = 0, imaginary = 0, slopeReal = 0, slopeImaginary = 0;
+    for (let i = 0; i < size; i++) {
+      const along = signal[from + i] * cos[i];
+      const across = -signal[from + i] * sin[i];
+      real += along * window[i];
+      imaginary += across * window[i];
+      slopeReal += along * slope[i];
+      slopeImaginary += across * slope[i];
     }
+    const weightedError = (slopeReal * imaginary - slopeImaginary * real) / turn;
+    readings.push({ frame: from + size / 2, power: real ** 2 + imaginary ** 2, weightedError });
   }
   return readings;
 }
 
-/**
- * The playing speed at each frame that puts a note in tune. It follows drift that is slower than `smoothingSeconds`,
- * such as a sharp attack or a mistuned loop, and leaves vibrato alone.
- */
-export function tuningSpeed(
-  signal: Float32Array, hertz: number, partials: number, smoothingSeconds: number,
-): (frame: number) => number {
-  const readings = readPitch(signal, hertz, partials);
+function readPartials(signal: Float32Array, hertz: number, count: number): Reading[][] {
+  return Array.from({ length: count }, (_, index) => readPartial(signal, hertz, index + 1));
+}
+
+/** Higher partials of a stiff string run sharp, so they count for less. */
+function combined(partials: Reading[][]): Reading[] {
+  return partials[0].map(({ frame }, at) => {
+    const sumOf = (name: keyof Reading): number => partials.reduce((sum, own, index) => sum + own[at][name] / (index + 1), 0);
+    return { frame, power: sumOf('power'), weightedError: sumOf('weightedError') };
+  });
+}
+
+function speedFrom(readings: Reading[], smoothingSeconds: number): (frame: number) => number {
   const reach = framesIn(smoothingSeconds);
   const speeds = readings.map(({ frame }) => {
     let power = 1e-12;
@@ -69,18 +79,46 @@ export function tuningSpeed(
 }
 
 /**
- * Moves the fundamental into line with the note's overall pitch. On a thick, stiff string it lies up to 12 cents under
- * the stronger overtones, and would beat against the other instruments once those are in tune.
+ * The playing speed at each frame that puts a note in tune. It follows drift that is slower than `smoothingSeconds`,
+ * such as a sharp attack or a mistuned loop, and leaves vibrato alone.
  */
-export function withAlignedFundamental(signal: Float32Array, hertz: number, partials: number): Float32Array {
-  const [ownSpeed, wholeSpeed] = [1, partials].map((count) => tuningSpeed(signal, hertz, count, ALIGNING_SECONDS));
-  const turn = (2 * Math.PI * hertz) / SAMPLE_RATE;
-  const [cos, sin] = [Math.cos, Math.sin].map((wave) => signal.map((_, i) => wave(turn * i)));
-  const [along, across] = [cos, sin].map((wave) => alignedLowPass(shaped(signal, (i) => 2 * wave[i]), 0.2 * hertz));
-  let phase = 0;
-  return signal.map((sample, i) => {
-    const moved = along[i] * Math.cos(phase) + across[i] * Math.sin(phase);
-    phase += (turn * ownSpeed(i)) / wholeSpeed(i);
-    return sample - along[i] * cos[i] - across[i] * sin[i] + moved;
+export function tuningSpeed(
+  signal: Float32Array, hertz: number, partials: number, smoothingSeconds: number,
+): (frame: number) => number {
+  return speedFrom(combined(readPartials(signal, hertz, partials)), smoothingSeconds);
+}
+
+/** Adds to `result` what moves one partial of `signal` by the ratio at each frame. */
+function movePartial(
+  result: Float32Array, signal: Float32Array, hertz: number, partial: number, ratioAt: (frame: number) => number,
+): void {
+  const turn = (2 * Math.PI * hertz * partial) / SAMPLE_RATE;
+  const [cos, sin] = wavesOf(turn, signal.length);
+  const [along, across] = [cos, sin].map((wave) => alignedLowPass(shaped(signal, (i) => 2 * wave[i]), 0.25 * hertz));
+  for (let i = 0, phase = 0; i < signal.length; phase += turn * ratioAt(i++)) {
+    result[i] += along[i] * (Math.cos(phase) - cos[i]) + across[i] * (Math.sin(phase) - sin[i]);
+  }
+}
+
+/**
+ * Moves the first partials, by which the ear judges pitch, into line with one another. On a stiff string or a banjo's
+ * head they lie up to 25 cents apart, so that no one speed would put the note in tune for both the ear and a tuner.
+ */
+export function withAlignedPartials(
+  signal: Float32Array, hertz: number, count: number, smoothingSeconds: number,
+): Float32Array {
+  const partials = readPartials(signal, hertz, count);
+  const wholeSpeed = speedFrom(combined(partials), smoothingSeconds);
+  // A period tuner weighs each partial by its power and the square of its number.
+  const pulls = partials.map((readings, index) => readings.reduce((sum, { power }) => sum + power * (index + 1) ** 2, 0));
+  const totalPull = pulls.reduce((sum, pull) => sum + pull);
+  const result = signal.slice();
+  partials.forEach((readings, index) => {
+    const ownSpeed = speedFrom(readings, smoothingSeconds);
+    const ratioAt = (frame: number): number => ownSpeed(frame) / wholeSpeed(frame);
+    const cents = Math.abs(1200 * Math.log2(ratioAt(framesIn(smoothingSeconds / 2))));
+    const share = index === 0 ? 0.5 : pulls[index] / totalPull;
+    if (cents * share > NEGLIGIBLE_CENTS) movePartial(result, signal, hertz, index + 1, ratioAt);
   });
+  return result;
 }

@@ -1,9 +1,9 @@
 // Measures of rendered audio. `pcm` is the band's interleaved stereo; a `signal` is mono, with 1 as full scale.
 import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
+import { gatedLoudness, LOUDNESS_HOP_SECONDS } from '@/lib/sampler/gated-loudness';
 
-import { highPass, kWeighted, throughPhoneSpeaker } from '../../scripts/bake/filters';
+import { alignedLowPass, highPass, kWeighted, throughPhoneSpeaker } from '../../scripts/bake/filters';
 import { framesIn, hann, hertzOf, levelDb, peakOf, powerSpectrum, shaped } from '../../scripts/bake/signal';
-import { gatedLoudness, LOUDNESS_HOP_SECONDS } from '../../scripts/level/gated-loudness';
 
 export { framesIn, levelDb, peakOf };
 
@@ -47,6 +47,26 @@ export function centsFromKey(signal: Float32Array, key: number, partials = 3): n
     }
   }
   return 1200 * Math.log2(weighted / total);
+}
+
+/**
+ * How far a note's period lies from that key's, as a tuner finds it: the lag at which the waveform best repeats itself,
+ * heard up to about its fifth partial. The lag spans an even number of periods, since organs also sound an octave lower.
+ */
+export function periodCentsFromKey(signal: Float32Array, key: number): number {
+  const period = SAMPLE_RATE / hertzOf(key);
+  const wave = shaped(alignedLowPass(signal, 5 * hertzOf(key)), (i) => hann(i / signal.length));
+  const expected = 2 * Math.ceil(100 / period) * period;
+  const likeness = (lag: number): number => {
+    let sum = 0;
+    for (let i = lag; i < wave.length; i++) sum += wave[i] * wave[i - lag];
+    return sum;
+  };
+  let lag = Math.round(expected);
+  while (likeness(lag - 1) > likeness(lag)) lag--;
+  while (likeness(lag + 1) > likeness(lag)) lag++;
+  const [before, at, after] = [lag - 1, lag, lag + 1].map(likeness);
+  return 1200 * Math.log2(expected / (lag + (before - after) / (2 * (before - 2 * at + after))));
 }
 
 /** The spectrum's centre of power, which rises as a sound gets brighter. */

@@ -1,8 +1,9 @@
 import { strFromU8, strToU8 } from 'fflate';
 
-import type { Part } from '@/lib/band/sounds';
-
 import type { AdpcmBits } from './adpcm';
+
+/** The ages at which a held note's energy is noted: from 12 ms to 18 s, closest where it changes fastest. */
+export const ENERGY_SECONDS = Array.from({ length: 23 }, (_, point) => point && 0.0125 * Math.SQRT2 ** (point - 1));
 
 /** One recording, which serves a few neighbouring keys or one drum stroke. */
 export interface Zone {
@@ -20,17 +21,17 @@ export interface Zone {
   loopGain: number;
   /** Brings the recording to the bank's common loudness. */
   gain: number;
+  /** The loudness-weighted energy that it has given off by each of `ENERGY_SECONDS`, at velocity 100. */
+  energies: number[];
   bits: AdpcmBits;
   /** Where its ADPCM blocks begin in the data. */
   offset: number;
 }
 
-export interface SoundIndex {
+interface SoundIndex {
   /** How long a note takes to die away once it is let go. */
   releaseSeconds: number;
   zones: Zone[];
-  /** By style and then by part: the change in decibels that levels this sound with the others, at each `TRIM_TEMPOS`. */
-  trims: Record<string, Partial<Record<Part, number[]>>>;
 }
 
 export interface BakedSound extends SoundIndex {
@@ -38,6 +39,15 @@ export interface BakedSound extends SoundIndex {
 }
 
 const LENGTH_BYTES = 8;
+
+/** -1 if no zone holds the key. */
+export function zoneIndex(zones: Zone[], key: number, velocity: number): number {
+  for (let index = zones.length - 1; index >= 0; index--) {
+    const zone = zones[index];
+    if (key >= zone.lowKey && key <= zone.highKey && velocity >= zone.lowVelocity) return index;
+  }
+  return -1;
+}
 
 /** A `.bank` file is the byte lengths of its index and its data, the index as JSON, and the data. */
 export function writeBankFile({ data, ...index }: BakedSound): Uint8Array {

@@ -1,6 +1,6 @@
 import { soundOf } from '@/lib/band/sounds';
 
-import { type BakedSound, readBankFile, type Zone } from './bank-file';
+import { type BakedSound, readBankFile, zoneIndex } from './bank-file';
 import { type Clip, createClip } from './clip';
 
 /** Leaves room under 64 MB for dropped clips that are still ringing. */
@@ -11,14 +11,6 @@ export interface Bank {
   /** Undefined for a key that a kit does not hold. */
   clip(soundId: string, key: number, velocity: number, detuneCents?: number): Clip | undefined;
   decodedBytes(): number;
-}
-
-function zoneIndex(zones: Zone[], key: number, velocity: number): number {
-  for (let index = zones.length - 1; index >= 0; index--) {
-    const zone = zones[index];
-    if (key >= zone.lowKey && key <= zone.highKey && velocity >= zone.lowVelocity) return index;
-  }
-  return -1;
 }
 
 /** `fileOf` gives a sound's `.bank` file, and is asked when the sound first plays. */

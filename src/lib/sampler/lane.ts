@@ -68,7 +68,7 @@ function begin({ voices }: Lane, strike: Strike): void {
     else if (voice.key === key && ++sameKey > overlap) fadeOut(voice, overlap ? OVERLAP_FADE_FRAMES : CHOKE_FRAMES);
     else if (!voice.fadeFramesLeft && ++ringing >= MAX_HELD_VOICES) fadeOut(voice, OVERLAP_FADE_FRAMES);
   }
-  if (gain > 0) voices.push({ soundId, key, clip, position: 0, gain, slope: 0, releaseFrame, fadeFrames, fadeFramesLeft: 0 });
+  if (gain !== 0) voices.push({ soundId, key, clip, position: 0, gain, slope: 0, releaseFrame, fadeFrames, fadeFramesLeft: 0 });
 }
 
 /** Starts and lets go what is due, and returns for how many frames nothing more changes. */
@@ -93,7 +93,7 @@ function advance(voice: Voice, frames: number): boolean {
   voice.position -= loopFrames;
   voice.gain *= zone.loopGain;
   voice.slope *= zone.loopGain;
-  if (zone.loopGain < 1 && voice.gain < SPENT_GAIN * zone.gain) fadeOut(voice, OVERLAP_FADE_FRAMES);
+  if (zone.loopGain < 1 && Math.abs(voice.gain) < SPENT_GAIN * zone.gain) fadeOut(voice, OVERLAP_FADE_FRAMES);
   return loopFrames > 0;
 }
 

@@ -1,7 +1,10 @@
 import { DEFAULT_VOLUME } from '@/lib/band/band-setup';
+import type { Part } from '@/lib/band/sounds';
 
-/** The tempos at which each sound's trims are measured: a piano fades within a slow chord, and an organ does not. */
-export const TRIM_TEMPOS = [40, 80, 160, 320];
+/** A gain for each part, under the musician's own controls. */
+export type Trims = Readonly<Record<Part, number>>;
+
+export const NO_TRIMS: Trims = { chords: 1, layer: 1, bass: 1, drums: 1 };
 
 /** The square law of MIDI volume, with no change at the default. */
 export function levelGain(level: number): number {
@@ -10,15 +13,4 @@ export function levelGain(level: number): number {
 
 export function velocityGain(velocity: number): number {
   return (velocity / 100) ** 1.6;
-}
-
-/** Reads between values that were measured at `TRIM_TEMPOS`. */
-export function valueAtTempo(values: number[], tempo: number): number {
-  const place = Math.max(0, Math.log2(tempo / TRIM_TEMPOS[0]));
-  const below = Math.min(Math.floor(place), TRIM_TEMPOS.length - 2);
-  return values[below] + (values[below + 1] - values[below]) * (place - below);
-}
-
-export function trimGain(trimsDb: number[] | undefined, tempo: number): number {
-  return trimsDb ? 10 ** (valueAtTempo(trimsDb, tempo) / 20) : 1;
 }

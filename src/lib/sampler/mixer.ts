@@ -6,7 +6,7 @@ import { pick, seededRandom } from '@/lib/music/random';
 import { CHANNELS, SAMPLE_RATE } from './audio-format';
 import type { Bank } from './bank';
 import { addStrike, copyLane, createLane, type Lane, playLane, type Strike } from './lane';
-import { levelGain, trimGain, velocityGain } from './levels';
+import { levelGain, NO_TRIMS, type Trims, velocityGain } from './levels';
 import { joinSend, joinSides, mixDown } from './master';
 import { BLOCK_FRAMES, copyRoom, createRoom, reverberate, type Room, ROOM_TAIL_FRAMES } from './room';
 import { BUSY_SEATS, isCountIn, SEAT_PARTS, seatOf, stripsOf } from './seats';
@@ -25,8 +25,8 @@ export interface Mixer {
   releaseAll(part?: Part): void;
   /** The controls glide to their new values. Notes already scheduled keep their sound and drum level. */
   setSetup(setup: BandSetup): void;
-  /** Matches the sounds' loudness for the style and tempo of the notes to come. */
-  setStyle(styleId: string, tempo: number): void;
+  /** Matches the sounds' loudness, for the notes to come. */
+  setTrims(trims: Trims): void;
   /** Fills `out` with interleaved stereo. The stream is the same however it is cut into calls. */
   render(out: Int16Array): void;
   /** Nothing waits or sounds, and the room has died away. */
@@ -38,8 +38,7 @@ export interface Mixer {
 export interface MixerSnapshot {
   frame: number;
   setup: BandSetup;
-  styleId: string;
-  tempo: number;
+  trims: Trims;
   /** One for each seat, as are the strips and tone states. */
   lanes: Lane[];
   strips: readonly Strip[];
@@ -54,6 +53,15 @@ export interface MixerSnapshot {
 const GLIDE_FRAMES = Math.round(0.012 * SAMPLE_RATE);
 const STROKE_DETUNES_CENTS = [0, -7, 7];
 
+/**
+ * Recordings all start in step, so the overtones that two keys share would add up or cancel in the same way at every
+ * stroke, and a chord would be up to 1.5 dB off the sum of its notes. On an instrument that is a matter of chance.
+ */
+function polarityOf({ part, key, velocity, startPulse }: Note): number {
+  const isChordal = part === 'chords' || part === 'layer';
+  return isChordal && seededRandom(key, velocity, Math.round(startPulse * 1e4))() < 0.5 ? -1 : 1;
+}
+
 function copyState(state: MixerSnapshot): MixerSnapshot {
   return { ...state, lanes: state.lanes.map(copyLane), toneStates: state.toneStates.slice(), room: copyRoom(state.room) };
 }
@@ -63,8 +71,7 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
   let state: MixerSnapshot = {
     frame: 0,
     setup: firstSetup,
-    styleId: '',
-    tempo: 120,
+    trims: NO_TRIMS,
     lanes: SEAT_PARTS.map(createLane),
     strips: stripsOf(firstSetup),
     targets: stripsOf(firstSetup),
@@ -83,14 +90,14 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
     const detuneCents = stroke?.isVaried ? pick(seededRandom(startFrame, key), STROKE_DETUNES_CENTS) : 0;
     const clip = bank.clip(soundId, key, velocity, detuneCents);
     if (!clip) return;
-    const { releaseSeconds, trims } = bank.sound(soundId);
-    const trim = isCountIn(note) ? 1 : trimGain(trims[state.styleId]?.[part], state.tempo);
+    const { releaseSeconds } = bank.sound(soundId);
+    const trim = isCountIn(note) ? 1 : state.trims[part];
     const level = stroke ? levelGain(state.setup.drumLevels[stroke.group]) : 1;
     const strike: Strike = {
       soundId,
       key,
       clip,
-      gain: clip.zone.gain * velocityGain(velocity) * trim * level,
+      gain: clip.zone.gain * velocityGain(velocity) * trim * level * polarityOf(note),
       startFrame,
       releaseFrame: part === 'drums' && !stroke?.isHeld ? Infinity : Math.round(start + durationFrames),
       fadeFrames: Math.round(releaseSeconds * SAMPLE_RATE),
@@ -162,9 +169,8 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
       if (state.frame === 0) state.strips = targets;
       else state.glideFramesLeft = GLIDE_FRAMES;
     },
-    setStyle(styleId, tempo) {
-      state.styleId = styleId;
-      state.tempo = tempo;
+    setTrims(trims) {
+      state.trims = trims;
     },
     render(out) {
       const frames = Math.floor(out.length / CHANNELS);

@@ -12,6 +12,7 @@ import { CHANNELS, SAMPLE_RATE } from './audio-format';
 import type { Bank } from './bank';
 import { createMixer } from './mixer';
 import type { MixerSnapshot } from './mixer';
+import { trimsFor } from './trims';
 
 export interface Arrangement {
   plan: PerformancePlan;
@@ -85,7 +86,7 @@ export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (ma
     const inKey = { ...bar, key: progress.key, transposition: progress.transposition, chords: progress.chords };
     const { notes, state } = arrangeBar({ bar: inKey, nextBar: next, style: wanted.style, setup: wanted.setup }, bandBefore);
     place = { arrangement: wanted, current, next, band: state };
-    mixer.setStyle(wanted.style.id, progress.tempo);
+    mixer.setTrims(trimsFor(bank, wanted, progress));
     onBar?.({ frame: mixer.frame, bar: progress });
     return notes;
   }
