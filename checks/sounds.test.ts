@@ -16,6 +16,11 @@ import { bank, playDry } from '@test/support/play-notes';
 /** Four beats at 40 BPM. */
 const LONG_SECONDS = 6;
 const SILENCE_DB = -65;
+const TUNERS = [
+  ['fundamental', (signal: Float32Array, key: number) => centsFromKey(signal, key, 1)],
+  ['first partials', centsFromKey],
+  ['period', periodCentsFromKey],
+] as const;
 
 describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ id, technique, parts, isEnsemble }) => {
   let notes: { key: number; isHard: boolean; signal: Float32Array }[];
@@ -33,7 +38,7 @@ describe.each(SOUNDS.filter(({ parts }) => !parts.includes('drums')))('$id', ({ 
   });
   afterAll(() => void (notes = []));
 
-  test.each([['first partials', centsFromKey], ['period', periodCentsFromKey]])('is in tune by its %s', (_, centsOf) => {
+  test.each(TUNERS)('is in tune by its %s', (_, centsOf) => {
     const [from, to] = technique === 'sustain' ? [0.1, 2.5] : [0.03, 0.75];
     expect(faults(({ key, signal }) => Math.abs(centsOf(between(signal, from, to), key)), isEnsemble ? 6 : 3)).toEqual([]);
   });

@@ -57,6 +57,18 @@ test('two styles keep their own bands through a reload, and each is what is hear
   ));
 });
 
+test('the picker and a part’s sounds open at the current choice, on a phone on its side', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  const [address] = await seedSongs(page, [{ ...SWING, styleId: 'trad-jazz' }]);
+  await page.goto(address.replace('/song/', '/styles?songId='));
+  await expect(control(page, /^Trad Jazz/, 'radio')).toBeInViewport({ ratio: 1 });
+  await press(page, 'Sounds for Trad Jazz');
+  await press(page, /^Chords:/);
+  await expect(control(page, /^Banjo/, 'radio')).toBeInViewport({ ratio: 1 });
+  await press(page, 'Show Pianos');
+  await expect(control(page, /^Grand piano/, 'radio')).toBeInViewport({ ratio: 1 });
+});
+
 test('check 11: Buy while offline says so, and the pack stays locked', async ({ page, context }) => {
   const [address] = await seedSongs(page, [BOSSA]);
   await page.goto(address.replace('/song/', '/styles?songId='));

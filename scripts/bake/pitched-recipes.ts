@@ -14,6 +14,8 @@ export interface PitchedRecipe {
   loudnessDb: number;
   /** How many partials tell its pitch. */
   partials: number;
+  /** A fundamental with less of their power is blurred by the body's ring or an amplifier's noise, and is replaced. */
+  faintShare: number;
   /** Changes of pitch that are slower than this are faults. */
   driftSeconds: number;
   /** The most that a note may have fallen after a second. */
@@ -35,7 +37,9 @@ export interface PitchedRecipe {
 
 const RINGING: LoopPlan = { seconds: 0.7, decayDbPerSecond: [3, 5] };
 const steadyLoop = (seconds: number): LoopPlan => ({ seconds, decayDbPerSecond: [0, 0] });
-const PLAIN = { loop: RINGING, velocities: [88], partials: 5, driftSeconds: 0.12, fastestFallDb: 18, onsetShare: 0.3 };
+const PLAIN = {
+  loop: RINGING, velocities: [88], partials: 5, faintShare: 0.15, driftSeconds: 0.12, fastestFallDb: 18, onsetShare: 0.3,
+};
 const TWO_LAYERS = [62, 100];
 
 const BY_TECHNIQUE: Partial<Record<Technique, PitchedRecipe>> = {
@@ -71,8 +75,8 @@ const BY_SOUND: Record<string, Partial<PitchedRecipe>> = {
   ukulele: { fastestFallDb: 22 },
   banjo: { partials: 6, driftSeconds: 0.05, fastestFallDb: 25 },
   'jazz-guitar': { velocities: TWO_LAYERS },
-  'muted-guitar': { seconds: 1, loop: null, releaseSeconds: 0.05, driftSeconds: 0.03, fastestFallDb: 55 },
-  'driven-guitar': { lowCutHertz: 140, driftSeconds: 0.08 },
+  'muted-guitar': { seconds: 1, loop: null, releaseSeconds: 0.05, driftSeconds: 0.03, faintShare: 1, fastestFallDb: 55 },
+  'driven-guitar': { lowCutHertz: 140, driftSeconds: 0.08, faintShare: 1 },
   'upright-bass': { tailHertz: 700 },
   'fretless-bass': { velocities: TWO_LAYERS },
   'synth-bass': { loop: RINGING },

@@ -18,7 +18,6 @@ const RATE_ERROR_DB = -46;
 /** How much of a bass note a phone's speaker must get. */
 const PHONE_SHARE_DB = -9.5;
 const MAX_LIFT_DB = 16;
-const MAX_ALIGNING_SECONDS = 0.6;
 /** On a twelve-string the pairs from here up are in unison, and the lower ones in octaves. */
 const LOWEST_UNISON_KEY = 59;
 
@@ -47,8 +46,7 @@ function playNote(source: Source, sound: Sound, recipe: PitchedRecipe, key: numb
   if (tailHertz) note = withDarkTail(note, tailHertz);
   if (sound.parts.includes('bass')) note = audibleOnPhones(note);
   note = withoutLateStart(note, recipe.onsetShare, recipe.leadSeconds).subarray(0, framesIn(seconds));
-  if (sound.technique === 'sustain') return note;
-  return withAlignedPartials(note, hertzOf(key), recipe.partials, Math.min(MAX_ALIGNING_SECONDS, 2 * recipe.driftSeconds));
+  return sound.technique === 'sustain' ? note : withAlignedPartials(note, hertzOf(key), recipe);
 }
 
 /** Two strings struck by one stroke, each tuned by itself: the source's own pairs are up to 20 cents apart. */

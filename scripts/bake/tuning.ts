@@ -1,10 +1,12 @@
 import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 
 import { alignedLowPass } from './filters';
+import type { PitchedRecipe } from './pitched-recipes';
 import { clamp, curveThrough, framesIn, hann, shaped } from './signal';
 
 const WINDOW_PERIODS = 10;
 const MAX_CORRECTION = 0.02;
+const MAX_ALIGNING_SECONDS = 0.6;
 /** A partial that sways the note's pitch by less is left where it is. */
 const NEGLIGIBLE_CENTS = 0.3;
 
@@ -88,15 +90,27 @@ export function tuningSpeed(
   return speedFrom(combined(readPartials(signal, hertz, partials)), smoothingSeconds);
 }
 
-/** Adds to `result` what moves one partial of `signal` by the ratio at each frame. */
-function movePartial(
-  result: Float32Array, signal: Float32Array, hertz: number, partial: number, ratioAt: (frame: number) => number,
-): void {
+/** One partial of a signal, as the slowly changing strengths of a cosine and a sine that turn by `turn` a frame. */
+function isolate(signal: Float32Array, hertz: number, partial: number) {
   const turn = (2 * Math.PI * hertz * partial) / SAMPLE_RATE;
   const [cos, sin] = wavesOf(turn, signal.length);
   const [along, across] = [cos, sin].map((wave) => alignedLowPass(shaped(signal, (i) => 2 * wave[i]), 0.25 * hertz));
-  for (let i = 0, phase = 0; i < signal.length; phase += turn * ratioAt(i++)) {
-    result[i] += along[i] * (Math.cos(phase) - cos[i]) + across[i] * (Math.sin(phase) - sin[i]);
+  return { turn, along, across, sampleAt: (i: number) => along[i] * cos[i] + across[i] * sin[i] };
+}
+
+type Overtone = ReturnType<typeof isolate>;
+
+/** Moves the partial by the ratio at each frame. */
+function move(note: Float32Array, { turn, along, across, sampleAt }: Overtone, ratioAt: (frame: number) => number): void {
+  for (let i = 0, phase = 0; i < note.length; phase += turn * ratioAt(i++)) {
+    note[i] += along[i] * Math.cos(phase) + across[i] * Math.sin(phase) - sampleAt(i);
+  }
+}
+
+/** Puts in the partial's place a pure tone that is as strong, at the pitch that `speedAt` would correct. */
+function replace(note: Float32Array, { turn, along, across, sampleAt }: Overtone, speedAt: (frame: number) => number): void {
+  for (let i = 0, phase = -Math.atan2(across[0], along[0]); i < note.length; phase += turn / speedAt(i++)) {
+    note[i] += Math.sqrt(along[i] ** 2 + across[i] ** 2) * Math.cos(phase) - sampleAt(i);
   }
 }
 
@@ -105,20 +119,24 @@ function movePartial(
  * head they lie up to 25 cents apart, so that no one speed would put the note in tune for both the ear and a tuner.
  */
 export function withAlignedPartials(
-  signal: Float32Array, hertz: number, count: number, smoothingSeconds: number,
+  signal: Float32Array, hertz: number, { partials: count, driftSeconds, faintShare }: PitchedRecipe,
 ): Float32Array {
+  const smoothingSeconds = Math.min(MAX_ALIGNING_SECONDS, 2 * driftSeconds);
   const partials = readPartials(signal, hertz, count);
   const wholeSpeed = speedFrom(combined(partials), smoothingSeconds);
+  const powers = partials.map((readings) => readings.reduce((sum, { power }) => sum + power, 0));
   // A period tuner weighs each partial by its power and the square of its number.
-  const pulls = partials.map((readings, index) => readings.reduce((sum, { power }) => sum + power * (index + 1) ** 2, 0));
+  const pulls = powers.map((power, index) => power * (index + 1) ** 2);
   const totalPull = pulls.reduce((sum, pull) => sum + pull);
   const result = signal.slice();
   partials.forEach((readings, index) => {
+    const isFaint = index === 0 && powers[0] < faintShare * powers.reduce((sum, power) => sum + power);
+    if (isFaint) return replace(result, isolate(signal, hertz, 1), wholeSpeed);
     const ownSpeed = speedFrom(readings, smoothingSeconds);
     const ratioAt = (frame: number): number => ownSpeed(frame) / wholeSpeed(frame);
     const cents = Math.abs(1200 * Math.log2(ratioAt(framesIn(smoothingSeconds / 2))));
     const share = index === 0 ? 0.5 : pulls[index] / totalPull;
-    if (cents * share > NEGLIGIBLE_CENTS) movePartial(result, signal, hertz, index + 1, ratioAt);
+    if (cents * share > NEGLIGIBLE_CENTS) move(result, isolate(signal, hertz, index + 1), ratioAt);
   });
   return result;
 }

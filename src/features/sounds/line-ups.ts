@@ -22,6 +22,6 @@ export function withLineUp(setup: BandSetup, { sounds }: LineUp): BandSetup {
   return { ...setup, parts: mapParts((part) => ({ ...setup.parts[part], soundId: sounds[part] })) };
 }
 
-export function isLineUp(setup: BandSetup, { sounds }: LineUp): boolean {
+export function isLineUp(setup: BandSetup, { sounds }: Pick<LineUp, 'sounds'>): boolean {
   return PARTS.every((part) => setup.parts[part].soundId === sounds[part]);
 }

@@ -53,6 +53,7 @@ export function PartCard({ part, editor, isPending, isMuted, onOpenSounds }: Par
       </Touchable>
       {sound && (
         <XStack alignItems="center">
+          <Icon name={volume === 0 || isMuted ? 'volume-mute' : 'volume-medium'} tone="muted" size="small" />
           <Slider
             label={`${name} volume`}
             value={volume}

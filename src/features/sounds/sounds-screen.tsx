@@ -6,50 +6,48 @@ import { XStack, YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { GroupTitle, SettingsCard } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
-import { Header, Screen } from '@/components/ui/screen';
+import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { ActionRow, SwitchRow } from '@/components/ui/setting-row';
-import { SPACE } from '@/constants/metrics';
+import { DOCK, SPACE } from '@/constants/metrics';
 import { usePlayableStyle } from '@/features/packs/store';
 import { isSilenced } from '@/features/player/arrangement';
-import { useIsChangePending, usePlayerStatus } from '@/features/player/store';
+import { useIsChangePending } from '@/features/player/store';
 import { usePractice } from '@/features/practice/store';
 import { customisedParts } from '@/features/style-prefs/style-pref';
-import { useWindowShape } from '@/hooks/use-window-shape';
 import { PARTS } from '@/lib/band/sounds';
 import type { Part } from '@/lib/band/sounds';
 import { BANK_CREDIT } from '@/lib/sampler/bank-credit';
 
-import { AuditionBody } from './audition-body';
-import { LINE_UPS, isLineUp, withLineUp } from './line-ups';
+import { AuditionDock } from './audition-dock';
+import { LINE_UPS, isLineUp } from './line-ups';
 import { PartCard } from './part-card';
 import { SoundSheet } from './sound-sheet';
 import { useBandEditor } from './use-band-editor';
-
-const TWO_COLUMN_WIDTH = 720;
+import { useHasTwoColumns } from './use-two-columns';
 
 export function SoundsScreen({ styleId, songId }: { styleId: string; songId: string | null }): ReactElement {
   const { style } = usePlayableStyle(styleId);
   const editor = useBandEditor(style, songId);
-  const { setup } = editor;
+  const { setup, isPlaying, isHearingDefault } = editor;
   const practice = usePractice(songId ?? '');
   const isPending = useIsChangePending();
-  const isPlaying = usePlayerStatus() === 'playing';
   const [openPart, setOpenPart] = useState<Part | null>(null);
   const isCustomised = customisedParts(style, setup).length > 0;
-  const columns = useWindowShape().width >= TWO_COLUMN_WIDTH ? [PARTS.slice(0, 2), PARTS.slice(2)] : [PARTS];
+  const columns = useHasTwoColumns() ? [PARTS.slice(0, 2), PARTS.slice(2)] : [PARTS];
+  const isMuted = (part: Part): boolean => setup.parts[part].soundId !== null && isSilenced(part, practice, setup);
 
   return (
     <Screen>
-      <Header title="Sounds" subtitle={`${style.name} band`}>
+      <Header title="Sounds" subtitle={isHearingDefault ? 'Hearing the default' : `${style.name} band`}>
         {!isPlaying && <Button label="Listen" icon="play" onPress={editor.listen} />}
       </Header>
-      <AuditionBody>
+      <ScrollBody clearance={DOCK.miniPlayerHeight}>
         <YStack>
           <GroupTitle>Line-ups</GroupTitle>
           <YStack marginHorizontal={-SPACE.lg}>
             <ChipRow gutter={SPACE.lg}>
               {LINE_UPS.map((lineUp) => (
-                <Chip key={lineUp.name} label={lineUp.name} isOn={isLineUp(setup, lineUp)} onPress={() => editor.choose(withLineUp(setup, lineUp))} />
+                <Chip key={lineUp.name} label={lineUp.name} isOn={isLineUp(setup, lineUp)} onPress={() => editor.chooseLineUp(lineUp)} />
               ))}
             </ChipRow>
           </YStack>
@@ -62,7 +60,7 @@ export function SoundsScreen({ styleId, songId }: { styleId: string; songId: str
                     part={part}
                     editor={editor}
                     isPending={isPending && editor.changedParts.includes(part)}
-                    isMuted={setup.parts[part].soundId !== null && isSilenced(part, practice, setup)}
+                    isMuted={isMuted(part)}
                     onOpenSounds={() => setOpenPart(part)}
                   />
                 ))}
@@ -74,11 +72,16 @@ export function SoundsScreen({ styleId, songId }: { styleId: string; songId: str
           <SwitchRow
             icon="swap-horizontal"
             label="Compare with the default"
-            detail={editor.isHearingDefault ? 'You are hearing the default band. Yours is kept.' : undefined}
-            isOn={editor.isHearingDefault}
+            detail={isCustomised ? 'Your band is kept' : 'This is the default band'}
+            isOn={isHearingDefault}
             onChange={editor.hearDefault}
           />
-          <ActionRow icon="copy-outline" label={`Apply to all ${style.family} styles`} onPress={editor.applyToFamily} />
+          <ActionRow
+            icon="copy-outline"
+            label={`Apply to all ${style.family} styles`}
+            detail="They keep their own grooves"
+            onPress={editor.applyToFamily}
+          />
           <ActionRow icon="refresh" label={`Reset ${style.name}`} isDisabled={!isCustomised} onPress={editor.resetStyle} />
           <ActionRow
             icon="ribbon-outline"
@@ -88,8 +91,11 @@ export function SoundsScreen({ styleId, songId }: { styleId: string; songId: str
             onPress={() => router.push('/credits')}
           />
         </SettingsCard>
-      </AuditionBody>
-      {openPart && <SoundSheet part={openPart} editor={editor} onClose={() => setOpenPart(null)} />}
+      </ScrollBody>
+      <AuditionDock />
+      {openPart && (
+        <SoundSheet part={openPart} editor={editor} isUnheard={isPlaying && isMuted(openPart)} onClose={() => setOpenPart(null)} />
+      )}
     </Screen>
   );
 }

@@ -1,12 +1,22 @@
 import { act, screen } from 'expo-router/testing-library';
 
+import { shareAudio, shareMidi } from '@/features/export/song-files';
 import { packRecords } from '@/features/packs/store';
+import { arrangementOf } from '@/features/player/arrangement';
+import { auditionOf } from '@/features/player/audition';
+import { playerActions } from '@/features/player/store';
+import { setPractice } from '@/features/practice/store';
 import { saveSong } from '@/features/songs/store';
 import { getBandSetup, stylePrefRecords } from '@/features/style-prefs/store';
-import { STYLES } from '@/lib/band/styles';
+import { defaultSetup } from '@/features/style-prefs/style-pref';
+import { styleOf, STYLES } from '@/lib/band/styles';
 import { billing } from '@/lib/device/billing';
+import { writeMidi } from '@/lib/formats/midi';
+import { pcmBytes } from '@/lib/formats/wav';
+import { speaker } from '@test/doubles/expo-audio/speaker';
 import { system } from '@test/doubles/system';
-import { loadStores, nudge, press, renderApp } from '@test/support/render-app';
+import { renderOffline, secondsAlike } from '@test/support/offline-audio';
+import { loadStores, nudge, press, renderApp, settle } from '@test/support/render-app';
 import { writtenChart } from '@test/support/written-chart';
 
 const SOUNDS = '/sounds?styleId=medium-swing';
@@ -110,4 +120,92 @@ test('a band goes to its whole family and no further, and Undo gives each style 
   expect(allBands()).toEqual(STYLES.map(({ family }, index) => (family === 'Jazz' ? band : before[index])));
   await press('Undo');
   expect(allBands()).toEqual(before);
+});
+
+test('a line-up sets every part, keeps the levels, and gives back a band of the musician’s own', async () => {
+  await storeChords({ soundId: 'clavinet', volume: 60 });
+  await renderApp(SOUNDS);
+  await press('Organ combo');
+  expect(['Chords: Drawbar organ', 'Layer: Jazz guitar', 'Bass: Organ pedals'].filter((name) => !button(name))).toEqual([]);
+  expect(getBandSetup('medium-swing').parts.chords.volume).toBe(60);
+  await press('Undo');
+  expect(button('Chords: Clavinet')).toBeTruthy();
+});
+
+test('resetting a part leaves the others alone', async () => {
+  await storeChords({ soundId: 'clavinet' });
+  await renderApp(SOUNDS);
+  const before = getBandSetup('medium-swing');
+  await press('Fine-tune drums');
+  await nudge('Kick level', -2);
+  await nudge('Drums tone', 1);
+  expect(getBandSetup('medium-swing')).toMatchObject({ drumLevels: { kick: 70 }, parts: { drums: { tone: 10 } } });
+  await press('Reset drums');
+  expect(getBandSetup('medium-swing')).toEqual(before);
+});
+
+describe('with a song', () => {
+  let id;
+  const expectHeard = (arrangement) => expect(secondsAlike(speaker.played(), renderOffline(arrangement))).toBeGreaterThan(0.3);
+
+  beforeEach(async () => {
+    await storeChords({ soundId: 'clavinet' });
+    ({ id } = await saveSong(writtenChart('Dm7 | G7', { tempo: 240 })));
+    speaker.reset();
+  });
+  afterEach(() => act(playerActions.stop));
+
+  test('the picker marks the personalised style only, and leads to its sounds', async () => {
+    await renderApp(`/styles?songId=${id}`);
+    expect(screen.getAllByRole('radio', { name: /Yours$/ })).toEqual([screen.getByRole('radio', { name: /^Medium Swing/ })]);
+    await press('Sounds for Medium Swing');
+    expect(button('Chords: Clavinet')).toBeTruthy();
+  });
+
+  test('audio and MIDI exports play the saved band', async () => {
+    setPractice(id, { repeats: 1, countIn: false });
+    const arrangement = arrangementOf(id);
+    expect(arrangement.setup.parts.chords.soundId).toBe('clavinet');
+    await Promise.all([shareAudio(id, 'wav', jest.fn()).then(() => shareMidi(id, jest.fn())), settle(2000)]);
+    const [wav, midi] = system.sharedFiles.slice(-2).map(({ bytes }) => bytes);
+    expect(wav.includes(Buffer.from(pcmBytes(renderOffline(arrangement).subarray(0, 100_000))))).toBe(true);
+    expect(midi.equals(writeMidi(arrangement, arrangement.plan.chart.title))).toBe(true);
+  });
+
+  test('a tapped sound plays two of its bars', async () => {
+    await renderApp(`${SOUNDS}&songId=${id}`);
+    await press(/^Bass:/);
+    await press(/^Tuba/, 'radio');
+    await settle(500);
+    expect(getBandSetup('medium-swing').parts.bass.soundId).toBe('tuba');
+    expectHeard(auditionOf('medium-swing', id));
+  });
+
+  test('comparing plays the default band, saves nothing, and ends when the screen is left', async () => {
+    await renderApp(`${SOUNDS}&songId=${id}`);
+    await press('Compare with the default', 'switch');
+    await settle(500);
+    expectHeard(auditionOf('medium-swing', id, defaultSetup(styleOf('medium-swing'))));
+    expect(button('Chords: Clavinet')).toBeTruthy();
+    await press('Credits');
+    expect(screen.getAllByText(/MuseScore General/)).not.toEqual([]);
+    await press('Back');
+    expect(screen.getByRole('switch', { name: 'Compare with the default' })).not.toBeChecked();
+  });
+
+  test('while it plays, only the changed card waits for its change, and a muted part says so', async () => {
+    setPractice(id, { mutedParts: ['bass'], countIn: false });
+    await renderApp(`${SOUNDS}&songId=${id}`);
+    act(() => playerActions.play(id));
+    await settle(300);
+    await nudge('Chords volume', -1);
+    expect(screen.getAllByText(/changing…/)).toEqual([screen.getByText('Chords · changing…')]);
+    await settle(2500);
+    expect(screen.queryByText(/changing…/)).toBeNull();
+    await press(/^Bass:/);
+    expect(screen.getByText(/^Muted in this song/)).toBeTruthy();
+    await press(/^Tuba/, 'radio');
+    expect(arrangementOf(id).setup.parts.bass).toMatchObject({ soundId: 'tuba', volume: 0 });
+    expect(getBandSetup('medium-swing').parts.bass).toMatchObject({ soundId: 'tuba', volume: 80 });
+  });
 });

@@ -29,7 +29,7 @@ export function StyleOption({ style, songId, isOn, onChoose }: StyleOptionProps)
           title={style.name}
           description={style.description}
           icon={(tone) => <InstrumentIcon sound={lead} tone={tone} />}
-          badge={customisedParts(style, setup).length > 0 ? 'Your sounds' : undefined}
+          badge={customisedParts(style, setup).length > 0 ? 'Yours' : undefined}
           isOn={isOn}
           onPress={onChoose}
         />

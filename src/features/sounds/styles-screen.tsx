@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { YStack } from 'tamagui';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { Header, Screen } from '@/components/ui/screen';
-import { SPACE } from '@/constants/metrics';
+import { DOCK, SPACE } from '@/constants/metrics';
 import { PackCard } from '@/features/packs/pack-card';
 import { useOwnedPackIds, usePlayableStyle } from '@/features/packs/store';
 import { playerActions, transport } from '@/features/player/store';
@@ -15,12 +15,14 @@ import { STYLES, STYLE_FAMILIES, STYLE_PACKS } from '@/lib/band/styles';
 import type { Style } from '@/lib/band/styles';
 import type { Song } from '@/lib/music/song';
 
-import { AuditionBody } from './audition-body';
+import { AuditionDock } from './audition-dock';
+import { OptionList } from './option-list';
 import { StyleOption } from './style-option';
 
 export function StylesScreen({ song }: { song: Song }): ReactElement {
   const { style: current } = usePlayableStyle(usePractice(song.id).styleId ?? song.styleId);
   const [family, setFamily] = useState(current.family);
+  const { bottom } = useSafeAreaInsets();
   const ownedPackIds = useOwnedPackIds();
   const inFamily = STYLES.filter((style) => style.family === family);
   const isLocked = (packId: string | null): boolean => packId !== null && !ownedPackIds.includes(packId);
@@ -31,6 +33,12 @@ export function StylesScreen({ song }: { song: Song }): ReactElement {
     const now = transport.get();
     if (now?.songId !== song.id || now.status !== 'playing') playerActions.audition(style.id, song.id);
   }
+
+  const options = inFamily.filter((style) => !isLocked(style.packId)).map((style) => ({
+    key: style.id,
+    content: <StyleOption style={style} songId={song.id} isOn={style === current} onChoose={() => choose(style)} />,
+  }));
+  const offers = lockedPacks.map((pack) => ({ key: `pack ${pack.id}`, content: <PackCard pack={pack} />, isWide: true }));
 
   return (
     <Screen>
@@ -46,14 +54,13 @@ export function StylesScreen({ song }: { song: Song }): ReactElement {
           <Chip key={name} label={name} isOn={name === family} onPress={() => setFamily(name)} />
         ))}
       </ChipRow>
-      <AuditionBody key={family}>
-        <YStack gap={SPACE.sm}>
-          {inFamily.filter((style) => !isLocked(style.packId)).map((style) => (
-            <StyleOption key={style.id} style={style} songId={song.id} isOn={style === current} onChoose={() => choose(style)} />
-          ))}
-        </YStack>
-        {lockedPacks.map((pack) => <PackCard key={pack.id} pack={pack} />)}
-      </AuditionBody>
+      <OptionList
+        key={family}
+        items={[...options, ...offers]}
+        currentKey={current.id}
+        clearance={bottom + DOCK.miniPlayerHeight + SPACE.xl}
+      />
+      <AuditionDock />
     </Screen>
   );
 }

@@ -72,7 +72,8 @@ export function withPart(setup: BandSetup, part: Part, patch: Partial<PartSetup>
 
 export function differingParts(a: BandSetup, b: BandSetup): Part[] {
   const controls = ({ parts, drumLevels }: BandSetup, part: Part): object => ({ ...parts[part], ...(part === 'drums' && drumLevels) });
-  return PARTS.filter((part) => Object.keys(differences(controls(a, part), controls(b, part))).length > 0);
+  const isHeard = (part: Part): boolean => a.parts[part].soundId !== null || b.parts[part].soundId !== null;
+  return PARTS.filter((part) => isHeard(part) && Object.keys(differences(controls(a, part), controls(b, part))).length > 0);
 }
 
 export function customisedParts(style: Style, setup: BandSetup): Part[] {
