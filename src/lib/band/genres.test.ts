@@ -94,6 +94,19 @@ describe('basses', () => {
     expect(rhythm(bar, 'bass').slice(-3)).toEqual([4, 4.33, 4.67]);
   });
 
+  test('a slow ballad holds no note from outside the key', () => {
+    const line = barsOf('ballad-swing', chartOf('Dm7 | G7 | Cmaj7 | Am7'), { repeats: 8 }).flatMap(({ notes }) => notes);
+    const long = line.filter(({ part, pulses }) => part === 'bass' && pulses > 0.9);
+    expect(long.map(({ key }) => nameOf(key)).filter((name) => /[#b]/.test(name))).toEqual([]);
+  });
+
+  test.each(['C', 'E', 'Ab'])('a walking line in %s leads into its last note', (key) => {
+    for (let repeats = 1; repeats <= 4; repeats++) {
+      const { bass } = perform(inKey(key, `${key}6 | % | % | %`), styleOf('medium-swing'), { repeats }).notes;
+      expect([1, 2, 5, 7]).toContain(Math.abs(bass.at(-1).key - bass.at(-2).key));
+    }
+  });
+
   test('a boogie line comes down on a chord that lasts, and starts afresh on a quick change', () => {
     const lines = barsOf('shuffle', inKey('A', 'A7 | D7 | A7 | % | D7')).slice(0, 4).map((bar) => spelled(bar, 'bass'));
     expect(lines).toEqual(['A1 C#2 E2 F#2', 'D2 F#2 A2 F#2', 'A1 C#2 E2 F#2', 'G2 F#2 E2 C#2']);
@@ -101,6 +114,11 @@ describe('basses', () => {
 });
 
 describe('keys', () => {
+  test('a ballad’s chord rings on under its arpeggio', () => {
+    const [[lowest]] = strokesIn(barsOf('pop-ballad', chartOf('C | F'))[0], 'chords');
+    expect(lowest.pulses).toBeGreaterThan(3.8);
+  });
+
   test('stride puts root and fifth under the chords', () => {
     const [one, two, three] = spelled(barsOf('new-orleans-swing', chartOf('C6 | F7'))[0], 'chords').split(' ');
     expect([one, two.split('+').length, three]).toEqual(['C3', 4, 'G2']);
@@ -127,6 +145,12 @@ describe('drums', () => {
     expect(drumsIn(barsOf('bluegrass', STANDARD, { repeats: 3 }, { drums: { soundId: 'studio-kit' } }))).toEqual(['closedHat', 'openHat']);
   });
 
+  test('a swing drummer comps more in the last chorus than in the first', () => {
+    const bars = barsOf('medium-swing', BLUES, { repeats: 3 });
+    const comps = (pass) => bars.filter(({ bar }) => bar.pass === pass).flatMap((bar) => beatsOn(bar, 'snare')).length;
+    expect(comps(2)).toBeGreaterThan(comps(0) * 2);
+  });
+
   test('Gypsy Jazz keeps to brushes and hi-hat through its fills and ending', () => {
     expect(drumsIn(barsOf('gypsy-jazz', STANDARD, { repeats: 3 }))).toEqual(['snare', 'stir', 'pedalHat', 'openHat']);
   });
@@ -138,6 +162,14 @@ describe('drums', () => {
   test.each(['pop', 'pop-ballad', 'rock', 'slow-rock', 'soul'])('%s runs in threes in 6/8, and does not shuffle', (id) => {
     expect(beatsOn(barsOf(id, chartOf('C | F', '6/8'))[0], 'closedHat')).toEqual([1, 1.33, 1.67, 2, 2.33, 2.67]);
   });
+});
+
+test.each(['medium-swing', 'country', 'pop-ballad'])('%s hits a pushed chord together', (id) => {
+  const chart = chartOf('C A7 | Dm');
+  chart.measures[0].chords[1].beat = 2.5;
+  const [bar] = barsOf(id, chart);
+  for (const part of ['bass', 'chords']) expect(rhythm(bar, part).some((beat) => beat >= 2.5 && beat < 2.9)).toBe(true);
+  expect(rhythm(bar, 'bass')).not.toContain(3);
 });
 
 describe('charts written at half the tempo', () => {

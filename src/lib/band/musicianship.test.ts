@@ -16,6 +16,7 @@ const OBSTACLE_COURSE = {
     { timeSigChange: meter, chords: [slot(1, 'D', '-7'), slot(beatsInBar(meter) - 0.5, 'G', '7b9')] },
     { chords: [slot(1, 'C', '', 'E')] },
     { chords: [slot(1, 'F', '^7'), slot(2, 'Ab', '13')] },
+    { chords: [slot(1, 'E', '-7'), slot(Math.ceil(beatsInBar(meter) / 2) + 1, 'A', '7')] },
     { chords: [slot(1, null)] },
   ]),
 };
@@ -95,6 +96,13 @@ test.each([
   const arrivals = moves.filter(({ note }) => note.startPulse < 0.1).map(({ step }) => Math.abs(step));
   expect(share(arrivals.map((step) => [1, 2, 5, 7].includes(step)))).toBeGreaterThan(0.95);
   expect(share(moves.map(({ step }) => step !== 0 && Math.abs(step) <= 4))).toBeGreaterThan(0.65);
+});
+
+test.each([50, 130])('a walking line at %i BPM moves on through the bar and takes another way next chorus', (tempo) => {
+  const performance = perform(STANDARD, styleOf('medium-swing'), { tempo, repeats: 8 });
+  const lines = performance.bars.map(({ notes }) => notes.filter(({ part, velocity }) => part === 'bass' && velocity > 72).map(({ key }) => key));
+  expect(share(lines.map(([one, two, three, four]) => one === three || two === four))).toBeLessThan(0.2);
+  expect(share(repeatsInNextChorus(performance, 'bass'))).toBeLessThanOrEqual(0.1);
 });
 
 test.each([[116, 2.6], [141, 2.55], [182, 2.2], [218, 1.85], [257, 1.45], [289, 1.3]])('the ride at %i BPM swings %d to 1', (tempo, ratio) => {

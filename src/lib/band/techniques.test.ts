@@ -113,6 +113,12 @@ describe.each(STYLES.map((style) => [style.name, style]))('controls in %s', (_, 
     expect(amountOf(changed(part, { density: 'busy' }))).toBeGreaterThan(amountOf(usual[part]));
   });
 
+  test.each(['sparse', 'busy'])('a %s band plays true chords and whole notes', (density) => {
+    const setup = setupOf(style, { chords: { density }, layer: { ...withLayer.layer, density }, bass: { density }, drums: { density } });
+    const performance = perform(POP_SONG, style, {}, setup);
+    expect([...noteFaults(performance, setup), ...harmonyFaults(performance, 'chords'), ...harmonyFaults(performance, 'layer')]).toEqual([]);
+  });
+
   test.each(['chords', 'layer'])('register of the %s', (part) => {
     expect(meanKey(changed(part, { register: 'low' }))).toBeLessThan(meanKey(usual[part]));
     expect(meanKey(changed(part, { register: 'high' }))).toBeGreaterThan(meanKey(usual[part]));

@@ -66,12 +66,15 @@ function choicesFor(seat: Seat, fretboard: Fretboard, harmony: Harmony, colours:
   // Only a guitar's low strings reach far enough for a slash bass to matter.
   const bass = fretboard === 'guitar' && !isLayer && !isOnTopStrings ? harmony.bass : null;
   const { root, quality } = harmony;
-  const id = [fretboard, root, quality, bass, voices, isLayer, isLush, isOnTopStrings, colours.hasNinth, colours.hasThirteenth].join();
+  const { hasNinth, hasThirteenth } = colours;
+  const id = [fretboard, root, quality, bass, voices, isLayer, isLush, isOnTopStrings, hasNinth, hasThirteenth].join();
   let choices = known.get(id);
   if (!choices) {
     const small = isOnTopStrings ? topStringGrips(root, shapesOf(quality, voices, colours)) : [];
     const grips = small.length > 0 ? small : wholeGrips(seat, fretboard, { root, quality, bass }, colours);
-    choices = grips.map(({ keys, flaw }) => ({ keys, mean: meanKey(keys), flaw: flaw + (muddyString(keys) < 0 ? 0 : FLAW_OF_MUD) }));
+    choices = grips.map(({ keys, flaw }) => (
+      { keys, mean: meanKey(keys), flaw: flaw + (muddyString(keys) < 0 ? 0 : FLAW_OF_MUD) }
+    ));
     if (known.size >= MOST_CHORDS_KNOWN) known.clear();
     known.set(id, choices);
   }

@@ -6,6 +6,7 @@ import { scaleOf } from '../harmony/scale';
 import type { Placed } from '../rhythm/placing';
 import type { Scene } from '../scene';
 import type { Sound } from '../sounds';
+import { pulsesOf } from './touch';
 import { chooseTarget, isInScale, scaleStep, strideTo, walkTo } from './walking';
 import type { Walk } from './walking';
 
@@ -22,6 +23,8 @@ export interface Heading {
 const LOWEST_RIFF_ROOT = 30;
 const HIGHEST_WALKING_KEY = 53;
 const TURNING_ROOM = 6;
+/** Held any longer, a note from outside the scale sounds wrong and no longer like a way through. */
+const LONGEST_CHROMATIC_SECONDS = 0.75;
 
 export function bassNoteOf({ root, bass }: Harmony): number {
   return bass ?? root;
@@ -104,20 +107,23 @@ export function bassLine(
     const hit = placed[index];
     const { harmony, span } = hit;
     const scale = scaleOf(harmony, bar.key);
-    const walk: Walk = { root: harmony.root, scale, lowest, highest, middle, isChromatic: groove.isLush === true, random };
+    const notes = runLength(placed, index);
+    const leading = placed[index + notes - 1];
+    const isChromatic = groove.isLush === true && leading.end - leading.at < pulsesOf(LONGEST_CHROMATIC_SECONDS, scene);
+    const walk: Walk = { root: harmony.root, scale, lowest, highest, middle, isChromatic, random };
     const home = riffRoot(harmony, sound);
     const from = keys[index - 1] ?? heading.key ?? home;
     const isRoot = hit.isOpening || (index === 0 && harmony.bass !== null);
     const stroke = strokeFor(hit, isRoot, from, home);
 
     if (stroke === 'w' || stroke === 'a') {
-      const notes = runLength(placed, index);
       const after = placed[index + notes]?.span ?? (span === spans[spans.length - 1] ? coming : null);
       const goal = after?.harmony ?? harmony;
       const isChanging = !!after?.harmony && after !== span && after.isChange;
       if (isWalking) {
         direction = turned(direction, from, walk);
-        aim = chooseTarget(walk, from, isChanging ? bassNoteOf(goal) : restingTone(harmony, walk), notes + 1, direction);
+        aim = scene.isLastBar && after === coming ? riffRoot(goal, sound)
+          : chooseTarget(walk, from, isChanging ? bassNoteOf(goal) : restingTone(harmony, walk), notes + 1, direction);
         const turn = Math.floor(seededRandom(bar.barInPass, index)() * 100) + bar.pass;
         keys.push(...(hit.end - hit.at > 1.2 ? strideTo : walkTo)(walk, from, aim, notes, turn));
         direction = Math.sign(aim - from) || direction;

@@ -47,12 +47,14 @@ function compChord(
   hits.forEach(({ stroke, at, end }, index) => {
     const keys = struck[index];
     const isWhole = keys === voicing && (isSingleNote(stroke) || stroke === 'm');
-    const chordEnd = Math.max(end, Math.min(span.end, scene.pulses));
-    const isStoppedBy = (hit: Placed, later: number): boolean => (
-      later > index && (struck[later].includes(keys[0]) || (isBassNote(stroke) && isBassNote(hit.stroke)))
-    );
-    const restrike = isSingleNote(stroke) && !isWhole ? hits.find(isStoppedBy)?.at ?? chordEnd : end;
-    strike(scene, seat, { stroke: isWhole ? 'o' : stroke, keys, at, end: restrike }, random, notes);
+    const next = hits[index + 1];
+    // A chord that opens into an arpeggio rings on under it, like its single notes.
+    const isRinging = isSingleNote(stroke) || (next?.at === end && isSingleNote(next.stroke) && !isBassNote(next.stroke));
+    const stopOf = (key: number): number => hits.find((hit, later) => (
+      later > index && (struck[later].includes(key) || (isBassNote(stroke) && isBassNote(hit.stroke)))
+    ))?.at ?? Math.max(end, Math.min(span.end, scene.pulses));
+    const ends = keys.map((key) => (isRinging ? stopOf(key) : end));
+    strike(scene, seat, { stroke: isWhole ? 'o' : stroke, keys, at, ends }, random, notes);
   });
 }
 

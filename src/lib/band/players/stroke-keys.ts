@@ -1,8 +1,9 @@
 /**
  * Which keys a chord player's stroke takes: `x` `X` `o` the whole chord, `u` and `m` its top notes, `b` the lowest,
- * `c` all but the lowest, `g` its guide tones, and `1` to `4` single notes from the bottom up. A montuno has `8`, its
+ * `c` all but the lowest, and `1` to `4` single notes from the bottom up. A montuno has `8`, its
  * outer note in octaves, and `i`, the notes between. Below the chord lie `r` the root, `v` the alternate bass, `p` the
- * root and fifth, `s` the root and sixth, and `P`, a power chord on a guitar and the whole chord on anything else.
+ * root and fifth, and `s` the root and sixth. On a guitar, `P` is a power chord and `g` the guide tones that it lacks;
+ * anything else plays the whole chord for them.
  */
 import { qualityOf } from '@/lib/music/chord-table';
 import { chordTones } from '@/lib/music/fingering/chord-tones';
@@ -37,6 +38,10 @@ function reachesLow({ sound, isLayer, isOnTopStrings }: Seat): boolean {
   return !isLayer && !isOnTopStrings && (sound.fretboard ? sound.fretboard === 'guitar' : sound.technique !== 'mallets');
 }
 
+function hasPowerChords(seat: Seat): boolean {
+  return seat.sound.fretboard === 'guitar' && reachesLow(seat);
+}
+
 function lowKey({ sound, centre }: Seat, pitchClass: number, intervalAbove: number): number {
   const lowest = Math.max(sound.range[0], centre - LEFT_HAND_BELOW_CENTRE, lowestClearKey(intervalAbove));
   return lowest + mod12(pitchClass - lowest);
@@ -53,8 +58,7 @@ function bassNote(stroke: string, { seat, harmony, key, voicing }: Hold): number
 
 /** The boogie's sixth belongs to plain dominants and sixth chords; on any other the fifth stays. */
 function lowPair(stroke: string, { seat, harmony, key, voicing }: Hold): readonly number[] {
-  if (stroke === 'P' && !(seat.sound.fretboard && reachesLow(seat))) return voicing;
-  if (!reachesLow(seat)) return voicing.slice(0, 2);
+  if (!reachesLow(seat)) return voicing.slice(1);
   const { steps, tones } = scaleOf(harmony, key);
   const hasSixth = steps[4] === 7 && steps[5] === 9 && (tones.includes(9) || qualityOf(harmony.quality).family === 'dominant');
   const interval = stroke === 's' && hasSixth ? 9 : steps[4];
@@ -72,11 +76,12 @@ function guideTones({ harmony, voicing }: Hold): readonly number[] {
 
 /** A keyboard builds its montuno on the top voice, and a neck on the lowest string. */
 function montuno(stroke: string, { seat: { sound }, voicing }: Hold): readonly number[] {
-  const top = voicing[voicing.length - 1];
   if (sound.fretboard) {
     const hasOctave = sound.fretboard === 'guitar' && voicing[0] + 12 <= sound.range[1];
-    return stroke === 'i' ? voicing.slice(1) : [voicing[0], hasOctave ? voicing[0] + 12 : top];
+    if (stroke === 'i') return voicing.slice(1);
+    return hasOctave ? [voicing[0], voicing[0] + 12] : [Math.min(...voicing), Math.max(...voicing)];
   }
+  const top = voicing[voicing.length - 1];
   const thumb = top + 12 <= sound.range[1] ? top : top - 12;
   if (stroke === '8') return sound.technique === 'keys' ? [thumb - 12, thumb, thumb + 12] : [thumb, thumb + 12];
   const between = new Set(voicing.map((key) => thumb + mod12(key - thumb)));
@@ -91,10 +96,11 @@ export function keysStruck(stroke: string, hold: Hold): readonly number[] {
     case '2': case '3': case '4': return [voicing[Math.max(Math.min(1, top), top - 4 + Number(stroke))]];
     case 'u': case 'm': return voicing.slice(-3);
     case 'c': return voicing.slice(1);
-    case 'g': return guideTones(hold);
     case '8': case 'i': return montuno(stroke, hold);
     case 'r': case 'v': return [bassNote(stroke, hold)];
-    case 'p': case 'P': case 's': return lowPair(stroke, hold);
+    case 'p': case 's': return lowPair(stroke, hold);
+    case 'P': return hasPowerChords(hold.seat) ? lowPair(stroke, hold) : voicing;
+    case 'g': return hasPowerChords(hold.seat) ? guideTones(hold) : voicing;
     default: return voicing;
   }
 }

@@ -16,20 +16,22 @@ export interface Strike {
   stroke: string;
   keys: readonly number[];
   at: number;
-  end: number;
+  /** One for each key. */
+  ends: readonly number[];
 }
 
 /** Keys fall together, a little behind the beat. Strings sound one by one: down on the beats and up between them. */
-export function strike(scene: Scene, seat: Seat, { stroke, keys, at, end }: Strike, random: Random, notes: Note[]): void {
+export function strike(scene: Scene, seat: Seat, { stroke, keys, at, ends }: Strike, random: Random, notes: Note[]): void {
   const isStrummed = seat.sound.fretboard !== undefined;
   const isUpstroke = isStrummed && (stroke === 'u' || (at * 2) % 1 === 0.5);
   const start = at + (isStrummed ? looseness(0.002, 0.002, scene, random) : looseness(0.01, 0.006, scene, random));
   const stringPulses = isStrummed ? pulsesOf(STRUM_SECONDS, scene) / Math.max(2, keys.length - 1) : 0;
-  const length = stroke === 'm'
-    ? Math.min(end - at, pulsesOf(SCRATCH_SECONDS, scene))
-    : end - start - pulsesOf(LIFT_SECONDS, scene);
   const level = (LEVELS[stroke] ?? USUAL_LEVEL) * (seat.isLayer ? 0.85 : 1) * (0.96 + 0.08 * random());
   keys.forEach((key, voice) => {
+    const end = ends[voice];
+    const length = stroke === 'm'
+      ? Math.min(end - at, pulsesOf(SCRATCH_SECONDS, scene))
+      : end - start - pulsesOf(LIFT_SECONDS, scene);
     const delay = stringPulses * (isUpstroke ? keys.length - 1 - voice : voice);
     notes.push({
       part: seat.isLayer ? 'layer' : 'chords',

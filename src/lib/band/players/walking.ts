@@ -18,6 +18,7 @@ type Approach = 'half-below' | 'half-above' | 'step-below' | 'step-above' | 'fif
 
 /** Taken in turn from chorus to chorus, so that a change is not met the same way twice running. */
 const APPROACHES: Approach[] = ['half-below', 'step-above', 'half-above', 'fifth', 'half-below', 'half-above', 'step-below'];
+const SCALE_APPROACHES: Approach[] = ['step-below', 'step-above', 'fifth'];
 
 /** By semitones between neighbouring notes: steps are best, then thirds, and a repeated note is worst. */
 const LEAP_FLAWS = [7, 0.2, 0, 0.7, 0.9, 1.6, 4, 1.9, 4, 4, 6, 8, 3];
@@ -57,14 +58,15 @@ export function chooseTarget(walk: Walk, from: number, pitchClass: number, notes
 function approachKey(walk: Walk, approach: Approach, from: number, target: number): number {
   if (approach === 'fifth') return from > target ? target + 7 : target - 5;
   const direction = approach.endsWith('above') ? 1 : -1;
-  return walk.isChromatic && approach.startsWith('half') ? target + direction : scaleStep(walk, target, direction);
+  return approach.startsWith('half') ? target + direction : scaleStep(walk, target, direction);
 }
 
 function chooseApproach(walk: Walk, from: number, target: number, notes: number, turn: number): number {
   let best = target - 1;
   let bestFlaw = Infinity;
-  for (let tries = 0; tries < APPROACHES.length && tries < bestFlaw; tries++) {
-    const approach = APPROACHES[(turn + tries) % APPROACHES.length];
+  const approaches = walk.isChromatic ? APPROACHES : SCALE_APPROACHES;
+  for (let tries = 0; tries < approaches.length && tries < bestFlaw; tries++) {
+    const approach = approaches[(turn + tries) % approaches.length];
     const key = approachKey(walk, approach, from, target);
     if (key < walk.lowest || key > walk.highest || (approach === 'fifth' && !isChordTone(walk, key))) continue;
     const reach = notes === 1 ? leapFlaw(from, key) : key === from ? 3 : 0;
@@ -86,13 +88,14 @@ function choosePassing(
     const isTone = isChordTone(walk, key);
     const isStep = Math.abs(key - from) <= 2;
     const isChromaticRun = walk.isChromatic && notesLeft === 0
-      && key - approach === approach - target && Math.abs(key - approach) === 1;
+      && key - approach === approach - target && Math.abs(key - approach) === 1 && from !== approach;
     if (!isTone && !(isStep && (isChromaticRun || isInScale(walk, key)))) continue;
     const flaw = leapFlaw(from, key) + 0.25 * Math.abs(key - ideal) + walk.random() * 2.4
       + (isTone ? 0 : isLeavingPassingTone ? 1.5 : 0.4)
       + (isLeavingPassingTone && !isStep ? 3 : 0)
-      + (key === before ? 2.2 : 0)
+      + (key === before ? 3.8 : 0)
       + (key === target ? 1 : 0)
+      + (key === approach ? 3 : 0)
       + (notesLeft > 0 ? 0 : leapFlaw(key, approach) + (isTone || Math.abs(key - approach) <= 2 ? 0 : 4));
     if (flaw < bestFlaw) [best, bestFlaw] = [key, flaw];
   }

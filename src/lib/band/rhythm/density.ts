@@ -1,4 +1,6 @@
 import type { Hit } from './pattern';
+import { swung } from './swing';
+import type { Swing } from './swing';
 
 /** Nobody strikes faster than this for long. */
 const FASTEST_STROKE_SECONDS = 0.075;
@@ -32,9 +34,15 @@ export function thinned(hits: readonly Hit[], barPulses: number): Hit[] {
   return kept;
 }
 
+/** The last eighth of a long gap, or its last triplet where it ends on one; the middle of a short gap. */
+function pickupIn(from: number, to: number): number {
+  if (to - from < 1) return (from + to) / 2;
+  return (to * 4) % 1 === 0 ? Math.ceil(to * 2 - 1) / 2 : Math.round(to * 3 - 1) / 3;
+}
+
 /** Adds a pickup to the ends of the longest gaps. */
 export function thickened(
-  hits: readonly Hit[], stroke: string, { pulses, tempo }: { pulses: number; tempo: number },
+  hits: readonly Hit[], stroke: string, { pulses, tempo, swing }: { pulses: number; tempo: number; swing: Swing },
 ): Hit[] {
   const gaps = hits.length === 0 ? [{ from: 0, to: pulses }] : hits.flatMap(({ at, overhang }, index) => (
     overhang === undefined ? [{ from: at, to: hits[index + 1]?.at ?? pulses }] : []
@@ -43,8 +51,8 @@ export function thickened(
   const lengthOf = ({ from, to }: { from: number; to: number }): number => Math.round((to - from) * 12);
   const pickups = gaps
     .sort((a, b) => lengthOf(b) - lengthOf(a) || b.from - a.from)
-    .map(({ from, to }) => ({ stroke, at: to - from >= 1 ? Math.ceil(to * 2 - 1) / 2 : (from + to) / 2, end: to }))
-    .filter(({ at, end }) => ((end - at) * 60) / tempo >= FASTEST_STROKE_SECONDS && isOnGrid(at))
+    .map(({ from, to }) => ({ stroke, at: pickupIn(from, to), end: to }))
+    .filter(({ at, end }) => ((swung(end, swing) - swung(at, swing)) * 60) / tempo >= FASTEST_STROKE_SECONDS && isOnGrid(at))
     .slice(0, PICKUPS_IN_BAR);
   return [...hits, ...pickups].sort((a, b) => a.at - b.at);
 }

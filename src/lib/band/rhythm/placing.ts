@@ -21,7 +21,7 @@ export interface Carried {
   pulses: number;
 }
 
-/** The bass meets every change on its beat; a comper only has to play each chord at some point. */
+/** The bass meets every change on its beat; a comper only has to play each chord at some point, unless it is pushed. */
 export type Duty = 'on-the-change' | 'within-the-chord';
 
 const SLACK = 0.01;
@@ -46,16 +46,23 @@ function spanFor(scene: Scene, hit: Hit, nextAt: number, duty: Duty): Span {
 }
 
 function addMissing(placed: Placed[], span: Span, harmony: Harmony, duty: Duty): void {
-  const first = placed.find((hit) => hit.span === span);
-  const isStated = first && (duty === 'within-the-chord' || first.at < span.start + SLACK);
+  const own = placed.filter((hit) => hit.span === span);
+  // A bass note that comes early but stops short of the change leaves it still to be met.
+  const isCutShort = duty === 'on-the-change' && own.length > 0 && own[0].end < span.start + SLACK;
+  if (isCutShort) own[0].isOpening = true;
+  const first: Placed | undefined = own[isCutShort ? 1 : 0];
+  const isPushed = span.start % 1 !== 0;
+  const isStated = first && ((duty === 'within-the-chord' && !isPushed) || first.at < span.start + SLACK);
   if (isStated) {
     first.isOpening = true;
     return;
   }
   const place = placed.filter(({ at }) => at < span.start).length;
   const heldUntil = placed[place - 1]?.end ?? 0;
-  const end = Math.max(heldUntil, span.start + (duty === 'on-the-change' ? 1 : 0.6));
-  placed.splice(place, 0, { stroke: 'x', at: span.start, end, span, harmony, isOpening: true });
+  // A push is tied over the beat that it anticipates.
+  const isTied = isPushed && first !== undefined && first.at === Math.ceil(span.start);
+  const end = Math.max(heldUntil, isTied ? first.end : 0, span.start + (duty === 'on-the-change' ? 1 : 0.6));
+  placed.splice(place, isTied ? 1 : 0, { stroke: 'x', at: span.start, end, span, harmony, isOpening: true });
 }
 
 /**

@@ -83,7 +83,8 @@ export const ROADHOUSE_BLUES: StyleEntry[] = [
     },
   },
   {
-    name: 'Funky Blues', tempo: 100, sounds: ['clean-guitar', 'finger-bass', 'studio-kit', 'percussive-organ'], standInId: 'chicago-blues',
+    name: 'Funky Blues', tempo: 100, sounds: ['clean-guitar', 'finger-bass', 'studio-kit', 'percussive-organ'],
+    standInId: 'chicago-blues',
     description: 'A boogaloo beat with ninth-chord stabs',
     groove: {
       isLush: true, hasSmallGrips: true, fills: 'sixteenths',

@@ -32,7 +32,9 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
       ],
       drums: { ride: ['so so so so', 's. so s. so', 'so s. so oo'], pedalHat: '.. s. .. s.', kick: 'o. .. .? ..' },
       inCompound: {
-        chords: ['x-- 234 c-- 32-', '123 4-- o-- 34-', 'x-2 34- 1-3 c--', 'x-- --3 c-- 432', '1c- --4 x-- o--', 'x23 4-- 123 c--'],
+        chords: [
+          'x-- 234 c-- 32-', '123 4-- o-- 34-', 'x-2 34- 1-3 c--', 'x-- --3 c-- 432', '1c- --4 x-- o--', 'x23 4-- 123 c--',
+        ],
         drums: { ride: 'soo soo soo soo', pedalHat: '.. s. .. s.', kick: 'o. .. .. ..' },
       },
     },

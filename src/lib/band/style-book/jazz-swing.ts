@@ -1,6 +1,6 @@
 import type { StyleEntry } from '../style';
 import {
-  BRUSHES_TRIO, PIANO_TRIO, RIDE, SWING, SWING_COMPING, SWING_CONGAS, SWING_KIT, TWO_AND_FOUR, TWO_FEEL, WALK,
+  BRUSHES_TRIO, PIANO_TRIO, RIDE, SWING, SWING_COMPING, SWING_CONGAS, SWING_KIT, SWING_PEAK, TWO_AND_FOUR, TWO_FEEL, WALK,
 } from './swing-figures';
 
 export const JAZZ_SWING: StyleEntry[] = [
@@ -8,6 +8,7 @@ export const JAZZ_SWING: StyleEntry[] = [
     name: 'Medium Swing', tempo: 130, sounds: PIANO_TRIO,
     description: 'Walking bass, ride cymbal and conversational comping',
     groove: SWING,
+    lift: SWING_PEAK,
   },
   {
     name: 'Slow Swing', tempo: 88, sounds: PIANO_TRIO,
@@ -35,7 +36,7 @@ export const JAZZ_SWING: StyleEntry[] = [
         'x. .. .x ..', '.x -. .. .x>', '.. .X .. o.', 'x- .o .. .x!',
       ],
     },
-    lift: { drums: { ...SWING_KIT, sideStick: '.. .. .. x.' } },
+    lift: { drums: { ...SWING_PEAK.drums, sideStick: '.. .. .. x.' } },
   },
   {
     name: 'Up Tempo Swing', tempo: 240, sounds: PIANO_TRIO,
@@ -64,6 +65,7 @@ export const JAZZ_SWING: StyleEntry[] = [
       busyBass: WALK,
       drums: { openHat: 's. .. s. ..', pedalHat: TWO_AND_FOUR, closedHat: '.. .s .. .s', kick: 'o. .. o. ..' },
     },
+    lift: SWING_PEAK,
   },
   {
     name: 'Double Time Swing', tempo: 100, sounds: PIANO_TRIO,

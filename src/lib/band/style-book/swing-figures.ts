@@ -16,6 +16,15 @@ export const SWING_KIT: Kit = {
   kick: ['o. .. .. ..', 'o. .. .. ..', 'o. .. .. .?', 'o. .? .. ..', 'o. .. ?. ..'],
 };
 
+/** At the top of the build, the drummer talks back with snare and bass drum. */
+export const SWING_PEAK: Partial<Groove> = {
+  drums: {
+    ...SWING_KIT,
+    snare: ['.. .s .. .?', '.? .. .s ..', '.s .. ?. .s', '.. .o .. s.', '.. s. .s ..', '.? .. .os ..', '.. .? .. .x'],
+    kick: ['o. .. o. ..', 'o. .. .. .s', 'o. .s .. ..', 'o. .. o. .?', 'o. .. .s ..'],
+  },
+};
+
 export const SWING_CONGAS: Kit = {
   shaker: 'xs Xs xs Xs',
   mutedConga: 'o. x. o. ..',
