@@ -122,6 +122,7 @@ describe('keys', () => {
   test('stride puts root and fifth under the chords', () => {
     const [one, two, three] = spelled(barsOf('new-orleans-swing', chartOf('C6 | F7'))[0], 'chords').split(' ');
     expect([one, two.split('+').length, three]).toEqual(['C3', 4, 'G2']);
+    expect(spelled(barsOf('new-orleans-swing', chartOf('Fmaj7 | C6'))[0], 'chords')).toMatch(/^F2 /);
   });
 
   test('a ballad spreads its last chord upwards from the root', () => {

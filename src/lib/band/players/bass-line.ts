@@ -58,7 +58,7 @@ function stepsTo(walk: Walk, target: number, notes: number, side: number): numbe
 
 /** Steps that arrive on `target` from the nearer side, or its fifth from far above. */
 function leadInto(walk: Walk, from: number, target: number, notes: number): number[] {
-  if (notes === 1 && from > target + 9 && isInScale(walk, target + 7)) return [target + 7];
+  if (notes === 1 && from >= target + 9 && isInScale(walk, target + 7)) return [target + 7];
   const below = stepsTo(walk, target, notes, -1);
   return below[0] < walk.lowest || from > target + 2 ? stepsTo(walk, target, notes, 1) : below;
 }

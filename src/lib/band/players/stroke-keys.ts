@@ -47,10 +47,16 @@ function lowKey({ sound, centre }: Seat, pitchClass: number, intervalAbove: numb
   return lowest + mod12(pitchClass - lowest);
 }
 
+/** An octave lower where it would rub against the chord that it rings under. */
+function keyUnder(voicing: readonly number[], pitchClass: number, seat: Seat): number {
+  const key = lowKey(seat, pitchClass, 12);
+  return key > voicing[0] - 3 && key - 12 >= seat.sound.range[0] ? key - 12 : key;
+}
+
 function bassNote(stroke: string, { seat, harmony, key, voicing }: Hold): number {
   if (!reachesLow(seat)) return voicing[stroke === 'r' ? 0 : 1];
   const pitchClass = harmony.bass ?? harmony.root;
-  const root = seat.sound.fretboard && mod12(voicing[0]) === pitchClass ? voicing[0] : lowKey(seat, pitchClass, 12);
+  const root = seat.sound.fretboard && mod12(voicing[0]) === pitchClass ? voicing[0] : keyUnder(voicing, pitchClass, seat);
   if (stroke === 'r' || pitchClass !== harmony.root) return root;
   const fifth = root + scaleOf(harmony, key).steps[4];
   return fifth - 12 >= seat.sound.range[0] ? fifth - 12 : fifth;

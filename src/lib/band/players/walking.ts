@@ -18,7 +18,7 @@ type Approach = 'half-below' | 'half-above' | 'step-below' | 'step-above' | 'fif
 
 /** Taken in turn from chorus to chorus, so that a change is not met the same way twice running. */
 const APPROACHES: Approach[] = ['half-below', 'step-above', 'half-above', 'fifth', 'half-below', 'half-above', 'step-below'];
-const SCALE_APPROACHES: Approach[] = ['step-below', 'step-above', 'fifth'];
+const SCALE_APPROACHES: Approach[] = ['step-below', 'step-above'];
 
 /** By semitones between neighbouring notes: steps are best, then thirds, and a repeated note is worst. */
 const LEAP_FLAWS = [7, 0.2, 0, 0.7, 0.9, 1.6, 4, 1.9, 4, 4, 6, 8, 3];

@@ -48,7 +48,7 @@ export const BRAZILIAN: StyleEntry[] = [
     description: 'Surdo, shaker and a tamborim line',
     groove: {
       swing: 1.08, isLush: true, fills: 'eighths',
-      bass: ['R. .. V- -R> | -. .g V- -.', 'R. .g V- 8a'],
+      bass: ['R. .. V- -R> | -. .g V- -.', 'R. .g V- .a'],
       chords: ['x- c. x- .x> | -c .c .c c.', 'x- c. xc .x> | -c .x -. c.'],
       drums: {
         closedHat: 'xs sx xs sx', sideStick: 'x. x. x. sx | .x .x .s x.', kick: 's. .o x. .o', lowTom: '.. .. s. ..',

@@ -147,7 +147,7 @@ export const JAZZ_SWING: StyleEntry[] = [
       busyBass: WALK,
       chords: ['o--. X... o--. X...', 'o--. X... o--. X.u-', 'o--. X.u- o--. X...'],
       drums: { ride: 'o. s. o. s.', pedalHat: '.. s. .. s.' },
-      inThree: { bass: 'R- -. ..', chords: ['r- x. x. | v- x. x.', 'r- xu x.'] },
+      inThree: { bass: 'R- -. .. | v- -. ..', chords: ['r- x. x. | v- x. x.', 'r- xu x.'] },
     },
     lift: { bass: WALK, sparseBass: 'R- .. w- ..', busyBass: undefined },
   },

@@ -111,7 +111,7 @@ export const POP_ROCK: StyleEntry[] = [
       chords: ['23 42 34 24 | 13 42 34 32', '23 14 23 14'],
       layer: '.... X... .... X...',
       drums: { closedHat: 'o. xo o. xo' },
-      inThree: { bass: 'R- .. .. | v- .. ..' },
+      inThree: { bass: 'R- .. .. | v- .. ..', chords: '23 42 34 | 13 42 34' },
     },
   },
   {
