@@ -69,7 +69,8 @@ function chooseApproach(walk: Walk, from: number, target: number, notes: number,
     const approach = approaches[(turn + tries) % approaches.length];
     const key = approachKey(walk, approach, from, target);
     if (key < walk.lowest || key > walk.highest || (approach === 'fifth' && !isChordTone(walk, key))) continue;
-    const reach = notes === 1 ? leapFlaw(from, key) : key === from ? 3 : 0;
+    // Within the scale there are too few ways in to refuse the note that the bar began on.
+    const reach = notes === 1 ? leapFlaw(from, key) : key === from && walk.isChromatic ? 3 : 0;
     const flaw = tries + (reach > 2 ? reach + 2 : 0);
     if (flaw < bestFlaw) [best, bestFlaw] = [key, flaw];
   }
