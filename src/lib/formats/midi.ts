@@ -39,7 +39,14 @@ interface TimedNote {
   endTick: number;
 }
 
-interface PartNotes {
+interface Track {
+  body: number[];
+  /** Of its latest event. */
+  tick: number;
+}
+
+interface PartTrack extends Track {
+  /** Those that have not been let go in `body` yet. */
   notes: TimedNote[];
   latestByKey: Map<number, TimedNote>;
 }
@@ -59,19 +66,25 @@ function meta(type: number, data: Iterable<number>): number[] {
   return [0xff, type, ...variableLength(bytes.length), ...bytes];
 }
 
-function chunk(type: string, body: number[]): number[] {
-  return [...strToU8(type), ...bigEndian(body.length, 4)].concat(body);
+function chunk(type: string, body: number[]): Uint8Array {
+  const bytes = new Uint8Array(8 + body.length);
+  bytes.set([...strToU8(type), ...bigEndian(body.length, 4)]);
+  bytes.set(body, 8);
+  return bytes;
 }
 
-function trackChunk(name: string, events: MidiEvent[], endTick: number): number[] {
-  const body = [0, ...meta(META.name, strToU8(name))];
-  let now = 0;
-  for (const { tick, bytes } of events) {
-    body.push(...variableLength(tick - now), ...bytes);
-    now = tick;
-  }
-  body.push(...variableLength(Math.max(0, endTick - now)), ...meta(META.endOfTrack, []));
-  return chunk('MTrk', body);
+function append(track: Track, { tick, bytes }: MidiEvent): void {
+  track.body.push(...variableLength(tick - track.tick), ...bytes);
+  track.tick = tick;
+}
+
+function openTrack(name: string, opening: number[][] = []): Track {
+  return { body: [meta(META.name, strToU8(name)), ...opening].flatMap((bytes) => [0, ...bytes]), tick: 0 };
+}
+
+function closeTrack(track: Track, endTick: number): Uint8Array {
+  append(track, { tick: Math.max(track.tick, endTick), bytes: meta(META.endOfTrack, []) });
+  return chunk('MTrk', track.body);
 }
 
 /** The meter, key and tempo of a bar. MIDI's tempo counts quarters, also where the band counts dotted ones. */
@@ -90,7 +103,7 @@ function toDataByte(share: number): number {
   return Math.min(127, Math.round(share * 127));
 }
 
-function partEvents(part: Part, soundId: string, { parts }: BandSetup, notes: TimedNote[]): MidiEvent[] {
+function openPartTrack(part: Part, soundId: string, { parts }: BandSetup): PartTrack {
   const channel = CHANNELS[part];
   const { bank, program } = soundOf(soundId);
   const { volume, pan, tone, room } = parts[part];
@@ -104,13 +117,22 @@ function partEvents(part: Part, soundId: string, { parts }: BandSetup, notes: Ti
     control(CONTROLS.brightness, toDataByte((tone + 100) / 200)),
     control(CONTROLS.reverb, toDataByte(room / 100)),
   ];
-  const sounding = notes.filter(({ startTick, endTick }) => endTick > startTick);
+  return { ...openTrack(part, opening), notes: [], latestByKey: new Map() };
+}
+
+/** Writes the events from `fromTick` up to `toTick`, which no later note may still change. */
+function writeNotes(part: Part, track: PartTrack, fromTick: number, toTick: number): void {
+  const channel = CHANNELS[part];
+  const offs: MidiEvent[] = [];
+  const ons: MidiEvent[] = [];
+  for (const { key, velocity, startTick, endTick } of track.notes) {
+    if (endTick <= startTick) continue;
+    if (endTick < toTick) offs.push({ tick: endTick, bytes: [STATUS.noteOff | channel, key, 0] });
+    if (startTick >= fromTick && startTick < toTick) ons.push({ tick: startTick, bytes: [STATUS.noteOn | channel, key, velocity] });
+  }
   // The sort is stable, so a key is let go before it is struck again on the same tick.
-  return [
-    ...opening.map((bytes) => ({ tick: 0, bytes })),
-    ...sounding.map(({ key, endTick }) => ({ tick: endTick, bytes: [STATUS.noteOff | channel, key, 0] })),
-    ...sounding.map(({ key, velocity, startTick }) => ({ tick: startTick, bytes: [STATUS.noteOn | channel, key, velocity] })),
-  ].sort((a, b) => a.tick - b.tick);
+  for (const event of [...offs, ...ons].sort((a, b) => a.tick - b.tick)) append(track, event);
+  track.notes = track.notes.filter(({ endTick }) => endTick >= toTick);
 }
 
 /** A kit shares one channel, so the levels of its drums go into the velocities. */
@@ -119,7 +141,7 @@ function velocityOf({ part, key, velocity }: Note, { drumLevels }: BandSetup): n
   return group ? Math.min(127, Math.round((velocity * drumLevels[group]) / DEFAULT_VOLUME)) : velocity;
 }
 
-function addNote({ notes, latestByKey }: PartNotes, note: TimedNote, isTied: boolean): void {
+function addNote({ notes, latestByKey }: PartTrack, note: TimedNote, isTied: boolean): void {
   const latest = latestByKey.get(note.key);
   if (latest && isTied && latest.endTick >= note.startTick) latest.endTick = note.endTick;
   else if (note.velocity > 0) {
@@ -134,11 +156,16 @@ function addNote({ notes, latestByKey }: PartNotes, note: TimedNote, isTied: boo
  * before the last bar, so until then each bar gives an empty piece, where the caller can show progress or stop.
  */
 export function* encodeMidi({ plan, style, setup }: Arrangement, title: string): Iterable<MidiPiece> {
-  const conductor: MidiEvent[] = [];
-  const played = Object.fromEntries(PARTS.map((part) => [part, { notes: [], latestByKey: new Map() } as PartNotes]));
+  const conductor = openTrack(title);
+  const tracks = new Map<Part, PartTrack>();
+  for (const part of PARTS) {
+    const { soundId } = setup.parts[part];
+    if (soundId) tracks.set(part, openPartTrack(part, soundId, setup));
+  }
   let signatures: number[][] = [];
   let state = OPENING_STATE;
   let barTick = 0;
+  let writtenTick = 0;
   let secondsDone = 0;
 
   for (let bar: PlayedBar | null = firstBar(plan); bar; ) {
@@ -146,15 +173,19 @@ export function* encodeMidi({ plan, style, setup }: Arrangement, title: string):
     const before = signatures;
     signatures = signaturesOf(bar);
     const changed = signatures.filter((bytes, index) => String(bytes) !== String(before[index]));
-    conductor.push(...changed.map((bytes) => ({ tick: barTick, bytes })));
+    for (const bytes of changed) append(conductor, { tick: barTick, bytes });
 
     const ticksPerPulse = TICKS_PER_QUARTER * quartersPerPulse(bar.meter);
     const arranged = arrangeBar({ bar, nextBar: following, style, setup }, state);
     for (const note of arranged.notes) {
       const startTick = barTick + Math.round(note.startPulse * ticksPerPulse);
       const endTick = barTick + Math.round((note.startPulse + note.pulses) * ticksPerPulse);
-      addNote(played[note.part], { key: note.key, velocity: velocityOf(note, setup), startTick, endTick }, note.isTied === true);
+      const track = tracks.get(note.part);
+      if (track) addNote(track, { key: note.key, velocity: velocityOf(note, setup), startTick, endTick }, note.isTied === true);
     }
+    // A bar behind, since the next bar may still tie or cut short the notes of this one.
+    tracks.forEach((track, part) => writeNotes(part, track, writtenTick, following ? barTick : Infinity));
+    writtenTick = barTick;
     barTick += pulsesInBar(bar.meter) * ticksPerPulse;
     state = arranged.state;
     secondsDone += barSeconds(bar);
@@ -162,12 +193,6 @@ export function* encodeMidi({ plan, style, setup }: Arrangement, title: string):
     yield { bytes: new Uint8Array(), secondsDone };
   }
 
-  const piece = (bytes: number[]): MidiPiece => ({ bytes: new Uint8Array(bytes), secondsDone });
-  const trackCount = 1 + PARTS.filter((part) => setup.parts[part].soundId).length;
-  yield piece(chunk('MThd', [1, trackCount, TICKS_PER_QUARTER].flatMap((field) => bigEndian(field, 2))));
-  yield piece(trackChunk(title, conductor, barTick));
-  for (const part of PARTS) {
-    const { soundId } = setup.parts[part];
-    if (soundId) yield piece(trackChunk(part, partEvents(part, soundId, setup, played[part].notes), barTick));
-  }
+  yield { bytes: chunk('MThd', [1, 1 + tracks.size, TICKS_PER_QUARTER].flatMap((field) => bigEndian(field, 2))), secondsDone };
+  for (const track of [conductor, ...tracks.values()]) yield { bytes: closeTrack(track, barTick), secondsDone };
 }
