@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 import { readShared } from '../test/support/shared';
 import { control, press, shown, test } from './support/app';
 import { importSongs, pasteLink } from './support/import-songs';
+import { filesIn } from './support/stored-files';
 
 const FIXTURE = 'test/fixtures/backup-v1.zip';
 
@@ -21,15 +22,6 @@ async function startWithFixture(page: Page): Promise<void> {
   await press(page, 'Back');
 }
 
-function takeFiles(page: Page): Promise<number> {
-  return page.evaluate(async () => {
-    const takes = await (await navigator.storage.getDirectory()).getDirectoryHandle('takes');
-    let count = 0;
-    for await (const name of (takes as unknown as { keys(): AsyncIterable<string> }).keys()) count += name ? 1 : 0;
-    return count;
-  });
-}
-
 test('acceptance 1 and 12: from a fresh install to deleting a song with two playlists and a recording', async ({ page }) => {
   await page.goto('/');
   await expect(shown(page, 'No songs yet')).toBeVisible();
@@ -38,7 +30,7 @@ test('acceptance 1 and 12: from a fresh install to deleting a song with two play
   await expect(shown(page, /Added 3 songs, 2 playlists, 1 recording/)).toBeVisible();
   await press(page, 'OK');
   await press(page, 'Back');
-  expect(await takeFiles(page)).toBe(1);
+  expect(await filesIn(page, 'takes')).toHaveLength(1);
 
   await press(page, 'More for Água Fria');
   await press(page, 'Delete song');
@@ -47,7 +39,7 @@ test('acceptance 1 and 12: from a fresh install to deleting a song with two play
   await page.goto('/playlists');
   await expect(control(page, 'Gig')).toContainText('1 song');
   await expect(control(page, 'Lesson')).toContainText('0 songs');
-  expect(await takeFiles(page)).toBe(0);
+  expect(await filesIn(page, 'takes')).toEqual([]);
 });
 
 test('a playlist and a setting are changed, backed up, wiped and restored', async ({ page }) => {
@@ -60,7 +52,7 @@ test('a playlist and a setting are changed, backed up, wiped and restored', asyn
   for (const title of ['Água Fria', 'Every Sign']) await press(page, title, 'checkbox');
   await press(page, 'Add 2 songs');
   await press(page, 'Reorder songs');
-  await press(page, 'Move Every Sign up');
+  for (const way of ['up', 'down', 'up']) await press(page, `Move Every Sign ${way}`);
   await press(page, 'Back');
   await press(page, 'Settings');
   await press(page, 'B♭', 'radio');

@@ -15,7 +15,6 @@ import { trackBytes } from './progress';
 import type { Watcher } from './progress';
 import { latestChange, noteBackup } from './store';
 
-/** Only for the progress bar. */
 const TYPICAL_SONG_BYTES = 550;
 
 /** One damaged song would have the whole backup refused on the day that it is needed. */
@@ -60,13 +59,15 @@ export async function backUp(watcher: Watcher): Promise<OfferedBackup> {
   const contents = currentContents();
   const songs = await soundSongs(contents.songs);
   const { recordings, bytes } = await takesOnDisk(contents.recordings);
-  const advance = trackBytes(bytes + (songs.length + 1) * TYPICAL_SONG_BYTES, watcher);
+  const expectedBytes = bytes + (songs.length + 1) * TYPICAL_SONG_BYTES;
+  const advance = trackBytes(expectedBytes, watcher);
   const takes = recordings.map(({ id }) => ({
     fileName: takeFileName(id),
     copyTo: async (sink: ByteSink) => forEachChunk(await files.open('takes', takeFileName(id)), sink),
   }));
 
-  await shareFile({ title: `Chord Chart Music backup ${dayOf(createdAt)}`, extension: 'zip', mimeType: 'application/zip' }, (write) =>
+  const title = `Chord Chart Music backup ${dayOf(createdAt)}`;
+  await shareFile({ title, extension: 'zip', mimeType: 'application/zip', expectedBytes }, (write) =>
     writeArchive({ createdAt, records: { ...contents, songs, recordings }, takes }, async (piece) => {
       await write(piece);
       await advance(piece.length);

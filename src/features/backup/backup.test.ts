@@ -176,6 +176,13 @@ test('whichever write of a delete fails, no playlist points at a missing song', 
   expect(failing).toBe(5);
 });
 
+test('a song can be deleted from a store that is full', async () => {
+  const song = await saveSong(madeUpTune('Last Straw'));
+  storage.capacityBytes = storage.usedBytes();
+  await deleteSong(song.id);
+  expect(songList.get()).toEqual([]);
+});
+
 test('an archive with mutated records is refused whole, or leaves a songbook that loads and opens', async () => {
   await fillSongbook();
   const backup = await makeBackup();

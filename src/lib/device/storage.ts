@@ -36,8 +36,8 @@ export async function readValue(key: string): Promise<string | null> {
 }
 
 function noRoomError(): Error {
-  const place = Platform.OS === 'web' ? 'browser' : 'device';
-  return new Error(`this ${place}’s storage is full. Free some space, then try again.`);
+  if (Platform.OS === 'web') return new Error('this browser’s storage is full. Delete some songs, then try again.');
+  return new Error('this device’s storage is full. Free some space, then try again.');
 }
 
 /** Writes the whole value or none of it: Android, where alone it is cut up, sets several keys in one transaction. */

@@ -58,10 +58,15 @@ export function createStoredValue<T>({ key, label, schema, empty }: StoredValueO
     async write(records) {
       try {
         const text = JSON.stringify({ version: FORMAT_VERSION, records });
+        const before = known.text ?? JSON.stringify({ version: FORMAT_VERSION, records: empty });
+        // No change needs no room, so a song can still be deleted from a store that is full.
+        if (text === before) {
+          known = { ...known, records };
+          return;
+        }
         parse(text);
         await writeValue(key, text).catch(async (error: unknown) => {
           // iOS would go on answering reads with the value that it failed to write.
-          const before = known.text ?? JSON.stringify({ version: FORMAT_VERSION, records: empty });
           await writeValue(key, before).catch(() => undefined);
           throw error;
         });

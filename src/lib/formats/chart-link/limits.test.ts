@@ -22,6 +22,12 @@ test('a text may hold 20,000 songs', () => {
   expect(() => readChartLinks(linkOf(20_001))).toThrow('20,000');
 });
 
+test('a text may hold 2,000,000 chords', () => {
+  const song = `S=A=Pop=C=n=${`${'C,'.repeat(20)}|`.repeat(500)}=`;
+  expect(readChartLinks(`irealbook://${song.repeat(200)}Set`).songs).toHaveLength(200);
+  expect(() => readChartLinks(`irealbook://${song.repeat(200)}S=A=Pop=C=n=nZ=Set`)).toThrow('2,000,000');
+});
+
 test.each([
   ['C|'.repeat(999), 'C|'.repeat(1000), 'more than 999 measures'],
   ['{C<5000x>}', '{C<5001x>}', '5,000 bars'],

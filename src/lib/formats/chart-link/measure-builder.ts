@@ -24,6 +24,7 @@ export interface MeasureBuilder {
   beatCount: number;
   /** The latest chord with a root. */
   lastChord: ChordSlot | null;
+  chordCount: number;
   /** Counts generously how often repeats and jumps can turn a pass back. */
   mostReturns: number;
   /** The measure of each coda sign. */
@@ -53,7 +54,7 @@ export function createBuilder(knownBars: KnownBars): MeasureBuilder {
   return {
     measures: [], warnings: [], timeSig: '4/4', beatCount: 4, lastChord: null, codaSigns: [], measure: { chords: [] }, comments: [],
     cellCount: 0, symbolCount: 0, symbols: [], cells: [], alternateCells: [], hasAlternates: false, repeatBar: 0,
-    mostReturns: 0, lastCommentEnd: undefined, knownBars, opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
+    chordCount: 0, mostReturns: 0, lastCommentEnd: undefined, knownBars, opensInvisibly: false, owesSecondBar: false, opensWithPlainBarline: false,
   };
 }
 
@@ -90,6 +91,7 @@ function addSecondBar(builder: MeasureBuilder): void {
 export function addSymbol(builder: MeasureBuilder, slot: ChordSlot): void {
   if (builder.owesSecondBar) addSecondBar(builder);
   if (builder.symbolCount === MAX_BAR_SYMBOLS) throw new Error(TOO_MANY_SYMBOLS);
+  builder.chordCount++;
   builder.symbols[builder.symbolCount] = slot;
   builder.cells[builder.symbolCount++] = builder.cellCount++;
 }
@@ -98,6 +100,7 @@ export function addAlternate(builder: MeasureBuilder, slot: ChordSlot, cell: num
   const alternates = (builder.measure.alternates ??= []);
   builder.alternateCells[alternates.length] = cell;
   builder.hasAlternates = true;
+  builder.chordCount++;
   pushLimited(alternates, slot);
 }
 

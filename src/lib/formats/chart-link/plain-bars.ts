@@ -12,9 +12,18 @@ export interface KnownBars {
   bars: Map<string, ChordSlot[] | null>[];
 }
 
+interface GrowingChart {
+  measures: Measure[];
+  beatCount: number;
+  chordCount: number;
+  knownBars: KnownBars;
+}
+
 const BAR = '[A-G\\dabdhlostux^+#/, -]{1,60}';
 /** Up to 16 bars that look plain, with single barlines between them and any barline after the last. */
 const RUN = new RegExp(`(?:${BAR}\\|){0,15}${BAR}(?=[|[\\]{}Z])`, 'y');
+/** Ten times what a jazz fake book teaches. Past it, all is forgotten, which keeps memory bounded. */
+const MOST_KNOWN = 50_000;
 const REPEAT_BAR = ' x  ';
 /** An empty cell, or a chord. Commas and the size switches `s` and `l` fill no cell. */
 const CELL = / |[^ ,sl][^ ,]*/g;
@@ -57,12 +66,14 @@ function readPlainBar(text: string, beatCount: number, known: KnownBars): ChordS
 }
 
 /** Adds the bars from `start` on that hold only chords or a repeat sign. Returns the place after their last barline. */
-export function pushPlainBars(measures: Measure[], text: string, start: number, beatCount: number, known: KnownBars): number {
+export function pushPlainBars(chart: GrowingChart, text: string, start: number): number {
   RUN.lastIndex = start;
   if (!RUN.test(text)) return start;
   const barTexts = text.slice(start, RUN.lastIndex).split('|');
+  const { measures, beatCount, knownBars: known } = chart;
   const bars = (known.bars[beatCount] ??= new Map());
   let end = start;
+  let chordCount = 0;
   for (let index = 0; index < barTexts.length; index++) {
     const barText = barTexts[index];
     let chords = bars.get(barText);
@@ -70,7 +81,10 @@ export function pushPlainBars(measures: Measure[], text: string, start: number, 
     if (chords !== null) measures.push({ chords });
     else if (barText === REPEAT_BAR) measures.push({ chords: [], repeatBar: 1 });
     else break;
+    chordCount += chords ? chords.length : 1;
     end += barText.length + 1;
   }
+  chart.chordCount += chordCount;
+  if (bars.size + known.chords.size > MOST_KNOWN) Object.assign(known, createKnownBars());
   return end;
 }

@@ -11,6 +11,8 @@ export interface ReadMeasures extends Pick<Chart, 'timeSig' | 'measures'> {
   warnings: string[];
   /** No pass turns back more often than this. */
   mostReturns: number;
+  /** Every symbol counts, alternates and repeat signs too. */
+  chordCount: number;
 }
 
 const SPACE = 32;
@@ -37,7 +39,7 @@ function readBarsOrChord(builder: MeasureBuilder, text: string, start: number): 
   const { measures, symbolCount, hasAlternates, owesSecondBar } = builder;
   if (symbolCount > 0 || hasAlternates || owesSecondBar) return readCellChord(builder, text, start);
   const first = measures.length;
-  const end = pushPlainBars(measures, text, start, builder.beatCount, builder.knownBars);
+  const end = pushPlainBars(builder, text, start);
   if (end === start) return readCellChord(builder, text, start);
   finishRun(builder, first, text[end - 1]);
   return end;
@@ -188,8 +190,8 @@ function completeRepeats(measures: Measure[]): void {
 export function readMeasures(text: string, knownBars = createKnownBars()): ReadMeasures {
   const builder = createBuilder(knownBars);
   readTokens(builder, text);
-  const { timeSig, measures, warnings, mostReturns } = builder;
+  const { timeSig, measures, warnings, mostReturns, chordCount } = builder;
   placeCodaSigns(measures, builder.codaSigns, builder.codaSigns.length === 1 && text.includes(LONE_CODA));
   if ((text.includes('}') && !measures[0]?.repeatStart) || text.includes('N0')) completeRepeats(measures);
-  return { timeSig, measures, warnings, mostReturns };
+  return { timeSig, measures, warnings, mostReturns, chordCount };
 }

@@ -6,7 +6,7 @@ import type { Chart, Measure } from '@/lib/music/song';
 import { splitLink } from './fields';
 import type { BrokenSong, SongFields } from './fields';
 import { findLinks } from './find';
-import { MAX_IMPORT_BYTES, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT } from './limits';
+import { MAX_IMPORT_BYTES, MAX_LINK_CHORDS, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT } from './limits';
 import { keyNumber } from './link-song';
 import type { LinkSong } from './link-song';
 import { createKnownBars } from './plain-bars';
@@ -38,6 +38,7 @@ export interface ChartLinks {
 interface Memory {
   readStyle: StyleReader;
   knownBars: KnownBars;
+  chordCount: number;
 }
 
 function shortened(text: string): string {
@@ -59,9 +60,10 @@ function checkPassLength(measures: Measure[], mostReturns: number): void {
   if (!isSurelyShort) playOrder(measures, { isFirstPass: true, isLastPass: true });
 }
 
-function readSong(fields: SongFields, index: number, { readStyle, knownBars }: Memory): ReadSong {
+function readSong(fields: SongFields, index: number, memory: Memory): ReadSong {
   const plainChart = unscramble(fields.chart);
-  const { timeSig, measures, warnings, mostReturns } = readMeasures(plainChart, knownBars);
+  const { timeSig, measures, warnings, mostReturns, chordCount } = readMeasures(plainChart, memory.knownBars);
+  memory.chordCount += chordCount;
   if (measures.length === 0) throw new Error('It has no measures');
   checkPassLength(measures, mostReturns);
   if (fields.isOpenEnded && !/[Z\]}]$/.test(plainChart.trimEnd())) {
@@ -73,7 +75,7 @@ function readSong(fields: SongFields, index: number, { readStyle, knownBars }: M
   const writtenKey = readKey(fields.key.trim());
   if (!writtenKey) warnings.push(`Unknown key "${shortened(fields.key)}" became C`);
   const key = writtenKey ?? { root: 'C', mode: 'major' };
-  const style = readStyle({ accompaniment: fields.accompaniment.trim(), label: fields.label.trim().slice(0, 2 * MAX_TITLE_LENGTH) }, timeSig);
+  const style = memory.readStyle({ accompaniment: fields.accompaniment.trim(), label: fields.label.trim().slice(0, 2 * MAX_TITLE_LENGTH) }, timeSig);
   const tempo = parseFloat(fields.tempo);
   const targetKey = parseInt(fields.targetKey, 10);
   const repeats = parseInt(fields.repeats, 10);
@@ -119,9 +121,10 @@ export function* readChartLinksInSteps(text: string): Generator<number, ChartLin
     for (const fields of songs) allFields.push(fields);
     found.playlistName ||= shortened(readPlain(playlistName).trim());
   }
-  const memory: Memory = { readStyle: createStyleReader(), knownBars: createKnownBars() };
+  const memory: Memory = { readStyle: createStyleReader(), knownBars: createKnownBars(), chordCount: 0 };
   for (let index = 0; index < allFields.length; index++) {
     addSong(found, allFields[index], memory);
+    if (memory.chordCount > MAX_LINK_CHORDS) throw new Error('This holds too many chords: the limit is 2,000,000');
     yield (index + 1) / allFields.length;
   }
   return found;
