@@ -271,6 +271,21 @@ test('start-up removes what a killed app left, but no take whose record may exis
   expectNothingLeftOver();
 });
 
+test('Cancel stops the export of a long take and leaves no file', async () => {
+  await addTake(songId);
+  await writeFile('takes', disk.namesIn('takes')[0], (write) => write(new Uint8Array(5e6)));
+  await renderApp('/recordings');
+  await press('More for Take 1');
+  // The clock is faked, so each write is made to take long enough for the export to let the screen draw.
+  disk.failsWrite = () => void jest.setSystemTime(Date.now() + 100) ?? false;
+  fireEvent.press(screen.getByRole('button', { name: 'Export' }));
+  await settle(2);
+  expect(screen.getByText(/^Making the WAV file: [1-9]\d?%$/)).toBeOnTheScreen();
+  await press('Cancel');
+  expect(system.sharedFiles).toEqual([]);
+  expectNothingLeftOver();
+});
+
 test('a take is listed for the user’s horn, and is played, renamed, exported and deleted', async () => {
   await addTake(songId);
   await addTake('another song');

@@ -2,7 +2,7 @@ import { writeFile } from '@/lib/device/file-streams';
 import { files } from '@/lib/device/files';
 import type { Capture, Microphone } from '@/lib/device/microphone-contract';
 import { createAligner } from '@/lib/formats/take-alignment';
-import { mixVoice } from '@/lib/formats/take-mix';
+import { mixVoice, spliceVoice } from '@/lib/formats/take-mix';
 import { pcmBytes, wavHeader } from '@/lib/formats/wav';
 import { CHANNELS, SAMPLE_RATE } from '@/lib/sampler/audio-format';
 import { newId } from '@/lib/state/ids';
@@ -13,6 +13,7 @@ export const LONGEST_TAKE_MINUTES = 60;
 const LONGEST_TAKE_FRAMES = LONGEST_TAKE_MINUTES * 60 * SAMPLE_RATE;
 const SAMPLE_BYTES = Int16Array.BYTES_PER_ELEMENT;
 const SPARE_BYTES = 20e6;
+const SPLICE_FRAMES = 256;
 
 /** A take in progress: the band as it was heard beside the microphone, mixed only when it is written. */
 export interface Take {
@@ -69,7 +70,12 @@ export async function startTake(microphone: Microphone): Promise<Take> {
         for (let frame = bandFrame; frame < end; frame += SAMPLE_RATE) {
           const count = Math.min(SAMPLE_RATE, end - frame);
           const pcm = await readSamples(band, CHANNELS * frame, CHANNELS * count);
-          mixVoice(pcm, await readSamples(voice, frame + lead + delayFrames, count));
+          const samples = await readSamples(voice, frame + lead + delayFrames, count);
+          if (index > 0 && frame === bandFrame) {
+            const oldStart = frame + stretches[index - 1].lead + delayFrames;
+            spliceVoice(await readSamples(voice, oldStart, Math.min(count, SPLICE_FRAMES)), samples);
+          }
+          mixVoice(pcm, samples);
           await append(pcmBytes(pcm));
           onProgress((frame + count) / frames);
           await pace();

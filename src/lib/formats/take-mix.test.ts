@@ -1,4 +1,4 @@
-import { mixVoice } from './take-mix';
+import { mixVoice, spliceVoice } from './take-mix';
 
 test('the voice goes to both sides at its own level, over a lowered band', () => {
   const band = Int16Array.of(1000, -2000, 0, 0);
@@ -12,4 +12,10 @@ test.each([32767, -32768])('over a band at %d, no voice wraps round, and louder 
   mixVoice(band, voice);
   const left = [...band.filter((_, index) => index % 2 === 0)];
   expect(left).toEqual([...new Set(left)].sort((a, b) => a - b));
+});
+
+test('a splice glides from the old voice to the new', () => {
+  const voice = new Int16Array(6).fill(-400);
+  spliceVoice(new Int16Array(4).fill(400), voice);
+  expect([...voice]).toEqual([400, 200, 0, -200, -400, -400]);
 });

@@ -19,3 +19,10 @@ export function mixVoice(band: Int16Array, voice: Int16Array): void {
     band[index + 1] = right > high || right < low ? roundOff(right) : right;
   }
 }
+
+/** Fades `voice` in over `before`, which is what would have come had it not jumped, so that the splice makes no click. */
+export function spliceVoice(before: Int16Array, voice: Int16Array): void {
+  for (let frame = 0; frame < before.length; frame++) {
+    voice[frame] = before[frame] + ((voice[frame] - before[frame]) * frame) / before.length;
+  }
+}
