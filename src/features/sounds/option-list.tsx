@@ -8,7 +8,7 @@ import { SPACE } from '@/constants/metrics';
 import { useHasTwoColumns } from './use-two-columns';
 
 /** What stays in view above the current option, to show that the list goes on. */
-const LEAD_HEIGHT = 52;
+const LEAD_HEIGHT = 76;
 
 export interface ListItem {
   key: string;

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator } from 'react-native';
 import { YStack } from 'tamagui';
 
 import { Button } from '@/components/ui/button';
@@ -10,11 +9,11 @@ import { SPACE } from '@/constants/metrics';
 import { useIsChangePending } from '@/features/player/store';
 import { PART_NAMES } from '@/features/style-prefs/part-names';
 import { withPart } from '@/features/style-prefs/style-pref';
-import { useColors } from '@/hooks/use-colors';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import { SOUNDS } from '@/lib/band/sounds';
 import type { Part, Sound } from '@/lib/band/sounds';
 
+import { ChoiceMark } from './choice-mark';
 import { InstrumentIcon } from './instrument-icon';
 import { OptionList } from './option-list';
 import type { ListItem } from './option-list';
@@ -39,7 +38,6 @@ export function SoundSheet({ part, editor, isUnheard, onClose }: SoundSheetProps
   const sounds = SOUNDS.filter((sound) => sound.parts.includes(part));
   const families = [...new Set(sounds.map((sound) => sound.family))];
   const isPending = useIsChangePending();
-  const { accent } = useColors();
   const { isPhoneLandscape } = useWindowShape();
   const hint = isUnheard ? 'Muted in this song: pause the band to hear it'
     : volume === 0 ? 'Its volume is 0: turn it up to hear it'
@@ -54,7 +52,7 @@ export function SoundSheet({ part, editor, isUnheard, onClose }: SoundSheetProps
         icon={(tone) => <InstrumentIcon sound={sound} tone={tone} />}
         badge={id === style.defaultSounds[part] ? 'Default' : undefined}
         isOn={id === soundId}
-        trailing={id === soundId && isPending ? <ActivityIndicator aria-label="Changing" color={accent} /> : undefined}
+        trailing={<ChoiceMark isOn={id === soundId} isPending={isPending} />}
         onPress={() => editor.choose(withPart(setup, part, { soundId: id }))}
       />
     );

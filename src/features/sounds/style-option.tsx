@@ -10,6 +10,7 @@ import { customisedParts } from '@/features/style-prefs/style-pref';
 import { findSound } from '@/lib/band/sounds';
 import type { Style } from '@/lib/band/styles';
 
+import { ChoiceMark } from './choice-mark';
 import { InstrumentIcon } from './instrument-icon';
 
 interface StyleOptionProps {
@@ -31,6 +32,7 @@ export function StyleOption({ style, songId, isOn, onChoose }: StyleOptionProps)
           icon={(tone) => <InstrumentIcon sound={lead} tone={tone} />}
           badge={customisedParts(style, setup).length > 0 ? 'Yours' : undefined}
           isOn={isOn}
+          trailing={<ChoiceMark isOn={isOn} />}
           onPress={onChoose}
         />
       </YStack>

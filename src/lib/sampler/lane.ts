@@ -29,7 +29,7 @@ export interface Lane {
 
 const MAX_HELD_VOICES = 12;
 /** Under this many newer voices nobody hears a fade, so it is hurried. */
-const MASKING_VOICES = 6;
+export const MASKING_VOICES = 6;
 const HURRIED_FRAMES = Math.round(0.01 * SAMPLE_RATE);
 const CHOKE_FRAMES = Math.round(0.03 * SAMPLE_RATE);
 const OVERLAP_FADE_FRAMES = Math.round(0.09 * SAMPLE_RATE);

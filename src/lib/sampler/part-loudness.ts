@@ -2,6 +2,7 @@ import type { Part } from '@/lib/band/sounds';
 
 import { type BakedSound, ENERGY_SECONDS, zoneIndex } from './bank-file';
 import { gatedLoudness, LOUDNESS_HOP_SECONDS } from './gated-loudness';
+import { MASKING_VOICES } from './lane';
 import { velocityGain } from './levels';
 import type { HeardNote } from './rehearsal';
 
@@ -10,32 +11,56 @@ const ROOM_SHARES: Record<Part, number> = { chords: 0.05, layer: 0.08, bass: 0.0
 const ROOM_DECAY = 0.27;
 /** A note is followed until this share of its energy is spent. */
 const SPENT_SHARE = 0.995;
+/** The mean power of a straight fade in each third of it. */
+const FADE_POWERS = [19 / 27, 7 / 27, 1 / 27];
+/** A silenced note dies away quickly, giving off as much as it would in this time. */
+const CUT_SECONDS = 0.008;
+const OLDEST_SECONDS = ENERGY_SECONDS[ENERGY_SECONDS.length - 1];
 
-/** Spreads a note's energy over the hops in which it sounds. */
-function addNote(powers: number[], energies: number[], { start, velocity }: HeardNote, seconds: number): void {
-  const scale = velocityGain(velocity) ** 2 / LOUDNESS_HOP_SECONDS;
-  const spent = SPENT_SHARE * energies[energies.length - 1];
-  const end = Math.min(seconds, ENERGY_SECONDS[ENERGY_SECONDS.length - 1]);
+function energyAt(energies: number[], age: number): number {
   let point = 1;
-  for (let hop = Math.floor(start / LOUDNESS_HOP_SECONDS), before = 0, age = 0; age < end && before < spent; hop++) {
-    age = Math.min(end, (hop + 1) * LOUDNESS_HOP_SECONDS - start);
-    while (ENERGY_SECONDS[point] < age) point++;
-    const share = (age - ENERGY_SECONDS[point - 1]) / (ENERGY_SECONDS[point] - ENERGY_SECONDS[point - 1]);
-    const energy = energies[point - 1] + (energies[point] - energies[point - 1]) * share;
+  while (ENERGY_SECONDS[point] < age) point++;
+  const share = (age - ENERGY_SECONDS[point - 1]) / (ENERGY_SECONDS[point] - ENERGY_SECONDS[point - 1]);
+  return energies[point - 1] + (energies[point] - energies[point - 1]) * share;
+}
+
+/** Spreads what a note gives off between two times over the hops in which it sounds. */
+function addStretch(powers: number[], energies: number[], start: number, from: number, to: number, power: number): void {
+  const lastAge = Math.min(to - start, OLDEST_SECONDS);
+  let age = from - start;
+  if (age >= lastAge) return;
+  const spent = SPENT_SHARE * energies[energies.length - 1];
+  for (let hop = Math.floor(from / LOUDNESS_HOP_SECONDS), before = energyAt(energies, age); age < lastAge && before < spent; hop++) {
+    age = Math.min(lastAge, (hop + 1) * LOUDNESS_HOP_SECONDS - start);
+    const energy = energyAt(energies, age);
     while (powers.length <= hop) powers.push(0);
-    powers[hop] += (energy - before) * scale;
+    powers[hop] += ((energy - before) * power) / LOUDNESS_HOP_SECONDS;
     before = energy;
   }
+}
+
+/** When the mixer hurries the fade of a note under the newer ones. */
+function maskedAt(notes: HeardNote[], index: number): number {
+  if (notes[index].end === Infinity) return Infinity;
+  let newer = index + MASKING_VOICES;
+  while (newer < notes.length && notes[newer].start < notes[index].end) newer++;
+  return notes[newer]?.start ?? Infinity;
 }
 
 /** One part's loudness in LUFS, from the sum of its notes' energies, so that nothing has to be decoded or mixed. */
 export function partLoudness(part: Part, { zones, releaseSeconds }: BakedSound, notes: HeardNote[]): number {
   const powers: number[] = [];
-  for (const note of notes) {
-    const zone = zones[zoneIndex(zones, note.key, note.velocity)];
-    // A straight fade gives off a third of the energy of a held note.
-    if (zone) addNote(powers, zone.energies, note, note.end - note.start + releaseSeconds / 3);
-  }
+  const thirdSeconds = releaseSeconds / FADE_POWERS.length;
+  notes.forEach(({ key, velocity, start, end, cut }, index) => {
+    const energies = zones[zoneIndex(zones, key, velocity)]?.energies;
+    if (!energies) return;
+    const power = velocityGain(velocity) ** 2;
+    const last = Math.min(cut, maskedAt(notes, index)) + CUT_SECONDS;
+    addStretch(powers, energies, start, start, Math.min(end, last), power);
+    for (let third = 0, from = end; third < FADE_POWERS.length && from < last; third++, from += thirdSeconds) {
+      addStretch(powers, energies, start, from, Math.min(from + thirdSeconds, last), power * FADE_POWERS[third]);
+    }
+  });
   // The room fills short rests, which decides whether the loudness gate counts them.
   const share = ROOM_SHARES[part] * (1 - ROOM_DECAY);
   let room = 0;

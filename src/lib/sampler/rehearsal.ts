@@ -6,12 +6,15 @@ import type { PlayedBar } from '@/lib/music/played-bar';
 import type { Arrangement } from './renderer';
 import { STROKES } from './strokes';
 
-/** Times are in seconds. It lasts as long as the mixer would let it, which for most drums is for ever. */
+/** Times are in seconds. */
 export interface HeardNote {
   key: number;
   velocity: number;
   start: number;
+  /** When it is let go, which for most drums is never. */
   end: number;
+  /** When another stroke silences it. */
+  cut: number;
 }
 
 const MAX_REHEARSED_BARS = 36;
@@ -46,16 +49,17 @@ export function rehearse({ plan, style, setup }: Arrangement): Record<Part, Hear
     for (const { part, key, velocity, startPulse, pulses, isTied } of played.notes) {
       const stroke = part === 'drums' ? STROKES.get(key) : undefined;
       const start = barStart + startPulse * pulseSeconds;
-      const note = { key, velocity, start, end: stroke && !stroke.isHeld ? Infinity : start + pulses * pulseSeconds };
+      const end = stroke && !stroke.isHeld ? Infinity : start + pulses * pulseSeconds;
+      const note = { key, velocity, start, end, cut: Infinity };
       const earlier = (ringing[part][key] ??= []);
       if (isTied && earlier.length) {
-        earlier[0].end = note.end;
+        earlier[0].end = end;
         continue;
       }
       const silenced = earlier[stroke?.overlap ?? 0];
       const choked = stroke?.chokedKey ? ringing[part][stroke.chokedKey]?.[0] : undefined;
-      if (silenced) silenced.end = Math.min(silenced.end, start);
-      if (choked) choked.end = Math.min(choked.end, start);
+      if (silenced) silenced.cut = Math.min(silenced.cut, start);
+      if (choked) choked.cut = Math.min(choked.cut, start);
       earlier.unshift(note);
       heard[part].push(note);
     }
