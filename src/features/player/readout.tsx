@@ -43,11 +43,11 @@ export function Readout({ song, showsTitle }: ReadoutProps): ReactElement {
   ));
   const progress = `${useTempo(song)} BPM · ${pass}`;
   const loopText = loop && (loop.start === loop.end ? `Loop ${loop.start + 1}` : `Loop ${loop.start + 1}–${loop.end + 1}`);
-  const styleText = lockedStyle ? `${lockedStyle.name}: plays as ${style.name}` : style.name;
+  const settings = lockedStyle ? [`Plays as ${style.name}`, loopText] : [loopText, style.name];
   const otherTitle = useStore(transport, (now) => (
     now?.status === 'playing' && now.songId !== song.id ? getSongSummary(now.songId)?.title : undefined
   ));
-  const detail = otherTitle ? `Playing: ${otherTitle}` : [loopText, styleText].filter(Boolean).join(' · ');
+  const detail = otherTitle ? `Playing: ${otherTitle}` : settings.filter(Boolean).join(' · ');
 
   return (
     <View style={styles.row}>
