@@ -35,8 +35,9 @@ interface Session {
   heard: { bar: PlayedBar; arrangement: Arrangement } | null;
 }
 
-/** Lets a chart draw, or a slider come to rest, before its opening is rendered. */
-const PREPARE_DELAY_MS = 250;
+/** An opening is rendered once the screen has been drawn, or a slider has come to rest. */
+const AFTER_DRAW_MS = 50;
+const AFTER_CHANGE_MS = 250;
 
 const transportStore = createStore<Transport | null>(null);
 const playheadStore = createStore<Playhead | null>(null);
@@ -100,15 +101,22 @@ function showStatus(status: PlayerStatus): void {
   showProgress();
 }
 
-function prepare(songId: string): void {
-  shownSongId = songId;
+function prepareAfter(delayMs: number): void {
+  const songId = shownSongId;
+  if (songId === null) return;
   clearTimeout(prepareTimer);
   prepareTimer = setTimeout(() => {
     const isWanted = getSong(songId) !== undefined && active?.songId !== songId;
     if (isWanted && prepared?.songId === songId) return prepared.performance.change(wantedBy(prepared));
     prepared?.performance.close();
     prepared = isWanted ? openSession(songId, null) : null;
-  }, PREPARE_DELAY_MS);
+  }, delayMs);
+}
+
+function prepare(songId: string): void {
+  shownSongId = songId;
+  clearTimeout(prepareTimer);
+  requestAnimationFrame(() => prepareAfter(AFTER_DRAW_MS));
 }
 
 function endAudition(): void {
@@ -166,7 +174,7 @@ function setTempo(songId: string, wanted: number): void {
 }
 
 function followSettings(): void {
-  if (prepared && shownSongId) prepare(shownSongId);
+  if (prepared) prepareAfter(AFTER_CHANGE_MS);
   if (!active) return;
   if (!getSong(active.songId)) return stop();
   active.performance.change(wantedBy(active));
