@@ -16,11 +16,13 @@ import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/metrics';
 import { usePreference } from '@/features/preferences/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
+import { usualTempo } from '@/lib/band/match-style';
 import { styleOf } from '@/lib/band/styles';
 import type { Style } from '@/lib/band/styles';
 import { BLANK_FORMS, blankMeasures } from '@/lib/music/blank-forms';
 import type { Details } from '@/lib/music/editing/details';
 import { METERS } from '@/lib/music/meter';
+import type { Meter } from '@/lib/music/meter';
 import { MAX_TITLE_LENGTH } from '@/lib/music/song';
 import type { Chart } from '@/lib/music/song';
 import type { Problem } from '@/lib/music/validate';
@@ -73,9 +75,17 @@ export function DetailsForm({ chart, isNew, problems, send, onDone }: DetailsFor
     if (faultyField === 'tempo') tempoInput.current?.focus();
   }, [faultyField]);
 
-  function pickStyle({ id, tempo }: Style): void {
+  // A new song's tempo follows its style and meter until the user sets one.
+  const isTempoOpen = isNew && chart.tempo === usualTempo(style, chart.timeSig);
+
+  function pickStyle(picked: Style): void {
     setIsPickingStyle(false);
-    change(isNew && chart.tempo === style.tempo ? { styleId: id, tempo } : { styleId: id });
+    change({ styleId: picked.id, ...(isTempoOpen && { tempo: usualTempo(picked, chart.timeSig) }) });
+  }
+
+  function pickMeter(meter: Meter): void {
+    send({ type: 'opening-meter', meter });
+    if (isTempoOpen && usualTempo(style, meter) !== chart.tempo) change({ tempo: usualTempo(style, meter) });
   }
 
   const done = <Button label={isNew ? 'Enter chords' : 'Back to chords'} icon="grid-outline" onPress={onDone} />;
@@ -141,13 +151,7 @@ export function DetailsForm({ chart, isNew, problems, send, onDone }: DetailsFor
         <Field label="Time signature">
           <ChipRow wraps>
             {METERS.map((meter) => (
-              <Chip
-                key={meter}
-                role="radio"
-                label={meter}
-                isOn={meter === chart.timeSig}
-                onPress={() => send({ type: 'opening-meter', meter })}
-              />
+              <Chip key={meter} role="radio" label={meter} isOn={meter === chart.timeSig} onPress={() => pickMeter(meter)} />
             ))}
           </ChipRow>
         </Field>

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { getPractice, setPractice } from '@/features/practice/store';
 import { setPreferences } from '@/features/preferences/store';
 import { getSong, saveSong, songList } from '@/features/songs/store';
+import { styleOf } from '@/lib/band/styles';
 import { measureText } from '@/lib/music/chord-symbol';
 import { storage } from '@test/doubles/async-storage';
 import { loadStores, press, renderApp, settle, type } from '@test/support/render-app';
@@ -89,4 +90,18 @@ test('a new key, tempo and length are not hidden by the practice settings', asyn
   await pressAll('Move the chords', 'Save');
   expect(barsOf(id)).toEqual(['G7', 'G7', 'G♯°7']);
   expect(getPractice(id)).toMatchObject({ tempo: null, transposition: 0, loopStart: null, repeats: 7 });
+});
+
+test('a new song’s tempo follows its style and meter until one is typed', async () => {
+  const tempo = () => Number(screen.getByLabelText('Tempo').props.value);
+  await renderApp('/edit');
+  await press('Style: Medium Swing');
+  await press('Latin', 'radio');
+  await press(/^Samba/, 'radio');
+  expect(tempo()).toBe(styleOf('samba').tempo);
+  await press('2/4', 'radio');
+  expect(tempo()).toBe(styleOf('samba').tempo / 2);
+  await type('Tempo', '88');
+  await press('4/4', 'radio');
+  expect(tempo()).toBe(88);
 });

@@ -122,8 +122,12 @@ export interface StyleMatch {
 }
 
 /** A chart in 2/4 counts a cut-time style at half its tempo. */
-function counted(style: Style, meter: Meter, tempo = style.tempo): StyleMatch {
-  return { style, tempo: style.isCutTime && meter === '2/4' ? Math.round(tempo / 2) : tempo };
+export function usualTempo(style: Style, meter: Meter, tempo = style.tempo): number {
+  return style.isCutTime && meter === '2/4' ? Math.round(tempo / 2) : tempo;
+}
+
+function counted(style: Style, meter: Meter, tempo?: number): StyleMatch {
+  return { style, tempo: usualTempo(style, meter, tempo) };
 }
 
 function matchLabel(label: string, meter: Meter): StyleMatch {
