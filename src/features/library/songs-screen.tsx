@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import type { ReactElement } from 'react';
-import { XStack, YStack } from 'tamagui';
+import { StyleSheet, View } from 'react-native';
+import { YStack } from 'tamagui';
 
 import { Chip } from '@/components/ui/chip';
 import { IconButton } from '@/components/ui/icon-button';
@@ -29,14 +30,17 @@ import { Welcome } from './welcome';
 
 const ORDERS = [['title', 'Title'], ['composer', 'Composer'], ['date', 'Date']] as const;
 
+/** Rows stay where they are and take new text, which is less work than moving them for each sort and search. */
+const placeOf = (_song: SongSummary, index: number): string => String(index);
+
 function SortChips(): ReactElement {
   const order = usePreference('librarySort');
   return (
-    <XStack role="radiogroup" aria-label="Sort by" gap={SPACE.sm}>
+    <View role="radiogroup" aria-label="Sort by" style={styles.chips}>
       {ORDERS.map(([librarySort, label]) => (
         <Chip key={label} role="radio" label={label} isOn={librarySort === order} onPress={() => setPreferences({ librarySort })} />
       ))}
-    </XStack>
+    </View>
   );
 }
 
@@ -50,18 +54,19 @@ function SongList({ songs, onMore }: { songs: readonly SongSummary[]; onMore: (s
 
   return (
     <>
-      <YStack flexDirection={isPhoneLandscape ? 'row' : 'column'} columnGap={SPACE.md} rowGap={SPACE.xs} paddingHorizontal={SPACE.lg}>
-        <YStack flexGrow={1}>
+      <View style={[styles.tools, isPhoneLandscape && styles.inOneLine]}>
+        <View style={styles.search}>
           <SearchField label="Search songs" value={query} onChangeText={setQuery} />
-        </YStack>
-        <XStack alignItems="center" justifyContent="space-between" columnGap={SPACE.md} flexWrap="wrap">
+        </View>
+        <View style={styles.sorting}>
           <SortChips />
           <Text variant="detail" tone="muted" isTabular aria-live="polite">{countOf(found.length, 'song')}</Text>
-        </XStack>
-      </YStack>
+        </View>
+      </View>
       <LibraryList
         ref={list}
         data={found}
+        keyExtractor={placeOf}
         renderItem={({ item }) => <SongRow song={item} onMore={onMore} />}
         ListHeaderComponent={BackupReminder}
         ListEmptyComponent={
@@ -92,3 +97,11 @@ export function SongsScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  tools: { columnGap: SPACE.md, rowGap: SPACE.xs, paddingHorizontal: SPACE.lg },
+  inOneLine: { flexDirection: 'row' },
+  search: { flexGrow: 1 },
+  sorting: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', columnGap: SPACE.md },
+  chips: { flexDirection: 'row', gap: SPACE.sm },
+});
