@@ -57,9 +57,9 @@ const STROKE_DETUNES_CENTS = [0, -7, 7];
  * Recordings all start in step, so the overtones that two keys share would add up or cancel in the same way at every
  * stroke, and a chord would be up to 1.5 dB off the sum of its notes. On an instrument that is a matter of chance.
  */
-function polarityOf({ part, key, velocity, startPulse }: Note): number {
+function polarityOf({ part, key }: Note, startFrame: number): number {
   const isChordal = part === 'chords' || part === 'layer';
-  return isChordal && seededRandom(key, velocity, Math.round(startPulse * 1e4))() < 0.5 ? -1 : 1;
+  return isChordal && seededRandom(startFrame, key)() < 0.5 ? -1 : 1;
 }
 
 function copyState(state: MixerSnapshot): MixerSnapshot {
@@ -97,7 +97,7 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
       soundId,
       key,
       clip,
-      gain: clip.zone.gain * velocityGain(velocity) * trim * level * polarityOf(note),
+      gain: clip.zone.gain * velocityGain(velocity) * trim * level * polarityOf(note, startFrame),
       startFrame,
       releaseFrame: part === 'drums' && !stroke?.isHeld ? Infinity : Math.round(start + durationFrames),
       fadeFrames: Math.round(releaseSeconds * SAMPLE_RATE),
