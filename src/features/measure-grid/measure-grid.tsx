@@ -78,7 +78,7 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
 
   useEffect(() => {
     if (isLoaded && list.current && typeof measureInView === 'number') reveal(list.current, measureInView, viewHeight);
-  }, [isLoaded, measureInView, viewHeight, chart]);
+  }, [isLoaded, measureInView, viewHeight, chart, cursor?.isAlternate]);
 
   const marksOf = ({ index }: Cell): MeasureMarks => ({
     isSelected: holds(selection, index),
