@@ -10,7 +10,7 @@ export function findInkFaults(): string[] {
     const frame = svg.getBoundingClientRect();
     if (frame.left < 0 || frame.right > innerWidth) faults.push('A row leaves the screen');
     const inks = [...svg.querySelectorAll('text')].map((text) => {
-      const { a: squeeze, e: x, f: y } = text.getCTM()!;
+      const { a: squeeze, e: x, f: y } = text.getCTM()!.translate(Number(text.getAttribute('x')), Number(text.getAttribute('y')));
       const { fontSize, fontFamily } = getComputedStyle(text);
       const scale = parseFloat(fontSize) / 100;
       pen.font = `100px ${fontFamily}`;

@@ -3,8 +3,8 @@ const light = {
   card: '#F3F7FE',
   inset: '#DCE3F0',
   hairline: 'rgba(42, 80, 136, 0.16)',
-  /** Floating bars: nearly opaque, so that their labels stay legible over a list. */
-  bar: 'rgba(243, 247, 254, 0.96)',
+  /** Floating bars. */
+  bar: '#F3F7FE',
   wash: 'rgba(61, 139, 255, 0.12)',
   scrim: 'rgba(8, 12, 20, 0.42)',
   shadow: 'rgba(22, 42, 78, 0.16)',
@@ -33,7 +33,7 @@ const dark: Colors = {
   card: '#2A2F3B',
   inset: '#232A35',
   hairline: 'rgba(201, 223, 255, 0.15)',
-  bar: 'rgba(38, 46, 61, 0.97)',
+  bar: '#262E3D',
   wash: 'rgba(102, 163, 255, 0.14)',
   scrim: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(0, 0, 0, 0.4)',

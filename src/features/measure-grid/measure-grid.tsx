@@ -45,7 +45,6 @@ interface MeasureGridProps extends GridHandlers {
   errors?: Readonly<Record<number, string | undefined>>;
   playing?: PlayingMeasure;
   measureInView?: number | null;
-  header?: ReactElement;
   footer?: ReactElement;
 }
 
@@ -109,7 +108,6 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
             hasAlternateCursor={row.cells.some(({ index }) => cursor?.isAlternate && cursor.measure === index)}
           />
         )}
-        ListHeaderComponent={props.header}
         ListFooterComponent={props.footer}
         contentContainerStyle={PAPER_PADDING}
         maintainVisibleContentPosition={NO_ANCHORING}

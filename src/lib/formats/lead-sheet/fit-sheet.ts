@@ -20,7 +20,7 @@ const COLUMN_SHARES = { usual: 0.39, sparse: 0.48 };
 /** What barlines and breathing room add to a measure's chords, as a share of their width. */
 const MEASURE_MARGIN = 1.25;
 /** A chart that has to scroll shows at least four rows at once. */
-const SIZES_PER_SCREEN = 7.2;
+const SIZES_PER_SCREEN = 8.8;
 const MAX_EXTRA_GAP = 0.45;
 
 /** Larger than usual where all but the fullest tenth of the measures have room for it. */

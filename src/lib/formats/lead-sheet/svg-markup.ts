@@ -4,7 +4,9 @@ import type { Drawing, Ink, Run } from './drawing';
 import { FONT_FAMILIES } from './lettering';
 
 function runMarkup({ text, face, x, y, size, squeeze, outline }: Run, color: string): string {
-  const place = `transform="matrix(${squeeze.toFixed(4)} 0 0 1 ${roundLength(x)} ${roundLength(y)})"`;
+  const [left, baseline] = [roundLength(x), roundLength(y)];
+  // A browser paints each transformed element on its own, so only squeezed text gets a transform.
+  const place = squeeze === 1 ? `x="${left}" y="${baseline}"` : `transform="matrix(${squeeze.toFixed(4)} 0 0 1 ${left} ${baseline})"`;
   const stroke = outline ? ` stroke="${color}" stroke-width="${roundLength(outline * size)}"` : '';
   const font = `font-family="${FONT_FAMILIES[face]}" font-size="${roundLength(size)}"`;
   return `<text ${place} ${font} fill="${color}"${stroke}>${escapeMarkup(text)}</text>`;
