@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,16 +8,18 @@ import { usePreference } from '@/features/preferences/store';
 import { useColors } from '@/hooks/use-colors';
 import { fitSheet } from '@/lib/formats/lead-sheet/fit-sheet';
 import { planRows } from '@/lib/formats/lead-sheet/rows';
-import type { Cell, Row } from '@/lib/formats/lead-sheet/rows';
+import type { Cell } from '@/lib/formats/lead-sheet/rows';
 import type { Key } from '@/lib/music/key';
 import type { Chart } from '@/lib/music/song';
 import { createStore } from '@/lib/state/store';
 
 import type { GridCursor, GridHandlers, MeasureRange, PlayingMeasure } from './grid-types';
+import { renderRow, RowPropsContext } from './listed-row';
 import type { MeasureMarks } from './measure-cell';
-import { MeasureRow, ROW_MARGIN } from './measure-row';
+import { ROW_MARGIN } from './measure-row';
 import { SweepArea } from './sweep-area';
 import { reveal, useFollow } from './use-follow';
+import type { List } from './use-follow';
 import { useSteadyHandlers, useSteadyPlan } from './use-steady';
 
 const NOTHING_PLAYING = createStore<number | null>(null);
@@ -63,7 +64,7 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
   const [width, setWidth] = useState(window.width - 2 * SPACE.sm);
   const [viewHeight, setViewHeight] = useState(window.height);
   const [isLoaded, setIsLoaded] = useState(false);
-  const list = useRef<FlashListRef<Row>>(null);
+  const list = useRef<List>(null);
   const handlers = useSteadyHandlers(props);
   const onScroll = useFollow(list, playing, viewHeight);
 
@@ -73,10 +74,13 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
       ? { ...EDITING_SIZES, height: null }
       : { ...READING_SIZES, height: fitHeight - PAPER_PADDING.paddingTop - PAPER_PADDING.paddingBottom };
   const fitted = fitSheet(plannedRows, { ...room, width: width - 2 * ROW_MARGIN }, { font: chordFont, numberKey });
-  const { rows, sheet } = useSteadyPlan({ rows: plannedRows, sheet: fitted });
+  const { rows, sheet, rowStarts } = useSteadyPlan({ rows: plannedRows, sheet: fitted });
 
   useEffect(() => {
-    if (isLoaded && list.current && typeof measureInView === 'number') reveal(list.current, measureInView, viewHeight);
+    if (!isLoaded || typeof measureInView !== 'number') return;
+    // By the next frame the list has measured a row that the edit made taller.
+    const frame = requestAnimationFrame(() => list.current && reveal(list.current, measureInView, viewHeight));
+    return () => cancelAnimationFrame(frame);
   }, [isLoaded, measureInView, viewHeight, chart, cursor?.isAlternate]);
 
   const marksOf = ({ index }: Cell): MeasureMarks => ({
@@ -86,6 +90,12 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
     error: errors?.[index],
   });
   const buttons = { hasChordButtons: Boolean(props.onPressChord), hasSectionButtons: Boolean(props.onPressSection) };
+  const rowPropsAt = (index: number) => {
+    const row = rows[index];
+    if (!row) return undefined;
+    const marks = row.cells.map(marksOf);
+    return { row, sheet, marks, playing, handlers, ...buttons, hasAlternateCursor: marks.some((mark) => mark.cursor?.isAlternate) };
+  };
 
   const paper = (
     <View
@@ -98,28 +108,24 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
         setWidth(Math.floor(layout.width));
         setViewHeight(Math.floor(layout.height));
       }}>
-      <FlashList
-        ref={list}
-        data={rows}
-        renderItem={({ item: row }) => (
-          <MeasureRow
-            {...{ row, sheet, playing, handlers, ...buttons }}
-            marks={row.cells.map(marksOf)}
-            hasAlternateCursor={row.cells.some(({ index }) => cursor?.isAlternate && cursor.measure === index)}
-          />
-        )}
-        ListFooterComponent={props.footer}
-        contentContainerStyle={PAPER_PADDING}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        overrideProps={LARGE_BATCHES}
-        keyboardShouldPersistTaps="handled"
-        onLoad={() => setIsLoaded(true)}
-        onScroll={onScroll}
-      />
+      <RowPropsContext value={rowPropsAt}>
+        <FlashList
+          ref={list}
+          data={rowStarts}
+          renderItem={renderRow}
+          ListFooterComponent={props.footer}
+          contentContainerStyle={PAPER_PADDING}
+          maintainVisibleContentPosition={NO_ANCHORING}
+          overrideProps={LARGE_BATCHES}
+          keyboardShouldPersistTaps="handled"
+          onLoad={() => setIsLoaded(true)}
+          onScroll={onScroll}
+        />
+      </RowPropsContext>
     </View>
   );
   if (!props.onSweep) return paper;
-  return <SweepArea list={list} sheet={sheet} handlers={handlers}>{paper}</SweepArea>;
+  return <SweepArea list={list} rows={rows} sheet={sheet} handlers={handlers}>{paper}</SweepArea>;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,5 @@
-import { memo, useDeferredValue } from 'react';
+import { useLayoutState } from '@shopify/flash-list';
+import { memo, useDeferredValue, useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,7 +19,7 @@ import { hasSameFields, hasSameItems } from './use-steady';
 /** The paper beside the outer barlines. */
 export const ROW_MARGIN = SPACE.sm;
 
-interface MeasureRowProps {
+export interface MeasureRowProps {
   row: Row;
   sheet: SheetStyle;
   /** One for each measure of the row. */
@@ -34,6 +35,11 @@ interface MeasureRowProps {
 function RowContent(props: MeasureRowProps): ReactElement {
   const { row, sheet, marks, hasAlternateCursor, hasChordButtons, hasSectionButtons, playing, handlers } = props;
   const layout = layOutRow(row, sheet, hasAlternateCursor ? ALTERNATE_LANE : undefined);
+  // Setting this state has the list move the later rows before the frame shows.
+  const [listedHeight, setListedHeight] = useLayoutState(layout.height);
+  useLayoutEffect(() => {
+    if (listedHeight !== layout.height) setListedHeight(layout.height);
+  }, [listedHeight, layout.height, setListedHeight]);
   // The music is drawn first. Its buttons, which cost more and show nothing, follow without holding up that frame.
   const isTouchable = useDeferredValue(true, false);
   return (

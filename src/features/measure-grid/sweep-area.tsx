@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import type { PanGesture } from 'react-native-gesture-handler';
 
 import { layOutRow } from '@/lib/formats/lead-sheet/row-layout';
+import type { Row } from '@/lib/formats/lead-sheet/rows';
 import type { SheetStyle } from '@/lib/formats/lead-sheet/staff';
 import { createStore } from '@/lib/state/store';
 import type { Store } from '@/lib/state/store';
@@ -21,8 +22,8 @@ interface Point {
 }
 
 /** The measure under a point of the grid, or the nearest in its row; none above the first row or below the last. */
-function measureAt(list: List, sheet: SheetStyle, { x, y }: Point): number | undefined {
-  const row = list.props.data?.find((_, index) => {
+function measureAt(list: List, rows: Row[], sheet: SheetStyle, { x, y }: Point): number | undefined {
+  const row = rows.find((_, index) => {
     const depth = y - rowTop(list, index);
     return depth >= 0 && depth < (list.getLayout(index)?.height ?? 0);
   });
@@ -33,6 +34,7 @@ function measureAt(list: List, sheet: SheetStyle, { x, y }: Point): number | und
 
 interface SweepTarget {
   list: RefObject<List | null>;
+  rows: Row[];
   sheet: SheetStyle;
   handlers: GridHandlers;
 }
@@ -43,8 +45,8 @@ interface Sweep {
   head: number;
 }
 
-function sweepGesture(sweep: Store<Sweep | null>, { list, sheet, handlers }: SweepTarget): PanGesture {
-  const measureUnder = (point: Point) => (list.current ? measureAt(list.current, sheet, point) : undefined);
+function sweepGesture(sweep: Store<Sweep | null>, { list, rows, sheet, handlers }: SweepTarget): PanGesture {
+  const measureUnder = (point: Point) => (list.current ? measureAt(list.current, rows, sheet, point) : undefined);
   return Gesture.Pan()
     .runOnJS(true)
     .activateAfterLongPress(LONG_PRESS_MS)
@@ -69,9 +71,9 @@ function sweepGesture(sweep: Store<Sweep | null>, { list, sheet, handlers }: Swe
 }
 
 /** Takes a long press that goes on as a drag across measures. A drag that starts at once is left to the scroll view. */
-export function SweepArea({ list, sheet, handlers, children }: SweepTarget & { children: ReactElement }): ReactElement {
+export function SweepArea({ list, rows, sheet, handlers, children }: SweepTarget & { children: ReactElement }): ReactElement {
   const [sweep] = useState(() => createStore<Sweep | null>(null));
-  const gesture = useMemo(() => sweepGesture(sweep, { list, sheet, handlers }), [sweep, list, sheet, handlers]);
+  const gesture = useMemo(() => sweepGesture(sweep, { list, rows, sheet, handlers }), [sweep, list, rows, sheet, handlers]);
   useEffect(() => holdScrollingWhile(() => sweep.get() !== null), [sweep]);
   return <GestureDetector gesture={gesture} touchAction="pan-y">{children}</GestureDetector>;
 }

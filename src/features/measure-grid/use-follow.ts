@@ -4,7 +4,6 @@ import type { RefObject } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACE } from '@/constants/metrics';
-import type { Row } from '@/lib/formats/lead-sheet/rows';
 
 import type { PlayingMeasure } from './grid-types';
 
@@ -14,10 +13,11 @@ const PAUSE_AFTER_SCROLL_MS = 3500;
 /** Scrolling reported this soon after the grid's own is not the user's. */
 const OWN_SCROLL_MS = 900;
 
-export type List = FlashListRef<Row>;
+/** Its items are the first measure of each row. */
+export type List = FlashListRef<number>;
 
 function rowOf(list: List, measure: number): number {
-  return list.props.data?.findIndex(({ cells }) => cells[cells.length - 1].index >= measure) ?? -1;
+  return list.props.data?.findLastIndex((start) => start <= measure) ?? -1;
 }
 
 /** From the top of the view. */

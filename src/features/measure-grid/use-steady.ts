@@ -19,20 +19,30 @@ interface Plan {
   sheet: SheetStyle;
 }
 
-function createPlanKeeper(): (plan: Plan) => Plan {
-  let last: Plan | undefined;
+interface SteadyPlan extends Plan {
+  /** The first measure of each row. */
+  rowStarts: number[];
+}
+
+function createPlanKeeper(): (plan: Plan) => SteadyPlan {
+  let last: SteadyPlan | undefined;
   const keepRow = (row: Row, index: number) => {
     const known = last?.rows[index];
     return known?.indent === row.indent && hasSameItems(known.cells, row.cells) ? known : row;
   };
   return ({ rows, sheet }) => {
-    last = { rows: rows.map(keepRow), sheet: last && hasSameFields(last.sheet, sheet) ? last.sheet : sheet };
+    const rowStarts = rows.map(({ cells }) => cells[0].index);
+    last = {
+      rows: rows.map(keepRow),
+      sheet: last && hasSameFields(last.sheet, sheet) ? last.sheet : sheet,
+      rowStarts: last && hasSameFields(last.rowStarts, rowStarts) ? last.rowStarts : rowStarts,
+    };
     return last;
   };
 }
 
 /** A chart is planned afresh after every edit. What came out the same keeps its identity, and is not laid out again. */
-export function useSteadyPlan(plan: Plan): Plan {
+export function useSteadyPlan(plan: Plan): SteadyPlan {
   const [keep] = useState(createPlanKeeper);
   return keep(plan);
 }
