@@ -9,33 +9,33 @@ import type { HeardNote } from './rehearsal';
 /** The room's energy against the dry sound's at its default setting, and what is left of it after each hop. */
 const ROOM_SHARES: Record<Part, number> = { chords: 0.05, layer: 0.08, bass: 0.002, drums: 0.02 };
 const ROOM_DECAY = 0.27;
-/** A note is followed until this share of its energy is spent. */
-const SPENT_SHARE = 0.995;
+/** A note is followed until a second would add less than this share to its energy. */
+const SPENT_SHARE = 0.001;
 /** The mean power of a straight fade in each third of it. */
 const FADE_POWERS = [19 / 27, 7 / 27, 1 / 27];
 /** A silenced note dies away quickly, giving off as much as it would in this time. */
 const CUT_SECONDS = 0.008;
-const OLDEST_SECONDS = ENERGY_SECONDS[ENERGY_SECONDS.length - 1];
 
+/** Past the last age it goes on at the same rate, as an organ's tied note does. */
 function energyAt(energies: number[], age: number): number {
   let point = 1;
-  while (ENERGY_SECONDS[point] < age) point++;
+  while (ENERGY_SECONDS[point] < age && point < energies.length - 1) point++;
   const share = (age - ENERGY_SECONDS[point - 1]) / (ENERGY_SECONDS[point] - ENERGY_SECONDS[point - 1]);
   return energies[point - 1] + (energies[point] - energies[point - 1]) * share;
 }
 
 /** Spreads what a note gives off between two times over the hops in which it sounds. */
 function addStretch(powers: number[], energies: number[], start: number, from: number, to: number, power: number): void {
-  const lastAge = Math.min(to - start, OLDEST_SECONDS);
-  let age = from - start;
-  if (age >= lastAge) return;
-  const spent = SPENT_SHARE * energies[energies.length - 1];
-  for (let hop = Math.floor(from / LOUDNESS_HOP_SECONDS), before = energyAt(energies, age); age < lastAge && before < spent; hop++) {
-    age = Math.min(lastAge, (hop + 1) * LOUDNESS_HOP_SECONDS - start);
-    const energy = energyAt(energies, age);
+  let before = energyAt(energies, from - start);
+  for (let hop = Math.floor(from / LOUDNESS_HOP_SECONDS), time = from; time < to; hop++) {
+    const until = Math.min(to, (hop + 1) * LOUDNESS_HOP_SECONDS);
+    if (until <= time) continue;
+    const energy = energyAt(energies, until - start);
     while (powers.length <= hop) powers.push(0);
     powers[hop] += ((energy - before) * power) / LOUDNESS_HOP_SECONDS;
+    if (until - time > 0.001 && energy - before <= SPENT_SHARE * energy * (until - time)) return;
     before = energy;
+    time = until;
   }
 }
 

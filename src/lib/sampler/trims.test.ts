@@ -1,11 +1,12 @@
 import { PARTS } from '@/lib/band/sounds';
 import { styleOf } from '@/lib/band/styles';
-import { plainPlan } from '@/lib/music/passes';
+import { firstBar, plainPlan } from '@/lib/music/passes';
 import { brightnessHertz, channelOf, loudnessLufs } from '@test/support/audio-measures';
 import { chartOf, setupOf } from '@test/support/performance';
 import { bank, withPart } from '@test/support/play-notes';
 
 import { createRenderer } from './renderer';
+import { trimsFor } from './trims';
 
 const style = styleOf('medium-swing');
 const BAND = setupOf(style, { layer: { soundId: 'vibraphone' } });
@@ -41,6 +42,16 @@ test.each(['chords', 'layer'])('the register of the %s is heard from low to high
     brightnessHertz(channelOf(heard([part], withPart(BAND, part, { register })), 0))
   ));
   expect([low < middle, middle < high]).toEqual([true, true]);
+});
+
+test('an organ’s tied notes count for as long as they are held', () => {
+  const chart = chartOf('Cmaj7 | Am7 | Fmaj7 | Am7 | Cmaj7 | Am7 | Fmaj7 | Am7 | Cmaj7 | Am7 | Fmaj7 | Am7', '4/4', { tempo: 40 });
+  const setup = setupOf(style, { chords: { soundId: 'accordion' } });
+  const [short, long] = [2, 12].map((bars) => {
+    const plan = plainPlan({ ...chart, measures: chart.measures.slice(0, bars) });
+    return trimsFor(bank, { plan, style, setup }, firstBar(plan)).chords;
+  });
+  expect(Math.abs(20 * Math.log10(long / short))).toBeLessThan(0.7);
 });
 
 test('a song with no chords leaves the drums at their level', () => {
