@@ -22,7 +22,9 @@ export function finalChord(chart: Chart, lastPass: LaidOutBar[]): Chord | null {
 
   const isWrittenEnding = fine || chart.measures.slice(0, lastBar.measureIndex + 1).some((measure) => measure.coda);
   const leadsHome = isDominant(last) && isFifthOf(last, chart.keyRoot);
-  if (end || (isWrittenEnding && !leadsHome)) return last;
+  // END is mostly put on the bar where the tune arrives home, whose other chords turn round for the next chorus.
+  if (end) return chordsOf(lastBar).filter((chord) => isOnTonic(chart, chord)).pop() ?? last;
+  if (isWrittenEnding && !leadsHome) return last;
   if (isAtRest(last) && (isOnTonic(chart, last) || closesCadence(chords, lastBar))) return last;
   return home;
 }

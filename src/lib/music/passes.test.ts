@@ -33,6 +33,11 @@ describe('passes', () => {
     expect(bars[1].chords.map((chord) => [nameOf(chord), chord.startPulse, chord.pulses])).toEqual([['D-7', 0, 2], ['G7', 2, 2]]);
   });
 
+  test('end on the tonic of the bar marked END, and not on the turnaround after it', () => {
+    const bars = barsOf(writtenChart('Dm7 G7 | C6 Ebdim7 | Dm7 | G7', {}, { 2: { end: true } }));
+    expect(bars.map(({ chords }) => chords.map(nameOf).join(' '))).toEqual(['D-7 G7', 'C6 Ebo7', 'C6']);
+  });
+
   test('count two bars at a fast tempo', () => {
     expect(barsOf(EIGHT, { countIn: true, tempo: 240 }).slice(0, 3).map(({ kind }) => kind)).toEqual(['count-in', 'count-in', 'form']);
   });
