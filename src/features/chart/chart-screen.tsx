@@ -17,6 +17,7 @@ import { RecordControl } from '@/features/recordings/record-control';
 import { TakeDisc } from '@/features/recordings/take-disc';
 import { feelOf } from '@/features/songs/describe';
 import { getSongSummary, useSong } from '@/features/songs/store';
+import { useIsPastFirstFrame } from '@/hooks/use-first-frame';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import type { Song } from '@/lib/music/song';
 
@@ -65,7 +66,9 @@ function SongChart({ song }: { song: Song }): ReactElement {
   const { picked } = gestures;
   useFocusEffect(useCallback(() => playerActions.prepare(id), [id]));
 
-  const tools = picked ? <MeasureBar picked={picked} gestures={gestures} /> : <ChartToolbar song={song} gestures={gestures} />;
+  // The music shows first; the controls round it follow while the screen slides in.
+  const hasControls = useIsPastFirstFrame();
+  const tools = hasControls && (picked ? <MeasureBar picked={picked} gestures={gestures} /> : <ChartToolbar song={song} gestures={gestures} />);
   return (
     <Screen isWide>
       <Header title={song.title} subtitle={[song.composer, feelOf(song)].filter(Boolean).join(' · ')}>
@@ -88,14 +91,14 @@ function SongChart({ song }: { song: Song }): ReactElement {
         </View>
         {hasRoomForAids && <SongAids song={song} pickedMeasure={picked?.measure} />}
       </View>
-      <PlayerSheet songId={id} recordControl={<RecordControl songId={id} />} StopSeat={TakeDisc} />
+      {hasControls && <PlayerSheet songId={id} recordControl={<RecordControl songId={id} />} StopSeat={TakeDisc} />}
       <ExportSheet songId={id} isOpen={isSharing} onClose={() => setIsSharing(false)} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  tools: { marginTop: -SPACE.xs, marginBottom: SPACE.xs },
+  tools: { minHeight: TOUCH_SIZE, marginTop: -SPACE.xs, marginBottom: SPACE.xs },
   toolsInHeader: { maxWidth: '64%' },
   stage: { flex: 1 },
   paper: { flex: 1, paddingHorizontal: SPACE.sm },

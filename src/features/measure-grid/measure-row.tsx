@@ -1,9 +1,10 @@
 import { useLayoutState } from '@shopify/flash-list';
-import { memo, useDeferredValue, useLayoutEffect } from 'react';
+import { memo, useLayoutEffect } from 'react';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACE } from '@/constants/metrics';
+import { useIsPastFirstFrame } from '@/hooks/use-first-frame';
 import { layOutRow } from '@/lib/formats/lead-sheet/row-layout';
 import type { Row } from '@/lib/formats/lead-sheet/rows';
 import type { SheetStyle } from '@/lib/formats/lead-sheet/staff';
@@ -41,7 +42,7 @@ function RowContent(props: MeasureRowProps): ReactElement {
     if (listedHeight !== layout.height) setListedHeight(layout.height);
   }, [listedHeight, layout.height, setListedHeight]);
   // The music is drawn first. Its buttons, which cost more and show nothing, follow without holding up that frame.
-  const isTouchable = useDeferredValue(true, false);
+  const isTouchable = useIsPastFirstFrame();
   return (
     <View testID="measure-row" style={[styles.row, { height: layout.height }]}>
       {isTouchable && layout.measures.map((placed, place) => (

@@ -1,8 +1,9 @@
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { TOUCH_SIZE } from '@/constants/metrics';
+import { useIsPastFirstFrame } from '@/hooks/use-first-frame';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import { rangeOf, slotAtCursor } from '@/lib/music/editing/desk';
 import type { Desk } from '@/lib/music/editing/desk';
@@ -48,15 +49,17 @@ function TopRow({ page, setPage, send }: PageProps & { page: KeypadPage }): Reac
   );
 }
 
-/** A page waits unseen and is kept up to date in spare time, so turning to it builds and lays out nothing. */
-function Page({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactElement {
-  const waiting = useDeferredValue(children, null);
+function PageContent({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactElement {
+  const isBuilt = useIsPastFirstFrame();
   return (
     <View {...(!isShown && OUT_OF_REACH)} style={[StyleSheet.absoluteFill, !isShown && styles.unseen]}>
-      {isShown ? children : waiting}
+      {(isShown || isBuilt) && children}
     </View>
   );
 }
+
+/** A page is built in spare time and then waits unseen and unchanged, so that neither turning to it nor typing is slowed. */
+const Page = memo(PageContent, (before, after) => !before.isShown && !after.isShown);
 
 /** Every page has the same height, so the grid holds still. Pages take plain values, so typing redraws few keys. */
 export function Keypad({ desk, horn, page, setPage, send }: KeypadProps): ReactElement {

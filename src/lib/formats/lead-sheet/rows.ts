@@ -3,6 +3,8 @@ import { metersOf } from '@/lib/music/song';
 import type { Chart, Measure } from '@/lib/music/song';
 
 export const MEASURES_PER_ROW = 4;
+/** Always the same object, so that an edit elsewhere does not redraw its row. */
+const SPARE_MEASURE: Measure = { chords: [] };
 
 /** A measure with all that its neighbours decide about its look. */
 export interface Cell {
@@ -72,7 +74,7 @@ function startsRow(measures: readonly Measure[], { index, measure }: Cell): bool
 
 function spareCell(index: number, meter: Meter): Cell {
   const look = { showsMeter: index === 0, isLast: false, endsSection: false, isUnderBracket: false };
-  return { ...look, index, measure: { chords: [] }, meter, isSpare: true };
+  return { ...look, index, measure: SPARE_MEASURE, meter, isSpare: true };
 }
 
 export function planRows(chart: Pick<Chart, 'timeSig' | 'measures'>, hasSpare = false): Row[] {
