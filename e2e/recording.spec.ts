@@ -78,3 +78,17 @@ test('a take holds the microphone’s clicks and the band, even if a second tab 
     expect(samples.some((left, index) => index % 2 === 0 && Math.abs(left - samples[index + 1]) > 200)).toBe(true);
   }
 });
+
+test('unplugging the microphone saves the take so far, and says why it stopped', async ({ page, context }) => {
+  await context.grantPermissions(['microphone']);
+  await page.addInitScript(`{
+    const open = navigator.mediaDevices.getUserMedia.bind(navigator.mediaDevices);
+    navigator.mediaDevices.getUserMedia = async (wanted) => (window.microphone = await open(wanted));
+  }`);
+  await tapRecord(page);
+  await expect(control(page, 'Stop recording')).toHaveText(/0:(0[2-9]|[1-5]\d)/);
+  await page.evaluate("microphone.getTracks()[0].dispatchEvent(new Event('ended'))");
+  await expect(shown(page, 'The microphone stopped working. Take 1 saved')).toBeVisible();
+  await expect.poll(() => filesIn(page, 'scratch')).toEqual([]);
+  expect(await filesIn(page, 'takes')).toHaveLength(1);
+});

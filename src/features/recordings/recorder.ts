@@ -1,7 +1,8 @@
+import { router } from 'expo-router';
 import { Linking, Platform } from 'react-native';
 
 import { ask } from '@/components/ui/dialog';
-import { showError } from '@/components/ui/toast';
+import { showError, showToast } from '@/components/ui/toast';
 import { arrangementOf } from '@/features/player/arrangement';
 import { listenToOutput, playerActions, playhead, transport } from '@/features/player/store';
 import { openMicrophone } from '@/lib/device/microphone';
@@ -14,7 +15,7 @@ import type { ReadableStore } from '@/lib/state/store';
 import { saveTake } from './save-take';
 import type { TakeDetails } from './save-take';
 import { recordingRecords } from './store';
-import { checkRoomForTake, startTake } from './take';
+import { checkRoomForTake, LONGEST_TAKE_MINUTES, startTake } from './take';
 import type { Take } from './take';
 
 type RecorderState =
@@ -77,6 +78,7 @@ async function runTake(songId: string): Promise<void> {
   await checkRoomForTake();
 
   let failure: string | undefined;
+  let isMicrophoneLost = false;
   const whileRecording = (action: () => void) => (): void => {
     if (state.get().status === 'recording') action();
   };
@@ -85,7 +87,12 @@ async function runTake(songId: string): Promise<void> {
     failure ??= messageOf(error);
     stopBand();
   };
-  const microphone = await openMicrophone({ onInterrupted: whileRecording(playerActions.pause), onLost: stopBand, onFailure });
+  const onLost = (): void => {
+    if (state.get().status === 'starting') return onFailure('The microphone stopped working.');
+    isMicrophoneLost = true;
+    stopBand();
+  };
+  const microphone = await openMicrophone({ onInterrupted: whileRecording(playerActions.pause), onLost, onFailure });
   if (!microphone) return void explainPermission().catch(showError);
 
   const take = await startTake(microphone);
@@ -96,7 +103,13 @@ async function runTake(songId: string): Promise<void> {
     showSaving(0);
     await take.endCapture().catch(onFailure);
     if (failure) throw new Error(`The take was not saved. ${failure}`);
-    if (take.seconds() > 0) await saveTake(take, details, showSaving);
+    const name = take.seconds() > 0 && (await saveTake(take, details, showSaving));
+    if (!name) return;
+    const cause = take.isFull() ? ` at the limit of ${LONGEST_TAKE_MINUTES} minutes` : '';
+    showToast(isMicrophoneLost ? `The microphone stopped working. ${name} saved` : `${name} saved${cause}`, {
+      label: 'Show',
+      run: () => router.navigate({ pathname: '/recordings', params: { songId } }),
+    });
   } finally {
     await take.discard();
   }

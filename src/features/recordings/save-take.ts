@@ -1,16 +1,12 @@
-import { router } from 'expo-router';
-
 import { ask } from '@/components/ui/dialog';
-import { showToast } from '@/components/ui/toast';
 import { preferenceRecords } from '@/features/preferences/store';
 import { getSongSummary } from '@/features/songs/store';
 import { files } from '@/lib/device/files';
 import { messageOf } from '@/lib/state/errors';
 import { newId } from '@/lib/state/ids';
 
-import { recordingRecords, takeFileName } from './store';
+import { markUnfinished, recordingRecords, takeFileName } from './store';
 import type { Recording } from './store';
-import { LONGEST_TAKE_MINUTES } from './take';
 import type { Take } from './take';
 
 export type TakeDetails = Pick<Recording, 'songId' | 'tempo' | 'keyRoot' | 'keyMode'>;
@@ -40,20 +36,21 @@ async function persist(step: () => Promise<void>): Promise<boolean> {
   }
 }
 
-/** The file goes first, so that no record is ever without its sound. */
-export async function saveTake(take: Take, details: TakeDetails, onProgress: (fraction: number) => void): Promise<void> {
+/** Resolves with the take's name, or null where it is given up. The file goes first, so that no record lacks its sound. */
+export async function saveTake(take: Take, details: TakeDetails, onProgress: (fraction: number) => void): Promise<string | null> {
   const { songId } = details;
   const id = newId();
   const fileName = takeFileName(id);
-  if (!(await persist(() => take.write(fileName, preferenceRecords.get().recordingDelayMs, onProgress)))) return;
+  const isMixed = await persist(async () => {
+    await markUnfinished(fileName);
+    await take.write(fileName, preferenceRecords.get().recordingDelayMs, onProgress);
+  });
 
   const name = nextName(songId);
   const createdAt = Date.now();
   const record = { id, name, ...details, durationMs: Math.round(1000 * take.seconds()), createdAt, updatedAt: createdAt };
-  const isSaved = getSongSummary(songId) && (await persist(() => recordingRecords.save((takes) => [...takes, record])));
-  if (!isSaved) return files.remove('takes', fileName);
-  showToast(take.isFull() ? `${name} saved at the limit of ${LONGEST_TAKE_MINUTES} minutes` : `${name} saved`, {
-    label: 'Show',
-    run: () => router.navigate({ pathname: '/recordings', params: { songId } }),
-  });
+  const isSaved = isMixed && getSongSummary(songId) && (await persist(() => recordingRecords.save((takes) => [...takes, record])));
+  if (!isSaved) await files.remove('takes', fileName);
+  await files.remove('scratch', fileName);
+  return isSaved ? name : null;
 }

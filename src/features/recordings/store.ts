@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 
+import { writeFile } from '@/lib/device/file-streams';
 import { files } from '@/lib/device/files';
 import { NOTE_NAMES } from '@/lib/music/pitch';
 import { createRecordStore } from '@/lib/state/record-store';
@@ -39,12 +40,17 @@ export function removeRecordingsOf(songIds: readonly string[]): Promise<void> {
   return removeRecordings(({ songId }) => songIds.includes(songId));
 }
 
-/** For start-up only: while the app runs, a take being saved or restored has its file before its record. */
-export async function removeOrphanedTakes(): Promise<void> {
+/** An empty file of the same name in `scratch` marks a take from before its first byte until it has a record. */
+export function markUnfinished(fileName: string): Promise<void> {
+  return writeFile('scratch', fileName, async () => undefined);
+}
+
+/**
+ * For start-up only, before `scratch` is emptied. Having no record is not enough to condemn a file: the records may be
+ * what was lost, and a restore brings them back.
+ */
+export async function removeUnfinishedTakes(): Promise<void> {
   if (recordingRecords.readFailure.get()) return;
   const claimed = new Set(recordingRecords.get().map(({ id }) => takeFileName(id)));
-  const orphans = (await files.list('takes')).filter((name) => !claimed.has(name));
-  // Several files and no record at all look less like a save cut short than like records that the system has lost.
-  if (claimed.size === 0 && orphans.length > 1) return;
-  for (const name of orphans) await files.remove('takes', name);
+  for (const name of await files.list('scratch')) if (!claimed.has(name)) await files.remove('takes', name);
 }

@@ -2,7 +2,7 @@ import { loadAsync } from 'expo-font';
 
 import { ICON_FONT_FILES } from '@/components/ui/icon';
 import { CHORD_FONT_FILES } from '@/features/measure-grid/fonts';
-import { removeOrphanedTakes } from '@/features/recordings/store';
+import { removeUnfinishedTakes } from '@/features/recordings/store';
 import { emptyFolder } from '@/lib/device/file-streams';
 import { TEMPORARY_FOLDERS } from '@/lib/device/file-types';
 import { files } from '@/lib/device/files';
@@ -12,7 +12,9 @@ import { RECORD_LOADERS } from './load-records';
 
 /** The files of an app that was killed mid-task. */
 async function removeLeftovers(): Promise<void> {
-  if (await files.areUnshared()) await Promise.allSettled([...TEMPORARY_FOLDERS.map(emptyFolder), removeOrphanedTakes()]);
+  if (!(await files.areUnshared())) return;
+  await removeUnfinishedTakes();
+  await Promise.allSettled(TEMPORARY_FOLDERS.map(emptyFolder));
 }
 
 /** Loads records and fonts, and resolves with a message for each thing that failed. */

@@ -31,8 +31,10 @@ async function startRecorder({ onLost, onFailure }: MicrophoneEvents): Promise<M
   const { name } = new File(recorder.uri ?? '');
   let isPaused = false;
   const subscriptions = [
-    // It also finishes when the system's audio restarts, and would then go on in another file.
-    recorder.addListener('recordingStatusUpdate', ({ hasError, error }) => (hasError ? onFailure(error) : onLost())),
+    // It also finishes when the system's audio restarts. The error is then about its next file, not about this one.
+    recorder.addListener('recordingStatusUpdate', ({ hasError, error, mediaServicesDidReset }) =>
+      hasError && !mediaServicesDidReset ? onFailure(error) : onLost(),
+    ),
     // The library starts every paused recorder when the app comes back.
     AppState.addEventListener('change', () => isPaused && recorder.pause()),
   ];
@@ -62,8 +64,9 @@ async function startRecorder({ onLost, onFailure }: MicrophoneEvents): Promise<M
     frame: () => (recorder.isRecording ? recorder.currentTime * SAMPLE_RATE : null),
     setPaused(wanted) {
       isPaused = wanted;
-      if (isPaused) recorder.pause();
-      else recorder.record();
+      if (isPaused) return recorder.pause();
+      recorder.record();
+      if (!recorder.isRecording) onLost();
     },
     stop,
     async read() {

@@ -29,7 +29,7 @@ async function listenToStream(onBuffer: (pcm: Int16Array) => void): Promise<() =
 export const openMicrophone: OpenMicrophone = async (events) => {
   if (!(await requestRecordingPermissionsAsync()).granted) return null;
   const isIos = Platform.OS === 'ios';
-  const microphone = await (isIos ? openRecorder(events) : streamedMicrophone(listenToStream, events.onFailure));
+  const microphone = await (isIos ? openRecorder(events) : streamedMicrophone(listenToStream, events));
   // Out of sight the band plays on, while iOS pauses the recorder and Android feeds the stream silence.
   const subscription = AppState.addEventListener('change', (state) => state === 'background' && events.onInterrupted());
   return {

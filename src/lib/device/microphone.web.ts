@@ -23,7 +23,7 @@ const MONO_INPUT: AudioWorkletNodeOptions = { numberOfOutputs: 0, channelCount: 
 
 let processorLoaded: Promise<void> | undefined;
 
-export const openMicrophone: OpenMicrophone = async ({ onInterrupted, onLost, onFailure }) => {
+export const openMicrophone: OpenMicrophone = async (events) => {
   const media = await navigator.mediaDevices.getUserMedia({ audio: UNPROCESSED }).catch((error: DOMException) => {
     if (error.name === 'NotAllowedError') return null;
     if (error.name === 'NotFoundError') throw new Error('No microphone was found. Connect one and try again.');
@@ -31,8 +31,8 @@ export const openMicrophone: OpenMicrophone = async ({ onInterrupted, onLost, on
   });
   if (!media) return null;
   const [track] = media.getAudioTracks();
-  track.onmute = onInterrupted;
-  track.onended = onLost;
+  track.onmute = events.onInterrupted;
+  track.onended = events.onLost;
   const releaseContext = holdAudioContext();
   const release = (): void => {
     track.stop();
@@ -52,7 +52,7 @@ export const openMicrophone: OpenMicrophone = async ({ onInterrupted, onLost, on
       node.port.postMessage('close');
       release();
     };
-  }, onFailure).catch((error: unknown) => {
+  }, events).catch((error: unknown) => {
     release();
     throw error;
   });

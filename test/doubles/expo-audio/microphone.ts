@@ -19,6 +19,8 @@ export const room = {
   /** iOS pauses its recorders for a call or in the background, and afterwards starts all that are paused. */
   interrupt: () => recorders().forEach((recorder) => recorder.pause()),
   endInterruption: () => recorders().forEach((recorder) => recorder.record()),
+  /** The system's audio service dies and does not come back. */
+  crash: () => room.microphones.forEach((microphone) => microphone.crash()),
   reset: () => Object.assign(room, { isAllowed: true, isTaken: false, clapsAtMs: [] }),
 };
 
@@ -88,7 +90,7 @@ class AudioRecorder extends Emitter {
   }
   pause() {
     if (this.state !== 'recording') return;
-    this.pieces.push(Buffer.from(heard(this.startedAtMs, Date.now() - this.startedAtMs).buffer));
+    if (this.isRecording) this.pieces.push(Buffer.from(heard(this.startedAtMs, Date.now() - this.startedAtMs).buffer));
     Object.assign(this, { state: 'paused', isRecording: false });
   }
   async stop() {
@@ -97,6 +99,12 @@ class AudioRecorder extends Emitter {
     this.state = 'stopped';
     this.file.write(Buffer.concat([coreAudioHeader(), ...this.pieces]));
     this.listener?.({ isFinished: true, hasError: false, error: null });
+  }
+  crash() {
+    this.pause();
+    this.file.write(Buffer.concat([coreAudioHeader(), ...this.pieces]));
+    this.state = 'error';
+    this.listener?.({ isFinished: true, hasError: true, error: 'Media services were reset by the system', mediaServicesDidReset: true });
   }
   release() {
     room.microphones.delete(this);
@@ -122,6 +130,10 @@ class AudioStream extends Emitter {
   }
   stop() {
     clearInterval(this.timer);
+  }
+  /** The library ignores failed reads. */
+  crash() {
+    this.stop();
   }
   release() {
     this.stop();
