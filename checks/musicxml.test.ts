@@ -13,7 +13,7 @@ test('the MusicXML of all 2,620 songs, and of what the Editor makes, is valid', 
   const charts = [...sharedCharts(), ...Array.from({ length: 100 }, (_, seed) => randomChart(seededRandom(seed)))];
   const folder = mkdtempSync(join(tmpdir(), 'musicxml-'));
   const names = charts.map((_, index) => `${index}.xml`);
-  charts.forEach((chart, index) => writeFileSync(join(folder, names[index]), writeMusicXml(chart)));
+  charts.forEach((chart, index) => writeFileSync(join(folder, names[index]), writeMusicXml(chart, index % 2 ? 'C' : 'Bb')));
   const { error, stderr } = spawnSync('xmllint', ['--nonet', '--noout', '--schema', sharedPath('musicxml-schema', 'musicxml.xsd'), ...names], {
     cwd: folder,
     encoding: 'utf8',

@@ -45,6 +45,7 @@ test('each format reaches the share sheet under a safe name, and only the last f
   const xml = String((await exportAs('MusicXML')).bytes);
   expect(xml).toContain('&lt;b&gt;&amp;');
   expect([...xml.matchAll(/<root-step>(.)/g)].map(([, step]) => step)).toEqual(['G', 'C']);
+  expect(xml).toContain('<transpose><diatonic>-1</diatonic><chromatic>-2</chromatic></transpose>');
 
   const wav = (await exportAs('WAV')).bytes;
   // Two bars and the ending, a second each, then the last chord rings for two.

@@ -1,6 +1,7 @@
 import { strToU8 } from 'fflate';
 
 import { arrangementOf } from '@/features/player/arrangement';
+import { preferenceRecords } from '@/features/preferences/store';
 import { shareFile } from '@/lib/device/sharing';
 import { loadBank } from '@/lib/device/sound-bank';
 import { encodeAudio, estimateAudioBytes, exportSeconds } from '@/lib/formats/audio-export';
@@ -17,7 +18,7 @@ const WRITE_BYTES = 256 * 1024;
 export async function shareMusicXml(songId: string): Promise<void> {
   const chart = shownChart(songId);
   const file = { title: chart.title, extension: 'musicxml', mimeType: 'application/vnd.recordare.musicxml+xml' };
-  await shareFile(file, (write) => write(strToU8(writeMusicXml(chart))));
+  await shareFile(file, (write) => write(strToU8(writeMusicXml(chart, preferenceRecords.get().globalTransposition))));
 }
 
 export async function shareMidi(songId: string, onProgress: OnProgress): Promise<void> {

@@ -20,6 +20,15 @@ test('it names the part and the key, and prints numbers when they are on', () =>
   expect(page).not.toContain('>D</text>');
 });
 
+test('each later page of a long chart starts with the title, the part and its number', () => {
+  const pageOf = (bars) => writePrintedPage({ ...chart, title: MARKUP, measures: Array(bars).fill(measure) }, { ...options, part: 'F part' });
+  expect(pageOf(32)).not.toContain('Page ');
+  expect(pageOf(120).match(/<div class="row">/g)).toHaveLength(30);
+  expect(pageOf(120).match(/<header class="later">.*/g)).toEqual(
+    [2, 3].map((number) => expect.stringContaining(`<span>${ESCAPED}</span><span>F part · Page ${number} of 3</span>`)),
+  );
+});
+
 test('the user’s words stay text', () => {
   const chords = [{ ...measure.chords[0], writtenQuality: MARKUP }];
   const marked = { ...chart, title: MARKUP, composer: MARKUP, measures: [{ chords, texts: [MARKUP] }] };

@@ -25,10 +25,26 @@ export const PAGE_MARGIN_POINTS = 40;
 
 /** Rows stretch to the paper's width. This shape, with the heading, fits both Letter and A4. */
 const PAGE: Page = { width: 720, height: 810, minSize: 30, maxSize: 44 };
+const ROUNDING_SLACK = 1;
 const INKS: Record<Ink, string> = { chord: '#000', barline: '#000', sign: '#000', remark: '#333', paper: '#fff' };
 
 function rowMarkup(layout: RowLayout, width: number): string {
   return `<div class="row"><svg viewBox="0 0 ${width} ${layout.height}">${svgMarkup(layout, INKS)}</svg></div>`;
+}
+
+/** Pages are broken here, since iOS prints no running heads of its own. */
+function splitIntoPages(layouts: RowLayout[], pageHeight: number): RowLayout[][] {
+  const pages: RowLayout[][] = [];
+  let room = 0;
+  for (const layout of layouts) {
+    if (layout.height > room + ROUNDING_SLACK) {
+      pages.push([]);
+      room = pageHeight;
+    }
+    pages[pages.length - 1].push(layout);
+    room -= layout.height;
+  }
+  return pages;
 }
 
 function styleSheet({ font, fontFiles }: PrintOptions): string {
@@ -42,6 +58,8 @@ header { overflow-wrap: anywhere; margin-bottom: 8pt; }
 h1 { margin: 0 0 4pt; font-size: 26pt; font-weight: normal; line-height: 1.15; text-align: center; }
 h1.long { font-size: 16pt; }
 header p { display: flex; justify-content: space-between; gap: 24pt; margin: 0; }
+header.later { break-before: page; page-break-before: always; }
+header.later span + span { flex: none; }
 .row { break-inside: avoid; page-break-inside: avoid; }
 svg { display: block; width: 100%; overflow: visible; }`;
 }
@@ -54,10 +72,19 @@ export function writePrintedPage(chart: Chart, options: PrintOptions, page = PAG
   const style = fitSheet(rows, page, { font: options.font, numberKey: options.numberKey });
   const title = escapeMarkup(chart.title);
   const details = [options.part, `Key of ${keyLabel(keyOf(chart))}`, options.feel].filter(Boolean).join(' · ');
+  const pages = splitIntoPages(rows.map((row) => layOutRow(row, style)), page.height ?? Infinity);
+  const laterHeading = (pageNumber: number): string => {
+    const place = [options.part, `Page ${pageNumber} of ${pages.length}`].filter(Boolean).join(' · ');
+    return `<header class="later"><p><span>${title}</span><span>${escapeMarkup(place)}</span></p></header>`;
+  };
+  const body = pages.flatMap((layouts, index) => [
+    ...(index === 0 ? [] : [laterHeading(index + 1)]),
+    ...layouts.map((layout) => rowMarkup(layout, page.width)),
+  ]);
   return `<!doctype html>
 <html><head><meta charset="utf-8"><title>${title}</title><style>${styleSheet(options)}</style></head><body>
 <header><h1${chart.title.length > LONG_TITLE_LENGTH ? ' class="long"' : ''}>${title}</h1>
 <p><span>${escapeMarkup(details)}</span><span>${escapeMarkup(chart.composer)}</span></p></header>
-${rows.map((row) => rowMarkup(layOutRow(row, style), page.width)).join('\n')}
+${body.join('\n')}
 </body></html>`;
 }

@@ -5,6 +5,8 @@ import { beatsInBar, beatUnit, isCompound } from '@/lib/music/meter';
 import type { Meter } from '@/lib/music/meter';
 import { keyOf, metersOf } from '@/lib/music/song';
 import type { Chart, Measure } from '@/lib/music/song';
+import { HORN_SEMITONES } from '@/lib/music/transpose';
+import type { Horn } from '@/lib/music/transpose';
 import { escapeMarkup } from '../markup';
 import { barlinesXml } from './barlines';
 import { directionsXml } from './directions';
@@ -13,18 +15,26 @@ import { harmonyXml } from './harmony';
 /** Of a quarter note. Halves, thirds and fifths of a beat are all whole numbers of them. */
 const DIVISIONS = 120;
 const MEASURES_PER_SYSTEM = 4;
+const HORN_STEPS = { Bb: 1, G: 3, F: 4, Eb: 5 };
 const NOTE_TYPES: Record<number, string> = { 2: 'half', 4: 'quarter', 8: 'eighth' };
 
 function timeXml(meter: Meter): string {
   return `<time><beats>${beatsInBar(meter)}</beats><beat-type>${beatUnit(meter)}</beat-type></time>`;
 }
 
-function openingAttributes(chart: Chart, meter: Meter): string {
+/** From the written pitch down to the one that sounds. */
+function transposeXml(horn: Horn): string {
+  if (horn === 'C') return '';
+  return `<transpose><diatonic>${-HORN_STEPS[horn]}</diatonic><chromatic>${-HORN_SEMITONES[horn]}</chromatic></transpose>`;
+}
+
+function openingAttributes(chart: Chart, meter: Meter, horn: Horn): string {
   const sharps = keySignature(keyOf(chart));
   const fifths = Math.abs(sharps) > 7 ? sharps - 12 * Math.sign(sharps) : sharps;
   return (
     `<divisions>${DIVISIONS}</divisions><key><fifths>${fifths}</fifths><mode>${chart.keyMode}</mode></key>${timeXml(meter)}` +
-    '<clef><sign>G</sign><line>2</line></clef><measure-style><slash type="start" use-stems="no"/></measure-style>'
+    `<clef><sign>G</sign><line>2</line></clef>${transposeXml(horn)}` +
+    '<measure-style><slash type="start" use-stems="no"/></measure-style>'
   );
 }
 
@@ -57,14 +67,17 @@ function notesXml({ alternates, fermata }: Measure, changes: ChordChange[], mete
   return xml;
 }
 
-/** A MusicXML 4.0 lead sheet of chord symbols over slashes. Repeat-bar signs are written out as their chords. */
-export function writeMusicXml(chart: Chart): string {
+/**
+ * A MusicXML 4.0 lead sheet of chord symbols over slashes. Repeat-bar signs are written out as their chords.
+ * `horn` is the instrument that the chart is already written for.
+ */
+export function writeMusicXml(chart: Chart, horn: Horn = 'C'): string {
   const meters = metersOf(chart);
   const harmony = resolveHarmony(chart.measures);
   const barlines = barlinesXml(chart.measures);
   const directions = directionsXml(chart);
   const measures = chart.measures.map((measure, index) => {
-    const attributes = index === 0 ? openingAttributes(chart, meters[0]) : measure.timeSigChange && timeXml(meters[index]);
+    const attributes = index === 0 ? openingAttributes(chart, meters[0], horn) : measure.timeSigChange && timeXml(meters[index]);
     return (
       `    <measure number="${index + 1}">\n` +
       (index > 0 && index % MEASURES_PER_SYSTEM === 0 ? '      <print new-system="yes"/>\n' : '') +
