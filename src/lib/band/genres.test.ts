@@ -1,3 +1,4 @@
+import { repeatsInNextChorus, share } from '@test/support/musicianship';
 import { BLUES, chartOf, mean, perform, setupOf, STANDARD, strokesOf } from '@test/support/performance';
 import { NECKS } from '@/lib/music/fingering/fretboards';
 import { DRUMS } from './drum-keys';
@@ -72,7 +73,16 @@ describe('Cuba', () => {
   });
 
   test('the piano montuno rocks between octaves and the notes inside them', () => {
-    expect(spelled(barsOf('son-montuno-2-3', SON)[1], 'chords')).toBe('E5+A5 C4+C5+C6 E5+A5 C4+C5+C6');
+    expect(spelled(barsOf('son-montuno-2-3', SON)[1], 'chords')).toBe('C5+E5 A3+A4+A5 C5+E5 A3+A4+A5');
+  });
+
+  test('the montuno pushes a new chord in its own register, with the octaves filled in', () => {
+    const [bar] = barsOf('son-montuno-2-3', inKey('A', 'Am | E7 | Am'));
+    expect(spelled(bar, 'chords').split(' ').at(-1)).toBe('G#3+G#4+B4+D5+E5+G#5');
+  });
+
+  test('a tumbao takes the fifth below, rather than fall more than an octave to the next root', () => {
+    expect(barsOf('son-montuno-2-3', inKey('A', 'Am | E7 | Am | %')).slice(0, 2).map((bar) => spelled(bar, 'bass'))).toEqual(['A1 E2 E2', 'B1 A1']);
   });
 
   test('in 12/8 the band turns to the bembé bell', () => {
@@ -107,6 +117,32 @@ describe('basses', () => {
     }
   });
 
+  test.each(['medium-swing', 'ballad-swing', 'swing-two-four', 'jazz-waltz'])('%s holds a pedal point', (id) => {
+    const bars = barsOf(id, chartOf('F/G | C/G | Dm7/G | Em/G | G7 | C'), { repeats: 4 });
+    const pedal = bars.filter(({ bar }) => bar.measureIndex < 4).flatMap((bar) => spelled(bar, 'bass').split(' '));
+    expect(new Set(pedal)).toEqual(new Set(['G1', 'G2']));
+  });
+
+  test('a line in two keeps its half notes on a slash bass', () => {
+    const bars = barsOf('ballad-swing', chartOf('C | G/B | Am | C/G | F'), { repeats: 4 });
+    const halfNotes = (measure) => bars.filter(({ bar }) => bar.measureIndex === measure)
+      .flatMap(({ notes }) => notes.filter(({ part, pulses }) => part === 'bass' && pulses > 1.2).map(({ key }) => NAMES[key % 12]));
+    expect([new Set(halfNotes(1)), new Set(halfNotes(3))]).toEqual([new Set(['B']), new Set(['G'])]);
+  });
+
+  test('a walk on one minor chord never plays its major third, and hardly ever leaps a tritone, sixth or seventh', () => {
+    const line = barsOf('medium-swing', chartOf('Dm7 | % | % | % | % | % | % | %'), { repeats: 16 })
+      .flatMap(({ notes }) => notes.filter(({ part }) => part === 'bass').map(({ key }) => key));
+    expect(line.map(nameOf).filter((name) => name.startsWith('F#'))).toEqual([]);
+    const leaps = line.slice(1).filter((key, before) => [6, 8, 9, 10, 11].includes(Math.abs(key - line[before])));
+    expect(leaps.length / line.length).toBeLessThan(0.015);
+  });
+
+  test('two chords a bar are walked another way each chorus', () => {
+    const rhythmChanges = inKey('Bb', 'Bb6 G7 | Cm7 F7 | Dm7 G7 | Cm7 F7 | Fm7 Bb7 | Eb6 Ebm6 | Dm7 G7 | Cm7 F7');
+    expect(share(repeatsInNextChorus(perform(rhythmChanges, styleOf('medium-up-swing'), { repeats: 24 }), 'bass'))).toBeLessThanOrEqual(0.1);
+  });
+
   test('a boogie line comes down on a chord that lasts, and starts afresh on a quick change', () => {
     const lines = barsOf('shuffle', inKey('A', 'A7 | D7 | A7 | % | D7')).slice(0, 4).map((bar) => spelled(bar, 'bass'));
     expect(lines).toEqual(['A1 C#2 E2 F#2', 'D2 F#2 A2 F#2', 'A1 C#2 E2 F#2', 'G2 F#2 E2 C#2']);
@@ -117,6 +153,12 @@ describe('keys', () => {
   test('a ballad’s chord rings on under its arpeggio', () => {
     const [[lowest]] = strokesIn(barsOf('pop-ballad', chartOf('C | F'))[0], 'chords');
     expect(lowest.pulses).toBeGreaterThan(3.8);
+  });
+
+  test('a pop pianist plays triads as a close handful over a low note', () => {
+    const bars = barsOf('rock-12-8', inKey('G', 'G | D/F# | Em | C | G'));
+    expect(bars.slice(0, 4).map((bar) => spelled(bar, 'chords').split(' ')[0]))
+      .toEqual(['G3+B3+D4+G4', 'F#3+A3+D4+A4', 'G3+B3+E4+B4', 'G3+C4+E4+G4']);
   });
 
   test('stride puts root and fifth under the chords', () => {
@@ -150,6 +192,12 @@ describe('drums', () => {
     const bars = barsOf('medium-swing', BLUES, { repeats: 3 });
     const comps = (pass) => bars.filter(({ bar }) => bar.pass === pass).flatMap((bar) => beatsOn(bar, 'snare')).length;
     expect(comps(2)).toBeGreaterThan(comps(0) * 2);
+  });
+
+  test('a swinging ride leans on two and four', () => {
+    const ride = barsOf('medium-swing', BLUES).flatMap(({ notes }) => notes).filter(({ part, key }) => part === 'drums' && key === DRUMS.ride[0]);
+    const weight = (...beats) => mean(ride.filter((note) => beats.includes(beatsOf([note])[0])).map(({ velocity }) => velocity));
+    expect(weight(2, 4) / weight(1, 3)).toBeGreaterThan(1.1);
   });
 
   test('Gypsy Jazz keeps to brushes and hi-hat through its fills and ending', () => {

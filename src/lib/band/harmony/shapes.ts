@@ -75,12 +75,16 @@ function layoutFlaw(offsets: number[]): number {
   const [narrowest] = SPANS[Math.min(4, offsets.length)];
   const hasMinorNinth = offsets.some((offset) => mod12(offset) !== 0 && offsets.includes(offset + 13));
   const hasSeventhUnderRoot = offsets.includes(11) && offsets.includes(12) && top > 2;
+  // A triad is a handful of close notes over a low one. With a sixth inside it, it sounds hollow.
+  const isHollowTriad = top === 3 && new Set(offsets.map(mod12)).size === 3
+    && Math.max(offsets[3] - offsets[2], offsets[2] - offsets[1]) > 7;
   return (offsets[top] - offsets[0] < narrowest ? 4 : 0)
     + (hasMinorNinth ? 3 : 0)
     + (offsets[top] - offsets[top - 1] === 1 ? 2 : 0)
     + (top === 2 && offsets[1] - offsets[0] === 1 ? 1.5 : 0)
     + (top > 2 && TENSIONS.includes(offsets[0]) ? 0.5 : 0)
     + (top > 2 && offsets[1] - offsets[0] <= 2 ? 0.5 : 0)
+    + (isHollowTriad ? 1.2 : 0)
     + (hasSeventhUnderRoot ? 0.5 : 0);
 }
 

@@ -7,7 +7,7 @@ import type { Placed } from '../rhythm/placing';
 import type { Scene } from '../scene';
 import type { Sound } from '../sounds';
 import { pulsesOf } from './touch';
-import { chooseTarget, isInScale, scaleStep, strideTo, walkTo } from './walking';
+import { chooseTarget, isInScale, pedalOn, scaleStep, strideTo, walkTo } from './walking';
 import type { Walk } from './walking';
 
 /** Where the line stood at the barline. */
@@ -23,6 +23,9 @@ export interface Heading {
 const LOWEST_RIFF_ROOT = 30;
 const HIGHEST_WALKING_KEY = 53;
 const TURNING_ROOM = 6;
+const WIDEST_DROP = 9;
+/** A note longer than this is part of a line in two. */
+const STRIDE_PULSES = 1.2;
 /** Held any longer, a note from outside the scale sounds wrong and no longer like a way through. */
 const LONGEST_CHROMATIC_SECONDS = 0.75;
 
@@ -89,6 +92,18 @@ function turned(direction: number, key: number, { lowest, highest }: Walk): numb
   return key > highest - TURNING_ROOM ? -1 : key < lowest + TURNING_ROOM ? 1 : direction;
 }
 
+/** A written bass is held, unless it is one of the chord's own tones on the way to another note. */
+function isPedal({ harmony: { root, bass }, at, end }: Placed, goal: Harmony, { scale }: Walk): boolean {
+  if (bass === null || bass === root) return false;
+  return end - at > STRIDE_PULSES || bassNoteOf(goal) === bass || !scale.tones.includes(mod12(bass - root));
+}
+
+/** A riff's high note comes down an octave rather than fall further than that to the next root. Quick octaves stay. */
+function beforeRoot(key: number, from: number, root: number, { stroke, at, end }: Placed): number {
+  const isQuickOctave = stroke === '8' && end - at < 1;
+  return key - root > 12 && from - (key - 12) <= WIDEST_DROP && !isQuickOctave ? key - 12 : key;
+}
+
 /** A key for each hit. Every chord opens on its root or written bass, whatever the figure says. */
 export function bassLine(
   scene: Scene, placed: Placed[], sound: Sound, heading: Heading, random: Random,
@@ -110,22 +125,25 @@ export function bassLine(
     const notes = runLength(placed, index);
     const leading = placed[index + notes - 1];
     const isChromatic = groove.isLush === true && leading.end - leading.at < pulsesOf(LONGEST_CHROMATIC_SECONDS, scene);
-    const walk: Walk = { root: harmony.root, scale, lowest, highest, middle, isChromatic, random };
+    const after = placed[index + notes]?.span ?? (span === spans[spans.length - 1] ? coming : null);
+    const goal = after?.harmony ?? harmony;
+    const isChanging = !!after?.harmony && after !== span && after.isChange;
+    const walk: Walk = { root: harmony.root, scale, lowest, highest, middle, isChromatic, isChanging, random };
     const home = riffRoot(harmony, sound);
     const from = keys[index - 1] ?? heading.key ?? home;
     const isRoot = hit.isOpening || (index === 0 && harmony.bass !== null);
     const stroke = strokeFor(hit, isRoot, from, home);
 
     if (stroke === 'w' || stroke === 'a') {
-      const after = placed[index + notes]?.span ?? (span === spans[spans.length - 1] ? coming : null);
-      const goal = after?.harmony ?? harmony;
-      const isChanging = !!after?.harmony && after !== span && after.isChange;
-      if (isWalking) {
+      const turn = Math.floor(seededRandom(bar.barInPass, index)() * 100) + bar.pass;
+      const isLeadingOut = bassNoteOf(goal) !== harmony.bass && leading.end - leading.at <= STRIDE_PULSES;
+      const pedalNotes = isWalking && isPedal(hit, goal, walk) ? notes - Number(isLeadingOut) : 0;
+      if (pedalNotes > 0) keys.push(...pedalOn(walk, from, pedalNotes, turn));
+      else if (isWalking) {
         direction = turned(direction, from, walk);
         aim = scene.isLastBar && after === coming ? riffRoot(goal, sound)
           : chooseTarget(walk, from, isChanging ? bassNoteOf(goal) : restingTone(harmony, walk), notes + 1, direction);
-        const turn = Math.floor(seededRandom(bar.barInPass, index)() * 100) + bar.pass;
-        keys.push(...(hit.end - hit.at > 1.2 ? strideTo : walkTo)(walk, from, aim, notes, turn));
+        keys.push(...(hit.end - hit.at > STRIDE_PULSES ? strideTo : walkTo)(walk, from, aim, notes, turn));
         direction = Math.sign(aim - from) || direction;
       } else if (isChanging || notes > 1) keys.push(...leadInto(walk, from, riffRoot(goal, sound), notes));
       else keys.push(home + riffInterval('5', hit, walk));
@@ -138,7 +156,8 @@ export function bassLine(
       aim = null;
     } else {
       const key = home + riffInterval(stroke, hit, walk);
-      keys.push(key < lowest ? key + 12 : key > top ? key - 12 : key);
+      const inRange = key < lowest ? key + 12 : key > top ? key - 12 : key;
+      keys.push(isChanging && notes === 1 ? beforeRoot(inRange, from, riffRoot(goal, sound), hit) : inRange);
     }
   }
   return { keys, heading: { key: keys[keys.length - 1] ?? heading.key, aim, direction } };

@@ -13,7 +13,7 @@ import type { Sound } from '../sounds';
 import { compingRhythm } from './comping-rhythm';
 import { isHolding, seatOf } from './seat';
 import type { ChordPart } from './seat';
-import { isBassNote, isSingleNote, keysStruck } from './stroke-keys';
+import { completed, isBassNote, isSingleNote, keysStruck } from './stroke-keys';
 import { strike } from './strokes';
 import { velocityOf } from './touch';
 
@@ -42,7 +42,7 @@ function compChord(
     struck.some((keys, index) => hits[index].stroke !== 'm' && keys.some((key) => mod12(key - harmony.root) === tone))
   );
   const isIncomplete = isOpening && struck[0] !== voicing && !definingTones(harmony.quality, seat.voices).every(isSounded);
-  if (isIncomplete) struck[0] = voicing;
+  if (isIncomplete) struck[0] = completed(hits[0].stroke, hold);
 
   hits.forEach(({ stroke, at, end }, index) => {
     const keys = struck[index];

@@ -23,6 +23,7 @@ const LEFT_FOR_FILLS: Drum[] = [
   'ride', 'rideBell', 'closedHat', 'openHat', 'snare', 'highTom', 'midTom', 'lowTom', 'highBongo', 'lowBongo',
 ];
 const BUSY_PICKUPS: Partial<Record<Drum, string>> = { kick: 's', snare: 'o' };
+const RIDE_LEAN = 0.08;
 const SPREAD_SECONDS = 0.004;
 const STROKE_PULSES = 0.125;
 
@@ -40,6 +41,12 @@ function withOneBackbeat(hits: readonly Hit[], { groups }: Scene): readonly Hit[
   return hits.filter(({ at }) => !(at % 3 === 1 && isBackbeat(at) && isBackbeat(at + 1)));
 }
 
+/** A swinging ride leans on two and four, with the hi-hat. */
+function leanOf({ groove, groups }: Scene, drum: Drum, at: number): number {
+  if (drum !== 'ride' || groove.swing !== 'jazz' || groups[0] !== 4 || at % 1 !== 0) return 1;
+  return at % 2 === 1 ? 1 + RIDE_LEAN : 1 - RIDE_LEAN;
+}
+
 function keepTime(scene: Scene, kit: Kit, density: Density, random: Random): Blow[] {
   const ghostChance = density === 'busy' ? 0.9 : 0.7 * scene.energy;
   const blows: Blow[] = [];
@@ -51,7 +58,7 @@ function keepTime(scene: Scene, kit: Kit, density: Density, random: Random): Blo
     const hits = density === 'sparse' ? sparser(drum, written, scene.pulses)
       : pickup ? thickened(written, pickup, scene) : written;
     for (const { stroke, at } of hits) {
-      if (stroke !== '?' || random() < ghostChance) blows.push({ drum, at, level: LEVELS[stroke] });
+      if (stroke !== '?' || random() < ghostChance) blows.push({ drum, at, level: LEVELS[stroke] * leanOf(scene, drum, at) });
     }
   }
   return blows;

@@ -94,6 +94,12 @@ function montuno(stroke: string, { seat: { sound }, voicing }: Hold): readonly n
   return [...between].filter((key) => key !== thumb).sort((a, b) => a - b);
 }
 
+/** The whole chord, for a stroke that has to state it alone. A montuno fills in its octaves and keeps its register. */
+export function completed(stroke: string, hold: Hold): readonly number[] {
+  if ((stroke !== '8' && stroke !== 'i') || hold.seat.sound.fretboard) return hold.voicing;
+  return [...montuno('8', hold), ...montuno('i', hold)].sort((a, b) => a - b);
+}
+
 export function keysStruck(stroke: string, hold: Hold): readonly number[] {
   const { voicing } = hold;
   const top = voicing.length - 1;

@@ -11,6 +11,8 @@ export interface Walk {
   /** The key that it tends towards. */
   middle: number;
   isChromatic: boolean;
+  /** The line leads to another chord, and not to a further tone of this one. */
+  isChanging: boolean;
   random: Random;
 }
 
@@ -22,6 +24,9 @@ const SCALE_APPROACHES: Approach[] = ['step-below', 'step-above'];
 
 /** By semitones between neighbouring notes: steps are best, then thirds, and a repeated note is worst. */
 const LEAP_FLAWS = [7, 0.2, 0, 0.7, 0.9, 1.6, 4, 1.9, 4, 4, 6, 8, 3];
+
+const AWKWARD_LEAP_FLAW = 4;
+const MOST_SKETCHES = 3;
 
 function leapFlaw(from: number, to: number): number {
   return LEAP_FLAWS[Math.abs(to - from)] ?? 12;
@@ -61,20 +66,24 @@ function approachKey(walk: Walk, approach: Approach, from: number, target: numbe
   return approach.startsWith('half') ? target + direction : scaleStep(walk, target, direction);
 }
 
+function isInReach(walk: Walk, from: number, key: number, notes: number): boolean {
+  if (notes === 1) return leapFlaw(from, key) < AWKWARD_LEAP_FLAW || (Math.abs(key - from) === 6 && isChordTone(walk, key));
+  // Within the scale there are too few ways in to refuse the note that the bar began on.
+  return key !== from || !walk.isChromatic;
+}
+
 function chooseApproach(walk: Walk, from: number, target: number, notes: number, turn: number): number {
-  let best = target - 1;
-  let bestFlaw = Infinity;
-  const approaches = walk.isChromatic ? APPROACHES : SCALE_APPROACHES;
-  for (let tries = 0; tries < approaches.length && tries < bestFlaw; tries++) {
-    const approach = approaches[(turn + tries) % approaches.length];
+  const keys = (walk.isChromatic ? APPROACHES : SCALE_APPROACHES).flatMap((approach) => {
     const key = approachKey(walk, approach, from, target);
-    if (key < walk.lowest || key > walk.highest || (approach === 'fifth' && !isChordTone(walk, key))) continue;
-    // Within the scale there are too few ways in to refuse the note that the bar began on.
-    const reach = notes === 1 ? leapFlaw(from, key) : key === from && walk.isChromatic ? 3 : 0;
-    const flaw = tries + (reach > 2 ? reach + 2 : 0);
-    if (flaw < bestFlaw) [best, bestFlaw] = [key, flaw];
-  }
-  return best;
+    // A major third can lead out of a minor chord, but inside one it is only wrong.
+    const isWrongThird = !walk.isChanging && mod12(key - walk.root) === 4 && !isInScale(walk, key);
+    const isFitting = approach === 'fifth' ? isChordTone(walk, key) : !isWrongThird;
+    return isFitting && key >= walk.lowest && key <= walk.highest ? key : [];
+  });
+  const inReach = keys.filter((key) => isInReach(walk, from, key, notes));
+  const ways = inReach.length > 0 ? inReach : keys;
+  const inTurn = ways.filter((key, index) => key !== ways[(index + 1) % ways.length]);
+  return inTurn[turn % inTurn.length] ?? ways[0] ?? target;
 }
 
 /** One note on the way from `from` to `approach`, with `notesLeft` more to come between. */
@@ -103,14 +112,41 @@ function choosePassing(
   return best;
 }
 
-/** The notes between `from` and `target`; the last one leads into it. */
-export function walkTo(walk: Walk, from: number, target: number, notes: number, turn: number): number[] {
-  const approach = chooseApproach(walk, from, target, notes, turn);
+function sketchLine(walk: Walk, from: number, approach: number, target: number, notes: number): number[] {
   const line = [from];
   for (let notesLeft = notes - 2; notesLeft >= 0; notesLeft--) {
     line.push(choosePassing(walk, line[line.length - 2], line[line.length - 1], approach, target, notesLeft));
   }
-  return [...line.slice(1), approach];
+  return [...line, approach];
+}
+
+/** Awkward leaps, leaps out of the scale, and returns to the note before last. */
+function stumblesIn(walk: Walk, line: number[]): number {
+  return line.filter((key, index) => index > 0 && (
+    key === line[index - 2]
+    || leapFlaw(line[index - 1], key) >= AWKWARD_LEAP_FLAW
+    || (Math.abs(key - line[index - 1]) > 4 && !isInScale(walk, key))
+  )).length;
+}
+
+/** The notes between `from` and `target`; the last one leads into it. */
+export function walkTo(walk: Walk, from: number, target: number, notes: number, turn: number): number[] {
+  const approach = chooseApproach(walk, from, target, notes, turn);
+  if (notes === 1) return [approach];
+  let best: number[] = [];
+  let fewest = Infinity;
+  for (let tries = 0; tries < MOST_SKETCHES && fewest > 0; tries++) {
+    const line = sketchLine(walk, from, approach, target, notes);
+    const stumbles = stumblesIn(walk, line);
+    if (stumbles < fewest) [best, fewest] = [line, stumbles];
+  }
+  return best.slice(1);
+}
+
+/** A pedal point: the note at `from`, here or an octave away. */
+export function pedalOn({ lowest, highest }: Walk, from: number, notes: number, turn: number): number[] {
+  const octave = [from - 12, from + 12].find((key) => key >= lowest && key <= highest) ?? from;
+  return Array.from({ length: notes }, (_, index) => (index >= turn % (notes + 1) ? octave : from));
 }
 
 /** As `walkTo`, for a line in two: a long note must belong to the chord, and is most often its fifth. */

@@ -38,7 +38,7 @@ export const HISPANIC: StyleEntry[] = [
     groove: {
       fills: 'latin',
       bass: TUMBAO,
-      chords: ['8- i8 -i -x> | -i -8 -i -8', '8- i8 -i -x> | -i 8i -8 -i'],
+      chords: ['8- i8 -i -8> | -i -8 -i -8', '8- i8 -i -8> | -i 8i -8 -i'],
       drums: { claves: SON_CLAVE, closedHat: CASCARA, highTom: '.. .. .. ss', kick: '.. .s .. o.' },
       hands: { ...SON_HANDS, maracas: 'x. ss x. ss' },
       inCompound: BEMBE,
