@@ -161,6 +161,25 @@ describe('keys', () => {
       .toEqual(['G3+B3+D4+G4', 'F#3+A3+D4+A4', 'G3+B3+E4+B4', 'G3+C4+E4+G4']);
   });
 
+  test('two tunes are comped to different rhythms, and one tune to the same in any key', () => {
+    const comping = (shorthand, plan) => barsOf('medium-swing', chartOf(shorthand), plan).slice(0, 8).map((bar) => String(rhythm(bar, 'chords')));
+    const tune = 'Dm7 | G7 | Cmaj7 | Fmaj7 | Bm7b5 | E7 | Am7 | A7';
+    const other = comping('Cmaj7 | Am7 | Dm7 | G7 | Em7 | A7 | Dm7 | G7');
+    expect(comping(tune).filter((beats, bar) => beats === other[bar]).length).toBeLessThan(3);
+    expect(comping(tune, { transposition: 3 })).toEqual(comping(tune));
+  });
+
+  test.each(['C7', 'Dm7', 'Eb6', 'F7', 'G7', 'Am7'])('a tune that opens on %s has that chord on its first downbeat', (chord) => {
+    expect(rhythm(barsOf('medium-swing', chartOf(`${chord} | C`))[0], 'chords')[0]).toBe(1);
+  });
+
+  test('the low register takes a blues down by a third or more', () => {
+    const [low, middle] = ['low', 'middle'].map((register) => (
+      mean(barsOf('medium-swing', BLUES, { repeats: 3 }, { chords: { register } }).flatMap((bar) => strokesIn(bar, 'chords').flatMap(keysOf)))
+    ));
+    expect(middle - low).toBeGreaterThan(3);
+  });
+
   test('stride puts root and fifth under the chords', () => {
     const [one, two, three] = spelled(barsOf('new-orleans-swing', chartOf('C6 | F7'))[0], 'chords').split(' ');
     expect([one, two.split('+').length, three]).toEqual(['C3', 4, 'G2']);

@@ -60,7 +60,7 @@ describe.each(STYLES.map((style) => [style.name, style]))('%s', (_, style) => {
 
     const ending = bars.at(-1);
     expect(drumsOf(ending).length).toBeGreaterThan(0);
-    for (const { part, pulses } of ending.notes) if (part !== 'drums') expect((pulses * 60) / style.tempo).toBeGreaterThan(1.9);
+    for (const { part, end } of ending.notes) if (part !== 'drums') expect(((end - ending.start) * 60) / style.tempo).toBeGreaterThan(2.9);
     expect(ending.notes.filter(({ part }) => part === 'bass').map(({ key }) => mod12(key))).toEqual([0]);
   });
 

@@ -1,5 +1,6 @@
 import { isCompound, pulsesInBar } from '@/lib/music/meter';
 import type { Meter } from '@/lib/music/meter';
+import { mod12, pitchClassOf } from '@/lib/music/pitch';
 import type { Harmony, PlayedBar, SoundingChord } from '@/lib/music/played-bar';
 import { pick, seededRandom } from '@/lib/music/random';
 import type { Random } from '@/lib/music/random';
@@ -132,9 +133,13 @@ export function threadAfter({ bar, phase, groups, spans }: Scene): Thread {
   return { phase: counted.reduce(phaseAfter, phase) % PHASES, harmony: spans[spans.length - 1].harmony, meter: bar.meter };
 }
 
-/** Each part draws from its own stream, so that changing one leaves the others as they were. */
-export function randomFor({ bar }: Scene, part: Part): Random {
-  return seededRandom(bar.serial, bar.measureIndex, PARTS.indexOf(part));
+/**
+ * Each part draws from its own stream, so that changing one leaves the others as they were. The chord's place in the
+ * key goes into it, or every song would be comped to the same rhythms.
+ */
+export function randomFor({ bar, spans: [{ harmony }] }: Scene, part: Part): Random {
+  const rootInKey = harmony ? mod12(harmony.root - pitchClassOf(bar.key.root)) : 0;
+  return seededRandom(bar.serial, bar.measureIndex, rootInKey, PARTS.indexOf(part));
 }
 
 /** A steady groove saves its variations mostly for the last bar of a four-bar phrase. */

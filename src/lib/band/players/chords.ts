@@ -61,7 +61,9 @@ function compChord(
 function comp(scene: Scene, seat: Seat, setup: BandSetup, state: ChordsState, notes: Note[]): ChordsState {
   const part = seat.isLayer ? 'layer' : 'chords';
   const random = randomFor(scene, part);
-  const { placed, carried } = placeHits(scene, compingRhythm(scene, part, setup, random), 'within-the-chord', state.carried);
+  // However freely they comp afterwards, players give the soloist the first chord on the downbeat.
+  const duty = scene.bar.serial === 0 && scene.groove.isImprovised && !seat.isLayer ? 'on-the-change' : 'within-the-chord';
+  const { placed, carried } = placeHits(scene, compingRhythm(scene, part, setup, random), duty, state.carried);
   let { voicing } = state;
   for (const span of new Set(placed.map((hit) => hit.span))) {
     const hits = placed.filter((hit) => hit.span === span);

@@ -16,7 +16,7 @@ import type { Hold } from './stroke-keys';
 import { pulsesOf, velocityOf } from './touch';
 
 /** A bar at a fast tempo is too short for a last chord. */
-const SHORTEST_HOLD_SECONDS = 2;
+const SHORTEST_HOLD_SECONDS = 3;
 const ROLL_SECONDS = 0.018;
 const SWELL_STROKES = 6;
 const LAST_WEIGHT = 1.2;

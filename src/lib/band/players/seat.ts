@@ -6,7 +6,7 @@ import type { Sound } from '../sounds';
 
 export type ChordPart = 'chords' | 'layer';
 
-const REGISTER_SHIFTS: Record<Register, number> = { low: -5, middle: 0, high: 7 };
+const REGISTER_SHIFTS: Record<Register, number> = { low: -8, middle: 0, high: 7 };
 const FRETTED_CENTRES = { guitar: 56, ukulele: 67, banjo: 59 };
 const TOP_STRINGS_CENTRE = 67;
 /** An instrument centred above this key is a high one. */
