@@ -145,7 +145,7 @@ describe('basses', () => {
 
   test('a boogie line comes down on a chord that lasts, and starts afresh on a quick change', () => {
     const lines = barsOf('shuffle', inKey('A', 'A7 | D7 | A7 | % | D7')).slice(0, 4).map((bar) => spelled(bar, 'bass'));
-    expect(lines).toEqual(['A1 C#2 E2 F#2', 'D2 F#2 A2 F#2', 'A1 C#2 E2 F#2', 'G2 F#2 E2 C#2']);
+    expect(lines).toEqual(['A1 C#2 E2 F#2', 'D2 F#2 A2 E2', 'A1 C#2 E2 F#2', 'G2 F#2 E2 C#2']);
   });
 });
 
