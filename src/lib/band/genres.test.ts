@@ -180,6 +180,15 @@ describe('keys', () => {
     expect(middle - low).toBeGreaterThan(3);
   });
 
+  test.each(['new-orleans-swing', 'ballad-even'])('%s lifts its ringing notes when it pushes the next chord', (id) => {
+    const { notes } = perform(chartOf('Cmaj7 | Dbmaj7 Dmaj7 | Ebmaj7 | Emaj7 Fmaj7'), styleOf(id), { repeats: 16 });
+    const pushes = strokesOf(notes.chords).filter((stroke) => stroke.length > 2 && stroke[0].startPulse % 2 > 1.4 && stroke[0].pulses > 0.8);
+    const blurred = pushes.filter(([{ start, startPulse, bar }]) => (startPulse > 3 || bar.chords.length > 1)
+      && notes.chords.some((note) => note.start < start - 0.1 && note.end > start + 0.1));
+    expect(pushes.length).toBeGreaterThan(0);
+    expect(blurred).toHaveLength(0);
+  });
+
   test('stride puts root and fifth under the chords', () => {
     const [one, two, three] = spelled(barsOf('new-orleans-swing', chartOf('C6 | F7'))[0], 'chords').split(' ');
     expect([one, two.split('+').length, three]).toEqual(['C3', 4, 'G2']);

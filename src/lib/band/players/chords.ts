@@ -31,9 +31,12 @@ export const OPENING_CHORDS: ChordsState = { seatId: '', voicing: [], isHeld: fa
 const HELD_LEVEL = 64;
 const CHANCE_OF_REVOICING = 0.5;
 
-/** Plays one chord's hits. Where its broken strokes would miss a defining tone, the first plays the whole chord. */
+/**
+ * Plays one chord's hits, which may ring until `liftPulse`. Where its broken strokes would miss a defining tone, the
+ * first plays the whole chord.
+ */
 function compChord(
-  scene: Scene, seat: Seat, hits: Placed[], voicing: readonly number[], random: Random, notes: Note[],
+  scene: Scene, seat: Seat, hits: Placed[], liftPulse: number, voicing: readonly number[], random: Random, notes: Note[],
 ): void {
   const { harmony, span, isOpening } = hits[0];
   const hold = { seat, harmony, key: scene.bar.key, voicing };
@@ -52,7 +55,7 @@ function compChord(
     const isRinging = isSingleNote(stroke) || (next?.at === end && isSingleNote(next.stroke) && !isBassNote(next.stroke));
     const stopOf = (key: number): number => hits.find((hit, later) => (
       later > index && (struck[later].includes(key) || (isBassNote(stroke) && isBassNote(hit.stroke)))
-    ))?.at ?? Math.max(end, Math.min(span.end, scene.pulses));
+    ))?.at ?? Math.max(end, Math.min(span.end, liftPulse));
     const ends = keys.map((key) => (isRinging ? stopOf(key) : end));
     strike(scene, seat, { stroke: isWhole ? 'o' : stroke, keys, at, ends }, random, notes);
   });
@@ -69,7 +72,8 @@ function comp(scene: Scene, seat: Seat, setup: BandSetup, state: ChordsState, no
     const hits = placed.filter((hit) => hit.span === span);
     const isRestless = !span.isChange && scene.groove.isImprovised === true && random() < CHANCE_OF_REVOICING;
     voicing = voiceChord(seat, hits[0].harmony, scene.bar.key, voicing, isRestless);
-    compChord(scene, seat, hits, voicing, random, notes);
+    const liftPulse = placed[placed.indexOf(hits[hits.length - 1]) + 1]?.at ?? scene.pulses;
+    compChord(scene, seat, hits, liftPulse, voicing, random, notes);
   }
   return { seatId: state.seatId, voicing, isHeld: false, carried };
 }
