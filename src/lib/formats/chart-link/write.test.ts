@@ -1,8 +1,11 @@
+import { readFileSync } from 'node:fs';
+
 import { STYLES } from '@/lib/band/styles';
 import { seededRandom } from '@/lib/music/random';
 import { chartOf } from '@test/support/links';
 import { randomChart } from '@test/support/random-chart';
 
+import { encodeSong } from '../stored-song';
 import { writeLinkPage } from './link-page';
 import { readChartLinks } from './read';
 import { writeChartLink, writeLinkSongs } from './write';
@@ -68,4 +71,9 @@ test('a shared page keeps titles as text and holds one link', () => {
   const page = writeLinkPage(writeChartLink(charts, title), title, charts);
   expect(page).not.toContain('<b>');
   expect(readChartLinks(page)).toMatchObject({ songs: [{ chart: charts[0] }], skipped: [], playlistName: title });
+});
+
+test('a link shared by version 1 opens with the same songs, in every style', () => {
+  const { link, songs } = JSON.parse(readFileSync('test/fixtures/link-v1.json', 'utf8'));
+  expect(readChartLinks(link).songs.map(({ chart }) => encodeSong(chart, {}))).toEqual(songs);
 });
