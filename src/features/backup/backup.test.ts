@@ -105,6 +105,15 @@ test('the newer copy wins either way, and a tie keeps the local one', async () =
   expect([getSong(first.id).title, playlistRecords.get()[0].name]).toEqual(['Revised', 'Friday']);
 });
 
+test('a take whose sound is missing gets it back, and is reported', async () => {
+  await fillSongbook();
+  const before = songbook();
+  const backup = await makeBackup();
+  disk.files.clear();
+  expect((await restoreFrom(backup)).recordings).toEqual({ added: 0, updated: 1 });
+  expect(songbook()).toEqual(before);
+});
+
 test('a bad record, a path for an id, low storage and Cancel each change nothing', async () => {
   await fillSongbook();
   const backup = await makeBackup();

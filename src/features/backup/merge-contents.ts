@@ -1,7 +1,8 @@
 import { keepableSongIds, playlistRecords } from '@/features/playlists/store';
 import { practiceRecords } from '@/features/practice/store';
 import { preferenceRecords } from '@/features/preferences/store';
-import { recordingRecords } from '@/features/recordings/store';
+import { recordingRecords, takeFileName } from '@/features/recordings/store';
+import type { Recording } from '@/features/recordings/store';
 import { changeSongs, storedSongs } from '@/features/songs/shelves';
 import { getSongSummary } from '@/features/songs/store';
 import { stylePrefRecords } from '@/features/style-prefs/store';
@@ -44,10 +45,18 @@ function mergeList<Item extends { updatedAt: number }>(
   return mergeInto(store, incoming, { keyOf, asList: (list) => list, fromList: (list) => list });
 }
 
+/** A take that gets back only its sound counts as updated too. */
+async function mergeRecordings(incoming: readonly Recording[], stagedTakes: ReadonlySet<string>): Promise<Tally> {
+  const { winners } = mergeRecords(recordingRecords.get(), incoming, idOf);
+  const repaired = incoming.filter(({ id }) => !winners.has(id) && stagedTakes.has(takeFileName(id)));
+  const { added, updated } = await mergeList(recordingRecords, incoming, idOf);
+  return { added, updated: updated + repaired.length };
+}
+
 /** Songs and the takes waiting in `scratch` go first, so that wherever this is cut short no record lacks its subject. */
 export async function mergeContents(
   contents: Contents,
-  stagedTakes: Iterable<string>,
+  stagedTakes: ReadonlySet<string>,
   onProgress: (fraction: number) => void,
 ): Promise<RestoreReport> {
   const { added, updated, winners } = mergeRecords(storedSongs.get(), contents.songs, idOf);
@@ -56,7 +65,7 @@ export async function mergeContents(
   const playlists = contents.playlists.map((playlist) => ({ ...playlist, songIds: keepableSongIds(playlist.songIds) }));
   return {
     songs: { added, updated },
-    recordings: await mergeList(recordingRecords, contents.recordings, idOf),
+    recordings: await mergeRecordings(contents.recordings, stagedTakes),
     playlists: await mergeList(playlistRecords, playlists, idOf),
     practice: await mergeInto(practiceRecords, contents.practice.filter(({ songId }) => getSongSummary(songId)), {
       keyOf: ({ songId }) => songId,

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import { useRef, useState } from 'react';
 import type { ReactElement } from 'react';
 
@@ -49,6 +50,16 @@ async function askIfSaved({ omissions, markSaved }: OfferedBackup): Promise<void
   if (answer) markSaved();
 }
 
+function ProgressSheet({ title, percent, onCancel }: { title: string; percent: number; onCancel: () => void }): ReactElement {
+  // A phone that locks its screen suspends the app, and an archive with takes can need minutes.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  return (
+    <Sheet isOpen title={title} onClose={onCancel} footer={<Button label="Cancel" grows onPress={onCancel} />}>
+      <ProgressBar label={title} fraction={percent / 100} />
+    </Sheet>
+  );
+}
+
 export function useBackupTasks(): BackupTasks {
   const [running, setRunning] = useState<{ title: string; percent: number } | null>(null);
   const task = useRef<{ isCancelled: boolean } | null>(null);
@@ -84,10 +95,6 @@ export function useBackupTasks(): BackupTasks {
   return {
     startBackup: () => void run('Backing up', 'Could not back up', async (watcher) => void askIfSaved(await backUp(watcher))),
     startRestore: () => void pickAndRestore().catch(showError),
-    progressSheet: running && (
-      <Sheet isOpen title={running.title} onClose={cancel} footer={<Button label="Cancel" grows onPress={cancel} />}>
-        <ProgressBar label={running.title} fraction={running.percent / 100} />
-      </Sheet>
-    ),
+    progressSheet: running && <ProgressSheet {...running} onCancel={cancel} />,
   };
 }
