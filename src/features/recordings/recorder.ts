@@ -21,7 +21,8 @@ import type { Take } from './take';
 type RecorderState =
   | { status: 'idle' | 'starting' }
   | { status: 'recording'; seconds: number }
-  | { status: 'saving'; percent: number };
+  | { status: 'saving'; percent: number }
+  | { status: 'unsaved'; retry: () => void };
 
 const state = createStore<RecorderState>({ status: 'idle' });
 export const recorderState: ReadableStore<RecorderState> = state;
@@ -72,6 +73,15 @@ function followBand(take: Take, songId: string, onFailure: (error: unknown) => v
   });
 }
 
+function showSaving(fraction: number): void {
+  state.set({ status: 'saving', percent: Math.floor(100 * fraction) });
+}
+
+async function waitForRetry(): Promise<void> {
+  await new Promise<void>((retry) => state.set({ status: 'unsaved', retry }));
+  showSaving(0);
+}
+
 async function runTake(songId: string): Promise<void> {
   const unreadable = recordingRecords.readFailure.get();
   if (unreadable) throw new Error(unreadable);
@@ -99,11 +109,10 @@ async function runTake(songId: string): Promise<void> {
   try {
     const details = openingDetails(songId);
     if (!failure) await followBand(take, songId, onFailure);
-    const showSaving = (fraction: number): void => state.set({ status: 'saving', percent: Math.floor(100 * fraction) });
     showSaving(0);
     await take.endCapture().catch(onFailure);
     if (failure) throw new Error(`The take was not saved. ${failure}`);
-    const name = take.seconds() > 0 && (await saveTake(take, details, showSaving));
+    const name = take.seconds() > 0 && (await saveTake(take, details, { onProgress: showSaving, waitForRetry }));
     if (!name) return;
     const cause = take.isFull() ? ` at the limit of ${LONGEST_TAKE_MINUTES} minutes` : '';
     showToast(isMicrophoneLost ? `The microphone stopped working. ${name} saved` : `${name} saved${cause}`, {

@@ -242,6 +242,20 @@ test('whichever write fails, the take is saved whole or its loss is shown, and e
   expectNothingLeftOver();
 });
 
+test('a take that cannot be saved waits while the user makes room', async () => {
+  await addTake(songId);
+  await renderApp('/recordings');
+  act(() => record(songId));
+  await settle(300);
+  disk.failsWrite = (_, uri) => uri.includes('/takes/') && takeNames().length > 0;
+  act(playerActions.stop);
+  await settle();
+  for (const step of ['Later', 'More for Take 1', 'Delete', 'Delete', 'Save the take']) await press(step);
+  expect(screen.getByText('Take 1 saved')).toBeOnTheScreen();
+  expectBandWithClaps([]);
+  expectNothingLeftOver();
+});
+
 test('a take holds 60 minutes and no more', async () => {
   const microphone = { frame: () => null };
   let writtenBytes = 0;
@@ -348,7 +362,10 @@ test('a take is listed for the user’s horn, and is played, renamed, exported a
   expect(recordingRecords.get()).toEqual([other]);
   expectNothingLeftOver();
 
-  disk.files.clear();
+  await leaveFile('takes', takeFileName(other.id));
   await press('Take 1');
   expect(screen.getByText(/“Take 1” could not be played/)).toBeOnTheScreen();
+  disk.files.clear();
+  await press('Take 1');
+  expect(screen.getByText(/^The sound of “Take 1” is missing/)).toBeOnTheScreen();
 });

@@ -32,8 +32,16 @@ export function stopTake(): void {
 
 transport.subscribe(() => transport.get()?.status === 'playing' && stopTake());
 
-async function playTake({ id, name }: Recording): Promise<void> {
-  const [uri] = await Promise.all([files.uriOf('takes', takeFileName(id)), beginAudioSession()]);
+async function requireSound({ id, name }: Recording): Promise<string> {
+  const fileName = takeFileName(id);
+  if ((await files.list('takes')).includes(fileName)) return fileName;
+  throw new Error(`The sound of “${name}” is missing. Restore a backup that holds it, or delete the take.`);
+}
+
+async function playTake(take: Recording): Promise<void> {
+  const { id, name } = take;
+  const [fileName] = await Promise.all([requireSound(take), beginAudioSession()]);
+  const uri = await files.uriOf('takes', fileName);
   if (playingTakeId.get() !== id || player) return;
   // Otherwise iOS ends the audio session after a pause, under a band that is starting or a take that is paused.
   const started = createAudioPlayer({ uri }, { keepAudioSessionActive: true });
@@ -68,11 +76,12 @@ export function deleteTake({ id }: Recording): Promise<void> {
   return removeRecordings((take) => take.id === id);
 }
 
-export async function exportTake({ id, songId, name, durationMs }: Recording): Promise<void> {
+export async function exportTake(take: Recording): Promise<void> {
+  const { songId, name, durationMs } = take;
   const title = `${getSongSummary(songId)?.title ?? ''} ${name}`;
   const file = { title, extension: 'wav', mimeType: 'audio/wav', expectedBytes: durationMs * BYTES_PER_MS };
   await runExport('WAV', (onProgress) => shareFile(file, async (write) => {
-    const reader = await files.open('takes', takeFileName(id));
+    const reader = await files.open('takes', await requireSound(take));
     let copiedBytes = 0;
     await forEachChunk(reader, async (bytes) => {
       await write(bytes);

@@ -4,6 +4,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/metrics';
@@ -22,6 +23,9 @@ const PULSE_GROWTH = 0.3;
 export function TakeDisc({ children }: { children?: ReactNode }): ReactNode {
   const state = useStore(recorderState);
   if (state.status === 'recording') return <RecordingDisc seconds={state.seconds} />;
+  if (state.status === 'unsaved') {
+    return <IconButton icon="alert" look="wash" tone="danger" label="Save the take" onPress={() => state.retry()} />;
+  }
   return state.status === 'saving' ? <SavingDisc percent={state.percent} /> : children;
 }
 
