@@ -1,7 +1,7 @@
 import { resolveHarmony } from '../harmony';
 import { keyOf } from '../song';
 import type { Chart, Chord } from '../song';
-import { suggestScale } from './scale-rules';
+import { isModal, suggestScale } from './scale-rules';
 import type { ScaleName } from './scales';
 
 /** One chord, for as long as it lasts. */
@@ -35,8 +35,9 @@ export function chordSpansOf(chart: Chart): ChordSpan[] {
     return harmonies.length - 1;
   });
   const key = keyOf(chart);
+  const isInModalTune = isModal(harmonies, key);
   const scales = harmonies.map((chord, place) => (
-    suggestScale(chord, { key, previous: harmonies[place - 1] ?? null, next: harmonies[place + 1] ?? harmonies[0] })
+    suggestScale(chord, { key, isInModalTune, previous: harmonies[place - 1] ?? null, next: harmonies[place + 1] ?? harmonies[0] })
   ));
   return changes.map((change, index) => ({ ...change, scale: scales[places[index]] }));
 }

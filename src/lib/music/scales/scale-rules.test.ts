@@ -24,6 +24,10 @@ test.each([
   ['C', 'G7alt | G7b9 | C | G7#5 | C | C#o7', 'altered, half-whole diminished, ionian, whole tone, ionian, whole-half diminished'],
   ['C', 'C | E | Am | D | G', 'ionian, phrygian dominant, aeolian, mixolydian, mixolydian'],
   ['C', 'G7/B | G7/D | C/E', 'mixolydian, mixolydian, ionian'],
+  ['E', 'E | D | A | E | A | Bm', 'mixolydian, lydian, ionian, mixolydian, ionian, dorian'],
+  ['G', 'G | F | C | G | C | D | G', 'mixolydian, lydian, ionian, ionian, lydian, mixolydian, ionian'],
+  ['Am', 'Am | C | D | G', 'dorian, lydian, mixolydian, ionian'],
+  ['Em', 'Em | C | G | D', 'aeolian, lydian, ionian, mixolydian'],
   ['F', 'F7 | Bb7 | F7 | C7 | Bb7', 'mixolydian, mixolydian, mixolydian, mixolydian, mixolydian'],
   ['Am', 'Bø7 | E7b9 | Am7 | Dm7 | Fmaj7', 'locrian, phrygian dominant, aeolian, dorian, lydian'],
   ['Am', 'Am6 | AmM7 | F7 | E7 | F | G', 'melodic minor, melodic minor, lydian dominant, phrygian dominant, lydian, mixolydian'],
@@ -47,7 +51,7 @@ test('a suggested scale holds its chord, whatever the key and the neighbours', (
     for (const mode of ['major', 'minor'] as const) {
       for (const root of KEY_ROOTS[mode]) {
         for (const next of nexts) {
-          const scale = suggestScale(chord('C', id), { key: { root, mode }, previous: next && chord('G', '7'), next });
+          const scale = suggestScale(chord('C', id), { key: { root, mode }, isInModalTune: !next, previous: next && chord('G', '7'), next });
           const pitches = scaleNotes('C', scale).map(pitchClassOf);
           if (!intervals.every((interval) => pitches.includes(mod12(interval)))) misses.push(`C${id} in ${root} ${mode}`);
         }

@@ -8,6 +8,8 @@ import type { ScaleName } from './scales';
 
 export interface Surroundings {
   key: Key;
+  /** See `isModal`. */
+  isInModalTune: boolean;
   previous: Chord | null;
   next: Chord | null;
 }
@@ -24,6 +26,8 @@ interface Role {
   followsItsDominant: boolean;
   /** The chord before or after it is built on a note of the key and holds the key's flat sixth. */
   isBesideFlatSixth: boolean;
+  /** What the key's own scale is when begun on the root, the likeliest first. */
+  keyScales: (ScaleName | undefined)[];
 }
 
 /** `key` stands for the key's own scale, begun on the chord's root. */
@@ -33,6 +37,12 @@ type Rule = [applies: (role: Role) => boolean, choices: Choice[]];
 const KEY_MODES: Record<KeyMode, Record<number, ScaleName | undefined>> = {
   major: { 0: 'ionian', 2: 'dorian', 4: 'phrygian', 5: 'lydian', 7: 'mixolydian', 9: 'aeolian', 11: 'locrian' },
   minor: { 0: 'aeolian', 2: 'locrian', 3: 'ionian', 5: 'dorian', 7: 'phrygian', 8: 'lydian', 10: 'mixolydian' },
+};
+
+/** Mixolydian and dorian differ from major and minor by one note. Each begins on a step of some major scale. */
+const MODAL_KEYS: Record<KeyMode, { plainNote: number; modalNote: number; stepInMajor: number }> = {
+  major: { plainNote: 11, modalNote: 10, stepInMajor: 7 },
+  minor: { plainNote: 8, modalNote: 9, stepInMajor: 2 },
 };
 
 const always = (): boolean => true;
@@ -92,24 +102,42 @@ const RULES: Record<QualityFamily, Rule[]> = {
   ],
 };
 
-function holdsFlatSixth(chord: Chord | null, key: Key): boolean {
-  if (!chord) return false;
-  const step = mod12(pitchClassOf(chord.root) - pitchClassOf(key.root));
-  const tones = [0, ...qualityOf(chord.quality).intervals];
-  return KEY_MODES[key.mode][step] !== undefined && tones.some((interval) => mod12(step + interval) === 8);
+const stepOf = (chord: Chord, key: Key): number => mod12(pitchClassOf(chord.root) - pitchClassOf(key.root));
+
+function holdsNote(chord: Chord, key: Key, step: number): boolean {
+  return [0, ...qualityOf(chord.quality).intervals].some((interval) => mod12(stepOf(chord, key) + interval) === step);
 }
 
-function roleOf(chord: Chord, { key, previous, next }: Surroundings): Role {
+function holdsFlatSixth(chord: Chord | null, key: Key): boolean {
+  return chord !== null && KEY_MODES[key.mode][stepOf(chord, key)] !== undefined && holdsNote(chord, key, 8);
+}
+
+/** The chords make a major key mixolydian or a minor one dorian: they hold the mode's note, and never the plain one. */
+export function isModal(chords: readonly Chord[], key: Key): boolean {
+  const { plainNote, modalNote } = MODAL_KEYS[key.mode];
+  return chords.some((chord) => holdsNote(chord, key, modalNote)) && !chords.some((chord) => holdsNote(chord, key, plainNote));
+}
+
+/** A major chord on the flat seventh, which brings mixolydian to its neighbours even in a tune with a V. */
+function isFlatSeven(chord: Chord | null, key: Key): boolean {
+  return chord !== null && key.mode === 'major' && stepOf(chord, key) === 10 && qualityOf(chord.quality).family === 'major';
+}
+
+function roleOf(chord: Chord, { key, isInModalTune, previous, next }: Surroundings): Role {
+  const step = stepOf(chord, key);
+  const soundsModal = isInModalTune || isFlatSeven(previous, key) || isFlatSeven(next, key);
+  const modalScale = soundsModal ? KEY_MODES.major[mod12(step + MODAL_KEYS[key.mode].stepInMajor)] : undefined;
   const root = pitchClassOf(chord.root);
   const above = (other: Chord | null): number | null => other && mod12(pitchClassOf(other.root) - root);
   return {
     quality: qualityOf(chord.quality),
     mode: key.mode,
-    step: mod12(root - pitchClassOf(key.root)),
+    step,
     target: next && above(next) === 5 ? qualityOf(next.quality) : null,
     fallsASemitone: above(next) === 11,
     followsItsDominant: previous !== null && above(previous) === 7 && isDominant(qualityOf(previous.quality)),
     isBesideFlatSixth: holdsFlatSixth(previous, key) || holdsFlatSixth(next, key),
+    keyScales: [modalScale, KEY_MODES[key.mode][step]],
   };
 }
 
@@ -118,7 +146,7 @@ export function suggestScale(chord: Chord, surroundings: Surroundings): ScaleNam
   const role = roleOf(chord, surroundings);
   const scale = RULES[role.quality.family]
     .flatMap(([applies, choices]) => (applies(role) ? choices : []))
-    .map((choice) => (choice === 'key' ? KEY_MODES[role.mode][role.step] : choice))
+    .flatMap((choice) => (choice === 'key' ? role.keyScales : [choice]))
     .find((choice) => choice && scaleHolds(choice, role.quality.intervals));
   if (!scale) throw new Error(`No scale holds the chord quality "${chord.quality}"`);
   return scale;
