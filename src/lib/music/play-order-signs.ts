@@ -53,11 +53,13 @@ export function closesPassage(measures: readonly Measure[], index: number): bool
   return Boolean(measures[index].endBarline ?? measures[index].repeatEnd ?? next?.doubleBarStart ?? next?.repeatStart);
 }
 
-/** The measure after which the D.C. or D.S. written in the given one is taken. */
+/** The measure after which the D.C. or D.S. written in the given one is taken. It never runs into the next passage. */
 export function jumpMeasure(measures: readonly Measure[], written: number): number {
   const last = Math.min(written + EARLY_JUMP_BARS, measures.length - 1);
   for (let index = written; index <= last; index++) {
-    if (closesPassage(measures, index)) return index;
+    const { coda, sectionMark, ending }: Partial<Measure> = measures[index + 1] ?? {};
+    const isWantedEnding = ending !== undefined && ending === measures[written].jump?.to;
+    if (closesPassage(measures, index) || coda || sectionMark || isWantedEnding) return index;
   }
   return written;
 }
