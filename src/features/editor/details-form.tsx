@@ -66,7 +66,7 @@ export function DetailsForm({ chart, isNew, problems, send, onDone }: DetailsFor
   const change = (details: Details): void => send({ type: 'details', details });
   const style = styleOf(chart.styleId);
   // A form replaces the bars, so it is on offer only until they are touched.
-  const form = BLANK_FORMS.find(({ id }) => blankMeasures(id) === chart.measures);
+  const form = BLANK_FORMS.find(({ id }) => JSON.stringify(blankMeasures(id)) === JSON.stringify(chart.measures));
 
   // Focusing a field at fault also scrolls it into view.
   const faultyField = problems[0]?.place;

@@ -92,6 +92,16 @@ test('a new key, tempo and length are not hidden by the practice settings', asyn
   expect(getPractice(id)).toMatchObject({ tempo: null, transposition: 0, loopStart: null, repeats: 7 });
 });
 
+test('a blank form can be chosen after the time signature', async () => {
+  await renderApp('/edit');
+  await type('Title', 'Waltz');
+  await press('3/4', 'radio');
+  await press('16-bar', 'radio');
+  await press('Save');
+  const { timeSig, measures } = getSong(songList.get()[0].id);
+  expect([timeSig, measures.length]).toEqual(['3/4', 16]);
+});
+
 test('a new song’s tempo follows its style and meter until one is typed', async () => {
   const tempo = () => Number(screen.getByLabelText('Tempo').props.value);
   await renderApp('/edit');

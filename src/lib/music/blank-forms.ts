@@ -35,7 +35,6 @@ const MEASURES: Record<BlankFormId, Measure[]> = {
   ],
 };
 
-/** The same array on every call, so that an untouched form can be told by identity. */
 export function blankMeasures(form: BlankFormId): Measure[] {
   return MEASURES[form];
 }

@@ -96,6 +96,8 @@ describe('selected bars', () => {
     ['[3 ^2 duplicate', 'C7|D7|E7|D7|E7|F7'],
     ['[1 ^2 copy @4 paste', 'C7|D7|E7|C7|D7|F7'],
     ['[1 ^2 copy [3 ^4 paste', 'C7|D7|C7|D7'],
+    ['[1 ^2 copy [3 paste', 'C7|D7|C7|D7|F7'],
+    ['[1 ^3 copy [4 paste', 'C7|D7|E7|C7|D7|E7'],
     ['[1 cut @4 paste', 'D7|E7|F7|C7'],
     ['[2 ^3 erase', 'C7|||F7'],
     ['[2 ^4 %', 'C7|%|%|%'],
@@ -130,6 +132,13 @@ test('the final barline stays at the end as the song grows and shrinks', () => {
 
 test('a closing sign after the last chord closes that bar instead of adding one', () => {
   expect(edit({}, 'C7 D7', sign('repeatCount', 3)).measures[1]).toMatchObject({ repeatEnd: true, repeatCount: 3 });
+});
+
+test('a coda brings the double barline at which other programs take the jump', () => {
+  const { chords: _chords, ...signs } = edit({}, 'C7 D7', sign('coda')).measures[2];
+  expect(signs).toEqual({ coda: true, doubleBarStart: true });
+  expect(edit({}, 'C7', sign('repeatStart'), sign('coda')).measures[1].doubleBarStart).toBeUndefined();
+  expect(edit({}, 'C7', sign('coda'), { type: 'sign', sign: { name: 'coda' } }).measures[1]).toEqual({ chords: [] });
 });
 
 test('bars keep their meter wherever they go, and chords keep their share of the bar', () => {

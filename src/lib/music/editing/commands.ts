@@ -51,11 +51,14 @@ function remove(desk: Desk): Desk {
   return { ...desk, chart: deleteMeasures(desk.chart, { start, end }), cursor };
 }
 
-/** Pasted bars replace the chords of selected ones. */
+/** Pasted bars replace the chords of selected ones, and any left over follow them. */
 function paste(desk: Desk): Desk {
   if (desk.clipboard.length === 0) return desk;
-  const { start } = rangeOf(desk);
-  const chart = pasteMeasures(desk.selection ? clearBars(desk).chart : desk.chart, start, desk.clipboard);
+  const { start, end } = rangeOf(desk);
+  const selected = desk.selection ? end - start + 1 : 0;
+  const cleared = desk.selection ? clearBars(desk).chart : desk.chart;
+  const withOverflow = pasteMeasures(cleared, start + selected, desk.clipboard.slice(selected));
+  const chart = pasteMeasures(withOverflow, start, desk.clipboard.slice(0, selected));
   return { ...desk, chart, cursor: barStart(start + desk.clipboard.length) };
 }
 

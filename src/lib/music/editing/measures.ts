@@ -135,6 +135,7 @@ export function meterRun(chart: Chart, start: number): MeasureRange {
 
 /** Fills blank bars, which keep their own signs; anywhere else the bars are put in, signs and all. */
 export function pasteMeasures(chart: Chart, index: number, copied: readonly LooseMeasure[]): Chart {
+  if (copied.length === 0) return chart;
   const targets = takeMeasures(chart, { start: index, end: index + copied.length - 1 });
   const isFree = ({ measure }: LooseMeasure): boolean => isBlank(measure) && !measure.alternates;
   if (!targets.every(isFree)) return insertMeasures(chart, index, copied);

@@ -21,7 +21,9 @@ export function signIn<Name extends SignName>(chart: Chart, range: MeasureRange,
 }
 
 /** A bar has one barline on each side, and a count only beside a repeat end. */
-function sideEffects({ name, value }: Sign): Partial<Measure> {
+function sideEffects({ name, value }: Sign, measure: Measure | undefined): Partial<Measure> {
+  // Other programs that read a shared link take a D.C. or D.S. only at a double barline.
+  if (name === 'coda') return { doubleBarStart: measure?.repeatStart ? undefined : value };
   if (value === undefined) return name === 'repeatEnd' ? { repeatCount: undefined } : {};
   switch (name) {
     case 'repeatStart':
@@ -41,7 +43,7 @@ function sideEffects({ name, value }: Sign): Partial<Measure> {
 function putSign(chart: Chart, range: MeasureRange, sign: Sign): Chart {
   const index = signPlace(chart, range, sign.name);
   if (sign.value === undefined && index === chart.measures.length) return chart;
-  return patchMeasure(chart, index, { ...sideEffects(sign), [sign.name]: sign.value });
+  return patchMeasure(chart, index, { ...sideEffects(sign, chart.measures[index]), [sign.name]: sign.value });
 }
 
 /** Either repeat sign, given several bars, stands at both of their ends. */
