@@ -48,6 +48,11 @@ describe('number notation', () => {
     expect(numbers(C_MAJOR, chord('C#', 'o7'), chord('Db', '7'), chord('Cb'), chord('Fb'))).toBe('♯1°7 ♭27 7 3');
     expect(numbers({ root: 'Db', mode: 'major' }, chord('F#'), chord('G'))).toBe('4 ♯4');
   });
+
+  test('in a flat key, a natural is a lowered degree unless it leads upwards', () => {
+    expect(numbers({ root: 'Eb', mode: 'minor' }, chord('B', '7'), chord('E', '7'), chord('Db', '7', 'B'))).toBe('♭67 ♭27 ♭77/♭6');
+    expect(numbers({ root: 'Bb', mode: 'major' }, chord('B', 'o7'), chord('B', 'h7'), chord('G', '7', 'B'))).toBe('♯1°7 ♯1ø7 67/♯1');
+  });
 });
 
 test('transposing there and back keeps every pitch, sign and diatonic number', () => {

@@ -1,7 +1,6 @@
-import { chordText, noteSymbol, qualityParts } from '@/lib/music/chord-symbol';
+import { bassText, chordText, qualityParts, rootSymbol } from '@/lib/music/chord-symbol';
 import type { ChordName } from '@/lib/music/chord-symbol';
 import type { Key } from '@/lib/music/key';
-import type { NoteName } from '@/lib/music/pitch';
 import type { Ink, Run } from './drawing';
 import { setText } from './lettering';
 import type { ChordFont } from './lettering';
@@ -65,14 +64,13 @@ function drawFigure(chord: ChordName, { font, numberKey }: Notation, isTight: bo
     figure.width = Math.max(figure.width, end);
     return end;
   };
-  const slashed = (bass: NoteName) => `/${chordText({ root: bass, quality: '', bass: null, noChord: false }, numberKey)}`;
 
   if (!chord.root) {
     put(chordText(chord, numberKey), 'alone', 0);
     return figure;
   }
 
-  const { name, accidental, isDegree } = noteSymbol(chord.root, numberKey);
+  const { name, accidental, isDegree } = rootSymbol(chord.root, chord.quality, numberKey);
   const { minor, extension, alterations } = qualityParts(chord);
   const rootEnd = isDegree
     ? put(name, 'root', put(accidental, 'accidental', 0))
@@ -91,7 +89,7 @@ function drawFigure(chord: ChordName, { font, numberKey }: Notation, isTight: bo
   } else {
     put(extension + alterations.join(''), 'raised', raisedStart);
   }
-  if (chord.bass) put(slashed(chord.bass), 'bass', BASS_INDENT);
+  if (chord.bass) put(bassText(chord, numberKey), 'bass', BASS_INDENT);
   return figure;
 }
 

@@ -55,6 +55,17 @@ describe('chords', () => {
     expect((chords[1].x - room.x) / room.width).toBeCloseTo(0.5, 1);
   });
 
+  test('stand out from the slashes that only mark a beat', () => {
+    const { runs } = layOut([{ chords: [slot('D', ''), slot(null, '', 2), { ...slot(null, '', 3), bass: 'F' }] }]);
+    expect(runs.filter(({ text }) => text.startsWith('/')).map(({ ink }) => ink)).toEqual(['remark', 'chord']);
+  });
+
+  test('above a bar share a baseline, with a bass note or without', () => {
+    const { runs } = layOut(bars(1, { 0: { alternates: [slot('F', ''), { ...slot('E', '', 3), bass: 'G' }] } }));
+    const [first, second] = runs.filter(({ ink }) => ink === 'remark');
+    expect([first.text, second.text, first.y]).toEqual(['F', 'E', second.y]);
+  });
+
   test('that crowd a bar take width from its neighbours and stay legible', () => {
     const crowded = [slot('Eb', '-7b5'), slot('Ab', '7#9#5', 2), slot('Db', '^7#11', 3), slot('F#', '7b9sus', 4)];
     const { measures } = layOut(bars(4, { 1: { chords: crowded } }));

@@ -65,7 +65,7 @@ export function layOutSignsAbove(
   for (const { cell, x, width, room, chords } of measures) {
     const { alternates = [], ending, fermata, repeatCount, toCoda } = cell.measure;
     for (const chord of lineUpChords(alternates, { ...room, size: ALTERNATE_SIZE * size }, style)) {
-      const descent = descentOf([chord.slot]) * chord.size;
+      const descent = descentOf(alternates) * chord.size;
       const runs = placeFigure(chord.figure, { ...chord, x: 0, baseline: -descent, ink: 'remark' });
       stack({ runs, boxes: [], width: chord.width, height: FIGURE_ASCENT * chord.size + descent }, chord.x);
     }

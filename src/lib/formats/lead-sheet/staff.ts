@@ -5,7 +5,7 @@ import type { Notation } from './chord-figure';
 import { lineUpChords, narrowestLine } from './chord-line';
 import type { LinedChord, Room } from './chord-line';
 import { joinDrawings, moveDrawing } from './drawing';
-import type { Drawing } from './drawing';
+import type { Drawing, Ink } from './drawing';
 import { MEASURES_PER_ROW } from './rows';
 import type { Cell, Row } from './rows';
 import { signBlock } from './sign-glyphs';
@@ -64,6 +64,11 @@ function drawSimile({ cell, x, width, room }: PlacedMeasure, straddles: boolean,
   return moveDrawing(sign, centre - sign.width / 2, middle + sign.height / 2);
 }
 
+/** A beat's slash is pale, or `Dm / F` would read as a chord over a bass note. */
+function inkOf({ slot: { root, bass, noChord } }: LinedChord): Ink {
+  return root || bass || noChord ? 'chord' : 'remark';
+}
+
 export function layOutStaff({ cells, indent }: Row, style: SheetStyle): Staff {
   const { size } = style;
   const descent = descentOf(cells.flatMap(({ measure }) => measure.chords));
@@ -100,7 +105,7 @@ export function layOutStaff({ cells, indent }: Row, style: SheetStyle): Staff {
       drawBarline(closing, x + width, -1, height, size),
       moveDrawing(meter, x + (opening.width + LEFT_PADDING / 2) * size, height / 2),
       drawSimile(placed, straddles, height / 2),
-      { runs: chords.flatMap((chord) => placeFigure(chord.figure, { ...chord, baseline, ink: 'chord' })), boxes: [] },
+      { runs: chords.flatMap((chord) => placeFigure(chord.figure, { ...chord, baseline, ink: inkOf(chord) })), boxes: [] },
     );
     x += width;
     return placed;
