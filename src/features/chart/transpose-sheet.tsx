@@ -9,7 +9,8 @@ import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RADIUS, SPACE } from '@/constants/metrics';
-import { setPractice, usePractice } from '@/features/practice/store';
+import { chooseKey } from '@/features/player/key-choice';
+import { useTransposition } from '@/features/player/use-song-settings';
 import { setPreferences, usePreference } from '@/features/preferences/store';
 import { useColors } from '@/hooks/use-colors';
 import { KEY_ROOTS, keyLabel, transposeKey } from '@/lib/music/key';
@@ -29,10 +30,10 @@ interface TransposeSheetProps {
 /** Keys are named as the user reads them, so a horn player picks the key of their own part. */
 export function TransposeSheet({ song, isOpen, onClose }: TransposeSheetProps): ReactElement {
   const colors = useColors();
-  const { transposition } = usePractice(song.id);
+  const transposition = useTransposition(song.id);
   const horn = usePreference('globalTransposition');
   const keyAt = (semitones: number) => keyLabel(transposeKey(keyOf(song), semitones));
-  const transposeBy = (semitones: number) => setPractice(song.id, { transposition: mod12(semitones + 5) - 5 });
+  const transposeBy = (semitones: number) => chooseKey(song.id, semitones);
   const reading = keyAt(transposition + HORN_SEMITONES[horn]);
   const subtitle = horn === 'C' ? 'Moves the chart and the band' : `You read ${reading}; the band plays ${keyAt(transposition)}`;
 

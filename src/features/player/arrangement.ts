@@ -10,6 +10,8 @@ import { plainPlan } from '@/lib/music/passes';
 import type { PerformancePlan } from '@/lib/music/passes';
 import type { Arrangement } from '@/lib/sampler/renderer';
 
+import { keyRevisionOf } from './key-choice';
+
 interface Overrides {
   plan?: Partial<PerformancePlan>;
   setup?: BandSetup | null;
@@ -26,6 +28,7 @@ export function arrangementOf(songId: string, overrides: Overrides = {}): Arrang
     tempoStep, tempoEvery, tempoMax, keyChange, keyEvery, repeats, countIn, transposition,
     tempo: practice.tempo ?? song.tempo,
     loop: loopOf(practice, song.measures.length),
+    keyRevision: keyRevisionOf(songId),
     ...overrides.plan,
   });
   return { plan, style, setup: withMutes(overrides.setup ?? getBandSetup(style.id), practice) };

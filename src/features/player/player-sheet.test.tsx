@@ -88,6 +88,38 @@ test('announces the next key as the horn reads it, and turns the chart with the 
   expect(screen.getByLabelText('Measure 1: D6')).toBeTruthy();
 });
 
+test('during key steps, Transpose starts from the key that sounds and can go back to the first', async () => {
+  const song = await openPlayer(writtenChart('C6 | G7 | C6 | G7 | C6 | G7', { tempo: 300 }));
+  await act(() => setPractice(song.id, { keyChange: 'fourth-up', countIn: false }));
+  await press('Play');
+  await settle(5000);
+  await press('Pause');
+  await press('Transpose: Key F');
+  expect(screen.getByRole('radio', { name: 'Key of F' })).toBeChecked();
+  await press('Key of C, original', 'radio');
+  expect(screen.getByLabelText('Measure 1: C6')).toBeTruthy();
+
+  await press('Play');
+  await press('Transpose: Key C');
+  await press('Half step up');
+  await press('Half step up');
+  await settle(2500);
+  expect(screen.getByTestId('player-key')).toHaveTextContent('D');
+});
+
+test('Loop takes the row being played, and brings back only a loop that it switched off', async () => {
+  const song = await openPlayer(writtenChart('Gm7 | C7 | [A] F | Dm | Gm | C7 | F | F'));
+  const loop = () => [getPractice(song.id).loopStart, getPractice(song.id).loopEnd];
+  for (let presses = 0; presses < 3; presses++) await press('Loop');
+  expect(loop()).toEqual([0, 1]);
+  await press('Clear loop 1–2');
+  await press(/^Measure 5:/);
+  await press('Play from here');
+  await settle(300);
+  await press('Loop');
+  expect(loop()).toEqual([2, 5]);
+});
+
 test('remembers a song’s settings, keeps mute out of the style, and notes a locked style', async () => {
   const song = await openPlayer(writtenChart(TWELVE_BARS, { styleId: 'choro-carioca' }));
   expect(screen.getByText('Choro Carioca is locked')).toBeTruthy();

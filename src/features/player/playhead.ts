@@ -12,6 +12,8 @@ export interface Playhead {
   bar: PlayedBar;
   /** The bar's tempo, or one just chosen that is still on its way. */
   tempo: number;
+  /** Likewise. */
+  transposition: number;
   /** The sounding key of the next pass, in the last bars before an automatic change. */
   nextKey: Key | null;
 }
@@ -26,7 +28,8 @@ interface Plans {
 /** While paused there is no sound to wait for, so a change shows at once. */
 export function playheadAt(songId: string, heardBar: PlayedBar, { heard, wanted }: Plans, isPaused: boolean): Playhead {
   const coming = heard === wanted ? heardBar : carryOver(heardBar, heard, wanted);
-  return { songId, bar: isPaused ? coming : heardBar, tempo: coming.tempo, nextKey: nextKeyOf(coming, wanted) };
+  const { tempo, transposition } = coming;
+  return { songId, bar: isPaused ? coming : heardBar, tempo, transposition, nextKey: nextKeyOf(coming, wanted) };
 }
 
 function nextKeyOf(bar: PlayedBar, plan: PerformancePlan): Key | null {

@@ -23,3 +23,9 @@ export function useTempo(song: Song): number {
   const chosen = usePractice(song.id).tempo ?? song.tempo;
   return useStore(playhead, (now) => (now?.songId === song.id ? now.tempo : chosen));
 }
+
+/** The same for the key. Unlike the chart, it does not wait for a change to be heard. */
+export function useTransposition(songId: string): number {
+  const chosen = usePractice(songId).transposition;
+  return useStore(playhead, (now) => (now?.songId === songId ? now.transposition : chosen));
+}

@@ -27,6 +27,8 @@ export interface PerformancePlan extends PracticeSteps {
   seed: number;
   /** Differs each time a tempo is chosen, so that choosing the opening tempo again also undoes the steps. */
   tempoRevision?: number;
+  /** Likewise for the key. */
+  keyRevision?: number;
 }
 
 /** What moves on from bar to bar. */
@@ -87,7 +89,8 @@ export function* playedBars(plan: PerformancePlan): Iterable<PlayedBar> {
 export function carryOver(bar: PlayedBar, from: PerformancePlan, to: PerformancePlan): PlayedBar {
   const isSameLoop = from.loop?.start === to.loop?.start && from.loop?.end === to.loop?.end;
   const pass = isSameLoop ? bar.pass : 0;
-  const transposition = from.transposition === to.transposition ? bar.transposition : to.transposition;
+  const isSameKey = from.transposition === to.transposition && from.keyRevision === to.keyRevision;
+  const transposition = isSameKey ? bar.transposition : to.transposition;
   const move = (pitch: number): number => mod12(pitch + transposition - bar.transposition);
   return {
     ...bar,
