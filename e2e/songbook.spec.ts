@@ -89,3 +89,14 @@ test('a browser whose storage fills during an import says so and keeps what it h
   await control(page, 'Search songs', 'searchbox').fill('AGUA fria');
   await expect(shown(page, '1 song')).toBeVisible();
 });
+
+test('the band can be reached from Import, Settings and Chord lookup', async ({ page }) => {
+  await startWithFixture(page);
+  for (const name of ['Água Fria', 'Play', 'Back']) await press(page, name);
+  for (const way of [['Import'], ['Back', 'Settings'], ['Chord lookup']]) {
+    for (const name of way) await press(page, name);
+    await control(page, 'Show the chart of Água Fria').click({ trial: true });
+  }
+  await press(page, 'Stop');
+  await expect(control(page, 'Show the chart of Água Fria')).toBeHidden();
+});

@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { XStack, YStack } from 'tamagui';
 
-import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Header, Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/metrics';
+import { DockedBody } from '@/features/library/dock';
 import { usePreference } from '@/features/preferences/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import { isQualityId } from '@/lib/music/chord-table';
@@ -61,10 +62,10 @@ export function LookupScreen(params: LookupParams): ReactElement {
     </>
   );
   const picker = (
-    <ScrollBody>
+    <DockedBody>
       <ChordPicker chord={chord} onChange={setChord} />
       <Text variant="detail" tone="muted" textAlign="center">{LEGENDS[instrument]}</Text>
-    </ScrollBody>
+    </DockedBody>
   );
 
   return (
@@ -73,7 +74,7 @@ export function LookupScreen(params: LookupParams): ReactElement {
       {isPhoneLandscape ? (
         <XStack flex={1}>
           <YStack flex={1}><ScrollView>{diagrams}</ScrollView></YStack>
-          <YStack flex={1}>{picker}</YStack>
+          <YStack flex={1} position="relative">{picker}</YStack>
         </XStack>
       ) : (
         <>

@@ -3,30 +3,16 @@ import { setPractices } from '@/features/practice/store';
 import type { Practice } from '@/features/practice/store';
 import { addSongs, findSameSong } from '@/features/songs/store';
 import type { LinkSong } from '@/lib/formats/chart-link/link-song';
-import { encodeMeasures } from '@/lib/formats/stored-song-measures';
-import type { Chart } from '@/lib/music/song';
 import { createPacer } from '@/lib/state/pacing';
 
 export type PlaylistTarget = { id: string } | { newName: string } | null;
-
-function identityOf({ title, composer, keyRoot, keyMode, timeSig, measures }: Chart): string {
-  return JSON.stringify([title, composer, keyRoot, keyMode, timeSig, encodeMeasures(measures)]);
-}
-
-/** Without the later copies of a song that a page holds more than once. */
-function distinct(songs: readonly LinkSong[]): LinkSong[] {
-  const titleCounts = new Map<string, number>();
-  for (const { chart } of songs) titleCounts.set(chart.title, (titleCounts.get(chart.title) ?? 0) + 1);
-  const seen = new Set<string>();
-  return songs.filter(({ chart }) => titleCounts.get(chart.title) === 1 || seen.size < seen.add(identityOf(chart)).size);
-}
 
 function practiceOf({ transposition, repeats }: LinkSong): Partial<Practice> {
   return { ...(transposition > 0 && { transposition }), ...(repeats !== null && { repeats }) };
 }
 
 /**
- * Adds the songs that the library lacks, once each, and puts all of them in the playlist.
+ * Adds the songs that the library lacks, and puts all of them in the playlist.
  * Returns how many were new. After a failure it is safe to run again.
  */
 export async function importSongs(
@@ -38,7 +24,7 @@ export async function importSongs(
   const fresh: LinkSong[] = [];
   /** The id of a song that is there already, or else its place in `fresh`. */
   const ids: (string | number)[] = [];
-  for (const song of distinct(songs)) {
+  for (const song of songs) {
     ids.push(findSameSong(song.chart) ?? fresh.push(song) - 1);
     if (ids.length % 20 === 0) await pace();
   }

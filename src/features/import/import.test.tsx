@@ -1,6 +1,6 @@
 import axios, { AxiosError } from 'axios';
 import { act, screen } from 'expo-router/testing-library';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import { createPlaylist, playlistRecords } from '@/features/playlists/store';
 import { getPractice } from '@/features/practice/store';
@@ -8,7 +8,7 @@ import { shareCharts } from '@/features/share/share-charts';
 import { addSongs, songList } from '@/features/songs/store';
 import { writeChartLink, writeLinkSongs } from '@/lib/formats/chart-link/write';
 import { storage } from '@test/doubles/async-storage';
-import { system } from '@test/doubles/system';
+import { netInfo, system } from '@test/doubles/system';
 import { chartOf } from '@test/support/links';
 import { loadStores, press, renderApp, settle, type } from '@test/support/render-app';
 
@@ -76,6 +76,24 @@ test('a cut song and an unknown chord are named, and the rest imports', async ()
   expect(screen.getByText('“Odd”: Measure 2: unknown chord "D*odd*" became N.C.')).toBeOnTheScreen();
   await press('Import all');
   expect(titles()).toEqual(['Odd', 'One', 'Two']);
+});
+
+test('a forum address is asked under its title or in angle brackets, and not from the middle of a mail', async () => {
+  const request = jest.spyOn(axios, 'get').mockResolvedValue({ data: `${LINK}\n\n> ${LINK}` });
+  await paste(`Hello,\nthe minutes are at\n${FORUM}`);
+  expect(request).not.toHaveBeenCalled();
+  for (const text of [`Friday Set | Forums\r\n${FORUM}`, `<${FORUM}>`]) {
+    await paste(text);
+    expect(screen.getByText('3 songs found')).toBeOnTheScreen();
+  }
+  expect(request.mock.calls.map(([address]) => address)).toEqual([FORUM, FORUM]);
+});
+
+test('a network that the system cannot name is tried', async () => {
+  jest.spyOn(netInfo, 'refresh').mockResolvedValue({ type: 'unknown', isConnected: Platform.OS === 'android' ? false : null });
+  jest.spyOn(axios, 'get').mockResolvedValue({ data: LINK });
+  await paste(FORUM);
+  expect(screen.getByText('3 songs found')).toBeOnTheScreen();
 });
 
 test('a forum address says why it failed, and Retry reads the page', async () => {

@@ -6,10 +6,10 @@ import { XStack, YStack } from 'tamagui';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Banner, ProgressBar } from '@/components/ui/notices';
-import { ScrollBody } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
+import { DockedBody } from '@/features/library/dock';
 
 import type { Reading } from './use-link-reading';
 
@@ -40,7 +40,7 @@ export function PasteForm({ reading, onRead, onOpenFile }: PasteFormProps): Reac
   }
 
   return (
-    <ScrollBody>
+    <DockedBody>
       <TextField
         label="Chart link or forum address"
         placeholder="Paste here"
@@ -76,10 +76,11 @@ export function PasteForm({ reading, onRead, onOpenFile }: PasteFormProps): Reac
           </XStack>
         ))}
       </Card>
-    </ScrollBody>
+    </DockedBody>
   );
 }
 
 const styles = StyleSheet.create({
-  field: { height: 92, textAlignVertical: 'top' },
+  // A browser takes seconds to break a fake book's link between its letters, and does so before the paste is reported.
+  field: { height: 92, textAlignVertical: 'top', wordWrap: 'normal' },
 });

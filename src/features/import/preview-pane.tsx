@@ -9,6 +9,7 @@ import { Banner, ProgressBar } from '@/components/ui/notices';
 import { goBack } from '@/components/ui/screen';
 import { showError, showToast } from '@/components/ui/toast';
 import { SPACE } from '@/constants/metrics';
+import { BandBar } from '@/features/library/dock';
 import { countOf } from '@/features/songs/describe';
 import { messageOf } from '@/lib/state/errors';
 
@@ -83,6 +84,7 @@ export function PreviewPane({ preview, playlistId }: PreviewPaneProps): ReactEle
         <TargetChips offeredName={playlistName} target={target} onChange={setTarget} />
       </FoundSongs>
       <YStack gap={SPACE.sm} paddingHorizontal={SPACE.lg} paddingTop={SPACE.sm} paddingBottom={bottom + SPACE.sm}>
+        <BandBar />
         {failure !== undefined && <Banner title="The import did not finish" detail={failure} />}
         {isImporting && <ProgressBar label="Importing" fraction={progress} />}
         <XStack gap={SPACE.sm}>

@@ -6,15 +6,16 @@ import { isOnline } from '@/lib/device/network';
 import { MAX_IMPORT_BYTES, TOO_LARGE_TO_IMPORT } from '@/lib/formats/chart-link/limits';
 import { messageOf } from '@/lib/state/errors';
 
-const WEB_ADDRESS = /^(?:https?:\/\/|www\.|forums?\.)\S{3,2000}$/i;
+/** Alone, in a mail's angle brackets, or under the page's title, as a browser's Share gives it. */
+const WEB_ADDRESS = /^(?:.{1,200}[\r\n]{1,4})?<?((?:https?:\/\/|www\.|forums?\.)[^\s<>]{3,2000})>?$/i;
 
 /** The forum could not be asked; trying again may help. */
 export class OfflineError extends Error {}
 
 /** The HTTPS address of the page that the text points to, unless it carries its songs itself. */
 export function forumAddressIn(text: string): string | undefined {
-  const address = text.trim();
-  if (!WEB_ADDRESS.test(address) || /irealb(ook)?(:|%3A)/i.test(address)) return undefined;
+  const address = WEB_ADDRESS.exec(text.trim())?.[1];
+  if (!address || /irealb(ook)?(:|%3A)/i.test(text)) return undefined;
   return `https://${address.replace(/^https?:\/\//i, '')}`;
 }
 

@@ -9,7 +9,7 @@ import { addSongs, songList } from '@/features/songs/store';
 import { billing } from '@/lib/device/billing';
 import { readChartLinks } from '@/lib/formats/chart-link/read';
 import { storage } from '@test/doubles/async-storage';
-import { disk } from '@test/doubles/expo-file-system';
+import { disk, File } from '@test/doubles/expo-file-system';
 import { system } from '@test/doubles/system';
 import { loadStores, press, renderApp, settle, type } from '@test/support/render-app';
 import { addTake, madeUpTune } from '@test/support/songbook';
@@ -64,6 +64,23 @@ test('acceptance 12: deleting a song takes it out of its playlists and deletes i
   expect(playlistRecords.get().map(({ songIds }) => songIds)).toEqual([[other.id], []]);
   expect(recordingRecords.get()).toEqual([]);
   expect(disk.namesIn('takes')).toEqual([]);
+});
+
+test('a song whose take cannot be deleted stays in its playlist, and a second try leaves nothing behind', async () => {
+  const [song] = await seed();
+  await createPlaylist('Gig', [song.id]);
+  await addTake(song.id);
+  await renderApp();
+  jest.spyOn(File.prototype, 'delete').mockImplementationOnce(() => {
+    throw new Error('The file is in use');
+  });
+  for (const name of ['More for Água Fria', 'Delete song', 'Delete']) await press(name);
+  expect(screen.getByText('The file is in use')).toBeOnTheScreen();
+  expect([rows()[0], playlistRecords.get()[0].songIds]).toEqual(['Água Fria', [song.id]]);
+
+  for (const name of ['More for Água Fria', 'Delete song', 'Delete']) await press(name);
+  await renderApp();
+  expect([rows(), disk.namesIn('takes')]).toEqual([['Midnight Bus', 'The Zigzag'], []]);
 });
 
 test('a playlist is made, filled, reordered, shared, renamed and deleted', async () => {

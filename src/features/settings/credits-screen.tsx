@@ -2,10 +2,11 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 
 import { SettingsCard } from '@/components/ui/card';
-import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Header, Screen } from '@/components/ui/screen';
 import { ActionRow } from '@/components/ui/setting-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
+import { DockedBody } from '@/features/library/dock';
 
 import { CREDITS } from './credits';
 import type { Credit } from './credits';
@@ -15,7 +16,7 @@ export function CreditsScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Credits and licences" />
-      <ScrollBody>
+      <DockedBody>
         {Object.entries(CREDITS).map(([title, credits]) => (
           <SettingsCard key={title} title={title}>
             {credits.map((credit) => (
@@ -29,7 +30,7 @@ export function CreditsScreen(): ReactElement {
             ))}
           </SettingsCard>
         ))}
-      </ScrollBody>
+      </DockedBody>
       {opened && (
         <Sheet isOpen title={opened.name} onClose={() => setOpened(null)}>
           <Text variant="detail" tabIndex={0}>{opened.notice}</Text>

@@ -4,11 +4,12 @@ import type { ReactElement } from 'react';
 
 import { SettingsCard } from '@/components/ui/card';
 import { ask } from '@/components/ui/dialog';
-import { Header, Screen, ScrollBody } from '@/components/ui/screen';
+import { Header, Screen } from '@/components/ui/screen';
 import { ActionRow, SettingRow } from '@/components/ui/setting-row';
 import { Stepper } from '@/components/ui/stepper';
 import { showToast } from '@/components/ui/toast';
 import { BackupCard } from '@/features/backup/backup-card';
+import { DockedBody } from '@/features/library/dock';
 import { restorePurchases } from '@/features/packs/store';
 import { MAX_RECORDING_DELAY_MS, setPreferences, usePreference } from '@/features/preferences/store';
 import { messageOf } from '@/lib/state/errors';
@@ -59,7 +60,7 @@ export function SettingsScreen(): ReactElement {
   return (
     <Screen>
       <Header title="Settings" />
-      <ScrollBody>
+      <DockedBody>
         <HornOptions />
         <ChordFontOptions />
         <SettingsCard>
@@ -78,7 +79,7 @@ export function SettingsScreen(): ReactElement {
           <ActionRow label="Credits and licences" icon="ribbon-outline" endIcon="chevron-forward" onPress={() => router.push('/credits')} />
           <SettingRow label="Privacy" detail={PRIVACY} icon="lock-closed-outline" />
         </SettingsCard>
-      </ScrollBody>
+      </DockedBody>
     </Screen>
   );
 }

@@ -23,15 +23,16 @@ function fold(text: string): string {
 /** What sorting and searching read of a song, folded. */
 interface Entry {
   song: SongSummary;
-  title: string;
+  /** Title, composer and feel. */
+  text: string;
   composer: string;
-  feel: string;
   /** As in a fake book, "The" and "A" do not count, and "Etude 2" comes before "Etude 10". */
   titleKey: string;
 }
 
 // Songs and lists of them never change, so what is worked out from one is kept for as long as it lives.
 const entries = new WeakMap<SongSummary, Entry>();
+const listEntries = new WeakMap<readonly SongSummary[], Entry[]>();
 const titleOrders = new WeakMap<readonly SongSummary[], Entry[]>();
 /** Composers and feels, which many songs share. */
 const foldedNames = new Map<string, string>();
@@ -49,9 +50,16 @@ function entryOf(song: SongSummary): Entry {
   if (!entry) {
     const title = fold(song.title);
     const titleKey = title.replace(LEADING_ARTICLE, '').replace(/\d+/g, padNumber);
-    entries.set(song, (entry = { song, title, titleKey, composer: foldName(song.composer), feel: foldName(feelOf(song)) }));
+    const composer = foldName(song.composer);
+    entries.set(song, (entry = { song, titleKey, composer, text: [title, composer, foldName(feelOf(song))].join(' ') }));
   }
   return entry;
+}
+
+function entriesOf(songs: readonly SongSummary[]): Entry[] {
+  let listed = listEntries.get(songs);
+  if (!listed) listEntries.set(songs, (listed = songs.map(entryOf)));
+  return listed;
 }
 
 function compare<Key>(one: Key, other: Key): number {
@@ -65,31 +73,33 @@ function byTitle(songs: readonly SongSummary[]): Entry[] {
 }
 
 /** Sorts only the keys, of which there are far fewer than songs. Songs with the same key keep their order. */
-function grouped<Key>(sorted: Entry[], keyOf: (entry: Entry) => Key): SongSummary[] {
-  const groups = new Map<Key, SongSummary[]>();
+function grouped<Key>(sorted: Entry[], keyOf: (entry: Entry) => Key): Entry[] {
+  const groups = new Map<Key, Entry[]>();
   for (const entry of sorted) {
     const key = keyOf(entry);
     const group = groups.get(key);
-    if (group) group.push(entry.song);
-    else groups.set(key, [entry.song]);
+    if (group) group.push(entry);
+    else groups.set(key, [entry]);
   }
   return [...groups.keys()].sort(compare).flatMap((key) => groups.get(key) ?? []);
 }
 
-/** By date, the latest change comes first. Ties go by title. */
-export function sortSongs(songs: readonly SongSummary[], order: SongOrder): SongSummary[] {
+function sortedEntries(songs: readonly SongSummary[], order: SongOrder): Entry[] {
   if (order === 'composer') return grouped(byTitle(songs), ({ composer }) => composer || AFTER_EVERYTHING);
-  if (order === 'date') return grouped(byTitle(songs), ({ song }) => -song.updatedAt);
-  return byTitle(songs).map(({ song }) => song);
+  return order === 'date' ? grouped(byTitle(songs), ({ song }) => -song.updatedAt) : byTitle(songs);
+}
+
+/** By date, the latest change comes first. Ties go by title. */
+export function sortSongs(songs: readonly SongSummary[], order: SongOrder): readonly SongSummary[] {
+  const listed = sortedEntries(songs, order);
+  const sorted = listed.map(({ song }) => song);
+  listEntries.set(sorted, listed);
+  return sorted;
 }
 
 /** Songs whose title, composer or feel holds every word, whatever its case and accents. */
 export function searchSongs(songs: readonly SongSummary[], query: string): readonly SongSummary[] {
-  return fold(query).split(/\s+/).filter(Boolean).reduce(
-    (found, word) => found.filter((song) => {
-      const { title, composer, feel } = entryOf(song);
-      return title.includes(word) || composer.includes(word) || feel.includes(word);
-    }),
-    songs,
-  );
+  const words = fold(query).split(/\s+/).filter(Boolean);
+  if (words.length === 0) return songs;
+  return words.reduce((found, word) => found.filter(({ text }) => text.includes(word)), entriesOf(songs)).map(({ song }) => song);
 }
