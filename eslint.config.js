@@ -3,8 +3,8 @@ const expoConfig = require('eslint-config-expo/flat');
 
 /** Imports run down these lists only, which also rules out cycles between topics. */
 const FEATURES = [
-  'shell', 'library', 'settings', 'backup', 'import', 'editor', 'chart', 'playlists', 'sounds', 'recordings', 'export',
-  'share', 'player', 'fingerings', 'measure-grid', 'practice', 'style-prefs', 'packs', 'songs', 'preferences',
+  'shell', 'library', 'settings', 'backup', 'import', 'editor', 'chart', 'fingerings', 'playlists', 'sounds', 'dock',
+  'recordings', 'export', 'share', 'player', 'measure-grid', 'practice', 'style-prefs', 'packs', 'songs', 'preferences',
 ];
 const LAYERS = [
   'app', ...FEATURES.map((topic) => `features/${topic}`), 'components', 'hooks', 'constants',

@@ -7,7 +7,7 @@ import { Header, Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { Text } from '@/components/ui/text';
 import { SPACE } from '@/constants/metrics';
-import { DockedBody } from '@/features/library/dock';
+import { DockedBody } from '@/features/dock/dock';
 import { usePreference } from '@/features/preferences/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
 import { isQualityId } from '@/lib/music/chord-table';

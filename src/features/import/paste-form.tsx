@@ -9,7 +9,7 @@ import { Banner, ProgressBar } from '@/components/ui/notices';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
-import { DockedBody } from '@/features/library/dock';
+import { DockedBody } from '@/features/dock/dock';
 
 import type { Reading } from './use-link-reading';
 

@@ -9,7 +9,7 @@ import { Banner, ProgressBar } from '@/components/ui/notices';
 import { goBack } from '@/components/ui/screen';
 import { showError, showToast } from '@/components/ui/toast';
 import { SPACE } from '@/constants/metrics';
-import { BandBar } from '@/features/library/dock';
+import { BandBar } from '@/features/dock/dock';
 import { countOf } from '@/features/songs/describe';
 import { messageOf } from '@/lib/state/errors';
 

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { SPACE } from '@/constants/metrics';
+import { useDockClearance } from '@/features/dock/dock';
 import { RowList } from '@/features/songs/row-list';
 import type { RowListProps } from '@/features/songs/row-list';
-
-import { useDockClearance } from './dock';
 
 interface LibraryListProps<Item> extends RowListProps<Item> {
   hasTabBar?: boolean;

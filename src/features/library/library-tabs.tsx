@@ -8,8 +8,7 @@ import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { DOCK, SPACE } from '@/constants/metrics';
-
-import { Dock } from './dock';
+import { Dock } from '@/features/dock/dock';
 
 const TABS = [
   { route: 'index', label: 'Songs', icon: 'musical-notes' },

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { EmptyState } from '@/components/ui/notices';
 import { Header, Screen, goBack } from '@/components/ui/screen';
 import { SPACE } from '@/constants/metrics';
+import { Dock } from '@/features/dock/dock';
 import { AddSongsSheet } from '@/features/playlists/add-songs-sheet';
 import { moveInPlaylist, usePlaylist } from '@/features/playlists/store';
 import type { Playlist } from '@/features/playlists/store';
@@ -15,7 +16,6 @@ import { countOf } from '@/features/songs/describe';
 import { useSongSummaries } from '@/features/songs/store';
 import type { SongSummary } from '@/features/songs/store';
 
-import { Dock } from './dock';
 import { LibraryList } from './library-list';
 import { PlaylistActionsSheet } from './playlist-actions-sheet';
 import { ReorderHint, ReorderRow } from './reorder-row';

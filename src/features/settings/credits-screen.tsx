@@ -6,7 +6,7 @@ import { Header, Screen } from '@/components/ui/screen';
 import { ActionRow } from '@/components/ui/setting-row';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
-import { DockedBody } from '@/features/library/dock';
+import { DockedBody } from '@/features/dock/dock';
 
 import { CREDITS } from './credits';
 import type { Credit } from './credits';

@@ -9,7 +9,7 @@ import { ActionRow, SettingRow } from '@/components/ui/setting-row';
 import { Stepper } from '@/components/ui/stepper';
 import { showToast } from '@/components/ui/toast';
 import { BackupCard } from '@/features/backup/backup-card';
-import { DockedBody } from '@/features/library/dock';
+import { DockedBody } from '@/features/dock/dock';
 import { restorePurchases } from '@/features/packs/store';
 import { MAX_RECORDING_DELAY_MS, setPreferences, usePreference } from '@/features/preferences/store';
 import { messageOf } from '@/lib/state/errors';
