@@ -55,6 +55,12 @@ describe('number notation', () => {
   });
 });
 
+test('C and A minor, which have no signature, take sharps for the notes that lead upwards', () => {
+  const moved = (keyRoot, keyMode, ...chords) => measureText(transposeChart({ keyRoot, keyMode, measures: [{ chords }] }, 2).measures[0]);
+  expect(moved('Bb', 'major', chord('E', 'h7'), chord('Ab', '7'), chord('Gb', '7'))).toBe('F♯ø7 B♭7 A♭7');
+  expect(moved('G', 'minor', chord('D', '7', 'F#'), chord('Ab', '7'))).toBe('E7/G♯ B♭7');
+});
+
 test('transposing there and back keeps every pitch, sign and diatonic number', () => {
   const pitches = (chart) =>
     JSON.stringify(chart, (name, value) => (/^(root|bass|keyRoot)$/.test(name) && value ? pitchClassOf(value) : value));

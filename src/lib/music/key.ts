@@ -20,8 +20,11 @@ export function keySignature({ root, mode }: Key): number {
   return 'FCGDAEB'.indexOf(root[0]) - 1 + sharpened - (mode === 'minor' ? 3 : 0);
 }
 
-export function keySpelling(key: Key): Spelling {
-  return keySignature(key) > 0 ? 'sharps' : 'flats';
+/** The twelve names along the line of fifths that suit a key: from ♭2 to ♯4 in major, and to the leading note in minor. */
+export function spellingIn(key: Key, pitchClass: number): Spelling {
+  const fifthsAboveC = mod12(pitchClass * 7);
+  const sharpest = keySignature(key) + (key.mode === 'major' ? 6 : 8);
+  return fifthsAboveC <= sharpest ? 'sharps' : 'flats';
 }
 
 export function transposeKey(key: Key, semitones: number): Key {
@@ -29,10 +32,13 @@ export function transposeKey(key: Key, semitones: number): Key {
   return { root: KEY_ROOTS[key.mode][mod12(pitchClassOf(key.root) + semitones)], mode: key.mode };
 }
 
-/** Moves a note, spelling it by the signature of the key that it arrives in. */
+/** Moves a note, spelling it by the signature of the key that it arrives in. C and A minor have none, and use both. */
 export function transposeNote(note: NoteName, semitones: number, targetKey: Key): NoteName {
   if (mod12(semitones) === 0) return note;
-  return spellPitch(pitchClassOf(note) + semitones, keySpelling(targetKey));
+  const pitch = mod12(pitchClassOf(note) + semitones);
+  const signature = keySignature(targetKey);
+  if (signature === 0) return spellPitch(pitch, spellingIn(targetKey, pitch));
+  return spellPitch(pitch, signature > 0 ? 'sharps' : 'flats');
 }
 
 export function keyLabel({ root, mode }: Key): string {

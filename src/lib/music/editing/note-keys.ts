@@ -1,20 +1,13 @@
-import { keySignature, transposeKey, transposeNote } from '../key';
+import { spellingIn, transposeKey, transposeNote } from '../key';
 import type { Key } from '../key';
 import { mod12, spellPitch } from '../pitch';
-import type { NoteName, Spelling } from '../pitch';
+import type { NoteName } from '../pitch';
 
 export interface NoteKey {
   /** As written for the user's horn. */
   shown: NoteName;
   /** As the song stores it. */
   concert: NoteName;
-}
-
-/** The twelve names along the line of fifths that suit a key: from ♭2 to ♯4 in major, and to the leading note in minor. */
-function spellingIn(key: Key, pitchClass: number): Spelling {
-  const fifthsAboveC = mod12(pitchClass * 7);
-  const sharpest = keySignature(key) + (key.mode === 'major' ? 6 : 8);
-  return fifthsAboveC <= sharpest ? 'sharps' : 'flats';
 }
 
 /** The other name of each black key. */
