@@ -30,6 +30,9 @@ import { SongGrid } from './song-grid';
 import { StartButton } from './start-button';
 import { useMeasureGestures } from './use-measure-gestures';
 
+/** A narrower header has room for the composer alone. The Player names the style. */
+const ROOMY_WIDTH = 600;
+
 export function ChartScreen({ songId }: { songId: string }): ReactElement {
   const song = useSong(songId);
   if (song) return <SongChart key={songId} song={song} />;
@@ -58,7 +61,7 @@ function useRestingHeight(): number {
 function SongChart({ song }: { song: Song }): ReactElement {
   const { id, isExercise } = song;
   const [isSharing, setIsSharing] = useState(false);
-  const { isPhoneLandscape } = useWindowShape();
+  const { width, isPhoneLandscape } = useWindowShape();
   const restingHeight = useRestingHeight();
   const clearance = usePlayerClearance();
   const hasRoomForAids = useHasRoomForAids();
@@ -66,12 +69,13 @@ function SongChart({ song }: { song: Song }): ReactElement {
   const { picked } = gestures;
   useFocusEffect(useCallback(() => playerActions.prepare(id), [id]));
 
+  const details = [song.composer, feelOf(song)].filter(Boolean);
   // The music shows first; the controls round it follow while the screen slides in.
   const hasControls = useIsPastFirstFrame();
   const tools = hasControls && (picked ? <MeasureBar picked={picked} gestures={gestures} /> : <ChartToolbar song={song} gestures={gestures} />);
   return (
     <Screen isWide>
-      <Header title={song.title} subtitle={[song.composer, feelOf(song)].filter(Boolean).join(' · ')}>
+      <Header title={song.title} subtitle={width < ROOMY_WIDTH || isPhoneLandscape ? details[0] : details.join(' · ')}>
         {isPhoneLandscape && <View style={styles.toolsInHeader}>{tools}</View>}
         {!isExercise && (
           <IconButton icon="create-outline" label="Edit" onPress={() => router.push({ pathname: '/edit', params: { id } })} />
