@@ -22,6 +22,8 @@ const SWAPS = process.env.ALL_STYLES
 const CEILING = 31_000;
 const buffer = new Int16Array(2 * 44_100 * 70);
 
+const soundIdsFor = (part: Part): string[] => SOUNDS.filter(({ parts }) => parts.includes(part)).map(({ id }) => id);
+
 function blues(styleId: string, lineUp: LineUp = {}, tune = BLUES, plan = {}): Arrangement {
   const arrangement = referenceArrangement(styleId, lineUp);
   return { ...arrangement, plan: plainPlan({ ...arrangement.plan.chart, keyRoot: 'Bb', measures: measuresOf(tune, '4/4') }, plan) };
@@ -51,9 +53,13 @@ test('the loudness measure agrees with ffmpeg', () => {
 
 describe.each(SWAPS)('in %s at %i BPM', (styleId, tempo, tune) => {
   test.each(PARTS)('any two sounds for %s are within 1.5 LU', (part) => {
-    const soundIds = SOUNDS.filter(({ parts }) => parts.includes(part)).map(({ id }) => id);
-    expect(spreadLu(blues(styleId, {}, tune, { tempo }), part, soundIds)).toBeLessThanOrEqual(1.5);
+    expect(spreadLu(blues(styleId, {}, tune, { tempo }), part, soundIdsFor(part))).toBeLessThanOrEqual(1.5);
   });
+});
+
+// A few strokes of one chord bring out the room's resonances (funk) and the overtones that keys share (disco).
+test.each(['funk', 'disco'])('any two layer sounds are within 1.5 LU on one slow chord in %s', (styleId) => {
+  expect(spreadLu(blues(styleId, {}, VAMP, { tempo: 40 }), 'layer', soundIdsFor('layer'))).toBeLessThanOrEqual(1.5);
 });
 
 test.each([
@@ -77,8 +83,8 @@ describe.each(STYLES.map((style, index) => ({ ...style, index })))('$id', ({ id,
     // Over all the styles, every sound takes each of its parts.
     const lineUp = Object.fromEntries(
       PARTS.map((part, seat) => {
-        const sounds = SOUNDS.filter(({ parts }) => parts.includes(part));
-        return [part, sounds[(index + 7 * seat) % sounds.length].id];
+        const soundIds = soundIdsFor(part);
+        return [part, soundIds[(index + 7 * seat) % soundIds.length]];
       }),
     );
     const arrangement = blues(id, lineUp);

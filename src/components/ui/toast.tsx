@@ -4,8 +4,9 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Portal } from 'tamagui';
 
-import { RADIUS, SPACE, TOUCH_SIZE } from '@/constants/metrics';
+import { DOCK, RADIUS, SPACE, TOUCH_SIZE } from '@/constants/metrics';
 import { useColors } from '@/hooks/use-colors';
+import { useWindowShape } from '@/hooks/use-window-shape';
 import { messageOf } from '@/lib/state/errors';
 import { createStore, useStore } from '@/lib/state/store';
 
@@ -14,7 +15,6 @@ import { Touchable } from './touchable';
 
 const BRIEF_MS = 2600;
 const LONG_MS = 8000;
-const HEIGHT_ABOVE_DOCK = 144;
 
 interface ToastAction {
   label: string;
@@ -40,6 +40,7 @@ export function ToastLayer(): ReactElement | null {
   const toast = useStore(current);
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
+  const { isPhoneLandscape } = useWindowShape();
   useEffect(() => {
     if (!toast) return;
     AccessibilityInfo.announceForAccessibility(toast.message);
@@ -48,9 +49,11 @@ export function ToastLayer(): ReactElement | null {
   }, [toast]);
   if (!toast) return null;
   const { message, action } = toast;
+  // On a phone's side, the mini player stands beside the tab bar.
+  const dockHeight = DOCK.gap + DOCK.tabBarHeight + (isPhoneLandscape ? 0 : DOCK.gap + DOCK.miniPlayerHeight);
   return (
     <Portal zIndex={300}>
-      <View style={[styles.place, { bottom: bottom + HEIGHT_ABOVE_DOCK }]}>
+      <View style={[styles.place, { bottom: bottom + dockHeight + DOCK.gap }]}>
         <View role="status" style={[styles.pill, { backgroundColor: colors.toast }, !action && styles.untouchable]}>
           <Text tone="onToast" flexShrink={1} paddingVertical={SPACE.sm}>{message}</Text>
           {action && (

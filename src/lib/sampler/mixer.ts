@@ -18,7 +18,7 @@ export interface Mixer {
   /** The next frame to render. */
   readonly frame: number;
   /** Plays the note with its part's present sound. Frames count from the mixer's start; a late note starts at once. */
-  schedule(note: Note, startFrame: number, durationFrames: number): void;
+  schedule(note: Note, startFrame: number, durationFrames: number, polarity?: 1 | -1): void;
   /** Forgets the notes that have not begun. */
   unschedule(): void;
   /** Lets go of every sounding note, cymbals too. */
@@ -53,15 +53,6 @@ export interface MixerSnapshot {
 const GLIDE_FRAMES = Math.round(0.012 * SAMPLE_RATE);
 const STROKE_DETUNES_CENTS = [0, -7, 7];
 
-/**
- * Recordings all start in step, so the overtones that two keys share would add up or cancel in the same way at every
- * stroke, and a chord would be up to 1.5 dB off the sum of its notes. On an instrument that is a matter of chance.
- */
-function polarityOf({ part, key }: Note, startFrame: number): number {
-  const isChordal = part === 'chords' || part === 'layer';
-  return isChordal && seededRandom(startFrame, key)() < 0.5 ? -1 : 1;
-}
-
 function copyState(state: MixerSnapshot): MixerSnapshot {
   return { ...state, lanes: state.lanes.map(copyLane), toneStates: state.toneStates.slice(), room: copyRoom(state.room) };
 }
@@ -81,7 +72,7 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
     limiterPeak: 0,
   };
 
-  function schedule(note: Note, start: number, durationFrames: number): void {
+  function schedule(note: Note, start: number, durationFrames: number, polarity = 1): void {
     const { part, key, velocity } = note;
     const { soundId } = state.setup.parts[part];
     if (soundId === null) return;
@@ -97,7 +88,7 @@ export function createMixer(bank: Bank, firstSetup: BandSetup): Mixer {
       soundId,
       key,
       clip,
-      gain: clip.zone.gain * velocityGain(velocity) * trim * level * polarityOf(note, startFrame),
+      gain: clip.zone.gain * velocityGain(velocity) * trim * level * polarity,
       startFrame,
       releaseFrame: part === 'drums' && !stroke?.isHeld ? Infinity : Math.round(start + durationFrames),
       fadeFrames: Math.round(releaseSeconds * SAMPLE_RATE),

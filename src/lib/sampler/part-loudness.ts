@@ -1,10 +1,12 @@
-import type { Part } from '@/lib/band/sounds';
+import { type Part, soundOf } from '@/lib/band/sounds';
 
-import { type BakedSound, ENERGY_SECONDS, zoneIndex } from './bank-file';
+import type { Bank } from './bank';
+import { ENERGY_SECONDS, zoneIndex } from './bank-file';
 import { gatedLoudness, LOUDNESS_HOP_SECONDS } from './gated-loudness';
 import { MASKING_VOICES } from './lane';
 import { velocityGain } from './levels';
 import type { HeardNote } from './rehearsal';
+import ROOM_GAINS from './room-gains.json';
 
 /** The room's energy against the dry sound's at its default setting, and what is left of it after each hop. */
 const ROOM_SHARES: Record<Part, number> = { chords: 0.05, layer: 0.08, bass: 0.002, drums: 0.02 };
@@ -15,6 +17,7 @@ const SPENT_SHARE = 0.001;
 const FADE_POWERS = [19 / 27, 7 / 27, 1 / 27];
 /** A silenced note dies away quickly, giving off as much as it would in this time. */
 const CUT_SECONDS = 0.008;
+const GATE_DOUBT = 0.25;
 
 /** Past the last age it goes on at the same rate, as an organ's tied note does. */
 function energyAt(energies: number[], age: number): number {
@@ -47,14 +50,26 @@ function maskedAt(notes: HeardNote[], index: number): number {
   return notes[newer]?.start ?? Infinity;
 }
 
+/**
+ * By key, the power of a note in the room against what `ROOM_SHARES` gives it. The room reinforces some pitches by 3 dB
+ * and thins others, which does not even out in a part that stays on one chord.
+ */
+function resonances(part: Part, soundId: string): number[] {
+  const tenthsDb = (ROOM_GAINS as Record<string, number[] | undefined>)[`${part} ${soundId}`] ?? [];
+  const [lowest] = soundOf(soundId).range;
+  return Array<number>(lowest).fill(1).concat(tenthsDb.map((gain) => 10 ** (gain / 100) / (1 + ROOM_SHARES[part])));
+}
+
 /** One part's loudness in LUFS, from the sum of its notes' energies, so that nothing has to be decoded or mixed. */
-export function partLoudness(part: Part, { zones, releaseSeconds }: BakedSound, notes: HeardNote[]): number {
+export function partLoudness(bank: Bank, part: Part, soundId: string, notes: HeardNote[]): number {
+  const { zones, releaseSeconds } = bank.sound(soundId);
+  const resonanceByKey = resonances(part, soundId);
   const powers: number[] = [];
   const thirdSeconds = releaseSeconds / FADE_POWERS.length;
   notes.forEach(({ key, velocity, start, end, cut }, index) => {
     const energies = zones[zoneIndex(zones, key, velocity)]?.energies;
     if (!energies) return;
-    const power = velocityGain(velocity) ** 2;
+    const power = velocityGain(velocity) ** 2 * (resonanceByKey[key] ?? 1);
     const last = Math.min(cut, maskedAt(notes, index)) + CUT_SECONDS;
     addStretch(powers, energies, start, start, Math.min(end, last), power);
     for (let third = 0, from = end; third < FADE_POWERS.length && from < last; third++, from += thirdSeconds) {
@@ -70,5 +85,6 @@ export function partLoudness(part: Part, { zones, releaseSeconds }: BakedSound, 
       room = room * ROOM_DECAY + power * share;
       return heard;
     }),
+    GATE_DOUBT,
   );
 }

@@ -10,8 +10,11 @@ import type { PlayedBar } from '@/lib/music/played-bar';
 
 import { CHANNELS, SAMPLE_RATE } from './audio-format';
 import type { Bank } from './bank';
+import { levelTowards } from './levelling';
+import type { Levelling } from './levelling';
 import { createMixer } from './mixer';
 import type { MixerSnapshot } from './mixer';
+import { polarityOf } from './polarity';
 import { trimsFor } from './trims';
 
 export interface Arrangement {
@@ -57,6 +60,7 @@ interface Place {
   current: BarInPlay | null;
   next: PlayedBar | null;
   band: BandState;
+  levelling: Levelling | null;
 }
 
 /** Silence is tested on a fixed grid, so that the length does not depend on how the stream is cut. */
@@ -77,7 +81,7 @@ export function performanceSeconds(plan: PerformancePlan): number {
 
 export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (mark: BarMark) => void): Renderer {
   const mixer = createMixer(bank, arrangement.setup);
-  let place: Place = { arrangement, current: null, next: firstBar(arrangement.plan), band: OPENING_STATE };
+  let place: Place = { arrangement, current: null, next: firstBar(arrangement.plan), band: OPENING_STATE, levelling: null };
 
   /** Makes `current` the bar in play and returns all its notes. */
   function arrange(current: BarInPlay, wanted: Arrangement): Note[] {
@@ -85,15 +89,17 @@ export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (ma
     const next = nextBar(wanted.plan, progress);
     const inKey = { ...bar, key: progress.key, transposition: progress.transposition, chords: progress.chords };
     const { notes, state } = arrangeBar({ bar: inKey, nextBar: next, style: wanted.style, setup: wanted.setup }, bandBefore);
-    place = { arrangement: wanted, current, next, band: state };
-    mixer.setTrims(trimsFor(bank, wanted, progress));
+    const levelling = levelTowards(place.levelling, trimsFor(bank, wanted, progress), wanted.plan, bar !== place.current?.bar);
+    place = { arrangement: wanted, current, next, band: state, levelling };
+    mixer.setTrims(levelling.trims);
     onBar?.({ frame: mixer.frame, bar: progress });
     return notes;
   }
 
   function schedule(note: Note, current: BarInPlay): void {
     const startFrame = Math.round(frameAt(current, note.startPulse));
-    mixer.schedule(note, startFrame, Math.round(frameAt(current, note.startPulse + note.pulses)) - startFrame);
+    const endFrame = Math.round(frameAt(current, note.startPulse + note.pulses));
+    mixer.schedule(note, startFrame, endFrame - startFrame, polarityOf(note, current.bar.serial));
   }
 
   function beginBar(bar: PlayedBar): void {

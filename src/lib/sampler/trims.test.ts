@@ -1,11 +1,13 @@
-import { PARTS } from '@/lib/band/sounds';
+import { PARTS, SOUNDS } from '@/lib/band/sounds';
 import { styleOf } from '@/lib/band/styles';
 import { firstBar, plainPlan } from '@/lib/music/passes';
 import { brightnessHertz, channelOf, loudnessLufs } from '@test/support/audio-measures';
 import { chartOf, setupOf } from '@test/support/performance';
 import { bank, withPart } from '@test/support/play-notes';
 
+import { measureRoomGain } from '../../../scripts/room-gain';
 import { createRenderer } from './renderer';
+import ROOM_GAINS from './room-gains.json';
 import { trimsFor } from './trims';
 
 const style = styleOf('medium-swing');
@@ -52,6 +54,59 @@ test('an organ’s tied notes count for as long as they are held', () => {
     return trimsFor(bank, { plan, style, setup }, firstBar(plan)).chords;
   });
   expect(Math.abs(20 * Math.log10(long / short))).toBeLessThan(0.7);
+});
+
+test('room-gains.json is up to date (npx tsx scripts/measure-room.ts)', () => {
+  SOUNDS.filter(({ parts }) => parts.includes('layer')).forEach(({ id, parts, range: [lowest, highest] }, index) => {
+    for (const part of parts) expect(ROOM_GAINS[`${part} ${id}`]).toHaveLength(highest - lowest + 1);
+    const part = parts[index % 2];
+    const measured = measureRoomGain(bank, part, id, lowest + index);
+    expect(Math.abs(ROOM_GAINS[`${part} ${id}`][index] - measured)).toBeLessThanOrEqual(1);
+  });
+});
+
+describe('while the band plays', () => {
+  const ballad = styleOf('pop-ballad');
+  const planned = (plan) => ({ plan: plainPlan(CHART, plan), style: ballad, setup: setupOf(ballad) });
+  const decibels = (trims) => PARTS.map((part) => 20 * Math.log10(trims[part]));
+  const largestGap = (a, b) => Math.max(...a.map((level, part) => Math.abs(level - b[part])));
+  const goalOf = (wanted) => decibels(trimsFor(bank, wanted, firstBar(wanted.plan)));
+
+  /** The gains before a change in the first bar, straight after it, and in each later bar. */
+  function gainsThrough(opening, changed, bars) {
+    const renderer = createRenderer(bank, opening);
+    const gainsAfter = (seconds) => {
+      renderer.render(new Int16Array(2 * 44_100 * seconds));
+      return decibels(renderer.snapshot().mixer.trims);
+    };
+    const before = gainsAfter(0.5);
+    renderer.change(changed);
+    return [before, gainsAfter(0), ...Array.from({ length: bars }, () => gainsAfter(240 / CHART.tempo))];
+  }
+
+  test.each([
+    ['number of repeats', { repeats: 5 }],
+    ['loop', { repeats: 10, loop: { start: 0, end: 1 } }],
+  ])('a new %s moves a part by half a decibel a bar, to the level that an export has', (_, plan) => {
+    const gains = gainsThrough(planned({}), planned(plan), 16);
+    expect(largestGap(gains[0], goalOf(planned(plan)))).toBeGreaterThan(1);
+    expect(largestGap(gains[0], gains[1])).toBeCloseTo(0);
+    gains.slice(1).forEach((now, bar) => expect(largestGap(now, gains[bar])).toBeLessThan(0.501));
+    expect(gains.at(-1)).toEqual(goalOf(planned(plan)));
+  });
+
+  test('a new sound has its own gain at once', () => {
+    const organ = { ...planned({}), setup: setupOf(ballad, { chords: { soundId: 'drawbar-organ' } }) };
+    expect(gainsThrough(planned({}), organ, 0)[1]).toEqual(goalOf(organ));
+  });
+
+  test('a step of 5 BPM or a semitone moves no part by a decibel', () => {
+    const tempos = Array.from({ length: 53 }, (_, step) => goalOf(planned({ tempo: 40 + 5 * step })));
+    const keys = Array.from({ length: 12 }, (_, transposition) => goalOf(planned({ transposition })));
+    for (const steps of [tempos, keys]) {
+      steps.slice(1).forEach((now, step) => expect(largestGap(now, steps[step])).toBeLessThan(1));
+    }
+  });
 });
 
 test('a song with no chords leaves the drums at their level', () => {

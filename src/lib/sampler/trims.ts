@@ -36,7 +36,7 @@ function measureTrims(bank: Bank, arrangement: Arrangement): Trims {
   const trims = { ...NO_TRIMS };
   for (const part of PARTS) {
     const { soundId } = arrangement.setup.parts[part];
-    const lufs = soundId === null ? -Infinity : partLoudness(part, bank.sound(soundId), heard[part]);
+    const lufs = soundId === null ? -Infinity : partLoudness(bank, part, soundId, heard[part]);
     if (lufs === -Infinity) continue;
     trims[part] = 10 ** (Math.max(-MAX_TRIM_DB, Math.min(MAX_TRIM_DB, targetLufs(part, arrangement) - lufs)) / 20);
   }
