@@ -72,6 +72,13 @@ test.each(['medium-swing', 'bossa-nova', 'soul', 'tango'])('in %s the layer keep
   expect(share(layer.map(({ start }) => chords.some((note) => Math.abs(note.start - start) < 0.1)))).toBeLessThan(0.25);
 });
 
+test.each(['medium-swing', 'pop'])('in %s a guitar’s low register lies a tone or more under its middle', (id) => {
+  const [low, middle] = ['low', 'middle'].map((register) => (
+    meanKey(play(styleOf(id), { chords: { soundId: 'jazz-guitar', register } }).notes.chords)
+  ));
+  expect(middle - low).toBeGreaterThan(2);
+});
+
 test('each bass has its own note length', () => {
   const lengths = ['tuba', 'slap-bass', 'pick-bass', 'upright-bass'].map((soundId) => (
     mean(play(SWING, { bass: { soundId } }).notes.bass.map(({ pulses }) => pulses))

@@ -1,37 +1,31 @@
-import { type Part, PARTS } from '@/lib/band/sounds';
-import type { PerformancePlan } from '@/lib/music/passes';
+import { PARTS } from '@/lib/band/sounds';
+import type { PlayedBar } from '@/lib/music/played-bar';
 
-import { NO_TRIMS, type Trims } from './levels';
+import type { Bank } from './bank';
+import type { Trims } from './levels';
+import type { Arrangement } from './renderer';
+import { bandName, trimsFor } from './trims';
 
 /** Where the parts' gains stand in a performance. Never changed in place. */
 export interface Levelling {
-  /** What the notes are played with. */
+  readonly band: string;
   readonly trims: Trims;
-  /** What the rehearsal asks for. */
-  readonly goal: Trims;
-  readonly plan: PerformancePlan;
 }
 
-const MAX_RATIO_PER_BAR = 10 ** (0.5 / 20);
-
-function trimsOf(gainOf: (part: Part) => number): Trims {
-  const trims = { ...NO_TRIMS };
-  for (const part of PARTS) trims[part] = gainOf(part);
-  return trims;
-}
+const MAX_STEP_RATIO = 10 ** (0.5 / 20);
 
 /**
- * A new sound, tempo or key changes the notes at once, and their gain with them. A new loop or number of repeats leaves
- * the notes much as they were, so a new gain would be heard as a jump: it is approached bar by bar instead.
+ * A new band has its own gains at once. The same band at a new tempo, key, loop or number of repeats would be heard to
+ * jump, so it keeps its gains, and moves towards the new ones by a small step wherever it `mayStep`.
  */
-export function levelTowards(before: Levelling | null, goal: Trims, plan: PerformancePlan, isBarline: boolean): Levelling {
-  if (!before) return { trims: goal, goal, plan };
-  const { repeats, loop } = before.plan;
-  const isSameForm = repeats === plan.repeats && loop?.start === plan.loop?.start && loop?.end === plan.loop?.end;
-  const reach = isBarline ? MAX_RATIO_PER_BAR : 1;
-  const trims = trimsOf((part) => {
-    const lag = before.trims[part] / (isSameForm ? before.goal : goal)[part];
-    return goal[part] * (lag > 1 ? Math.max(1, lag / reach) : Math.min(1, lag * reach));
-  });
-  return { trims, goal, plan };
+export function levelBar(
+  bank: Bank, arrangement: Arrangement, bar: PlayedBar, before: Levelling | null, mayStep: boolean,
+): Levelling {
+  const band = bandName(arrangement);
+  if (band === before?.band && !mayStep) return before;
+  const goal = trimsFor(bank, arrangement, bar);
+  if (band !== before?.band) return { band, trims: goal };
+  const trims = { ...before.trims };
+  for (const part of PARTS) trims[part] = Math.max(trims[part] / MAX_STEP_RATIO, Math.min(trims[part] * MAX_STEP_RATIO, goal[part]));
+  return { band, trims };
 }

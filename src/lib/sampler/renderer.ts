@@ -10,12 +10,11 @@ import type { PlayedBar } from '@/lib/music/played-bar';
 
 import { CHANNELS, SAMPLE_RATE } from './audio-format';
 import type { Bank } from './bank';
-import { levelTowards } from './levelling';
+import { levelBar } from './levelling';
 import type { Levelling } from './levelling';
 import { createMixer } from './mixer';
 import type { MixerSnapshot } from './mixer';
 import { polarityOf } from './polarity';
-import { trimsFor } from './trims';
 
 export interface Arrangement {
   plan: PerformancePlan;
@@ -61,11 +60,15 @@ interface Place {
   next: PlayedBar | null;
   band: BandState;
   levelling: Levelling | null;
+  /** When the arrangement last changed. */
+  changeFrame: number;
 }
 
 /** Silence is tested on a fixed grid, so that the length does not depend on how the stream is cut. */
 const TAIL_STEP_FRAMES = 2048;
 const LONGEST_TAIL_FRAMES = 6 * SAMPLE_RATE;
+/** Levelling waits this long after a change, so that a dragged slider does not pay for a rehearsal at every move. */
+const SETTLING_FRAMES = 2 * SAMPLE_RATE;
 const PITCHED_PARTS = ['chords', 'layer', 'bass'] as const;
 
 const framesPerPulse = ({ progress }: BarInPlay): number => (SAMPLE_RATE * 60) / progress.tempo;
@@ -81,7 +84,9 @@ export function performanceSeconds(plan: PerformancePlan): number {
 
 export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (mark: BarMark) => void): Renderer {
   const mixer = createMixer(bank, arrangement.setup);
-  let place: Place = { arrangement, current: null, next: firstBar(arrangement.plan), band: OPENING_STATE, levelling: null };
+  let place: Place = {
+    arrangement, current: null, next: firstBar(arrangement.plan), band: OPENING_STATE, levelling: null, changeFrame: -Infinity,
+  };
 
   /** Makes `current` the bar in play and returns all its notes. */
   function arrange(current: BarInPlay, wanted: Arrangement): Note[] {
@@ -89,8 +94,9 @@ export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (ma
     const next = nextBar(wanted.plan, progress);
     const inKey = { ...bar, key: progress.key, transposition: progress.transposition, chords: progress.chords };
     const { notes, state } = arrangeBar({ bar: inKey, nextBar: next, style: wanted.style, setup: wanted.setup }, bandBefore);
-    const levelling = levelTowards(place.levelling, trimsFor(bank, wanted, progress), wanted.plan, bar !== place.current?.bar);
-    place = { arrangement: wanted, current, next, band: state, levelling };
+    const changeFrame = wanted === place.arrangement ? place.changeFrame : mixer.frame;
+    const levelling = levelBar(bank, wanted, progress, place.levelling, mixer.frame >= changeFrame + SETTLING_FRAMES);
+    place = { arrangement: wanted, current, next, band: state, levelling, changeFrame };
     mixer.setTrims(levelling.trims);
     onBar?.({ frame: mixer.frame, bar: progress });
     return notes;

@@ -5,8 +5,9 @@ import type { PlayedBar } from '@/lib/music/played-bar';
 import type { Chart } from '@/lib/music/song';
 
 import type { Bank } from './bank';
+import { gatedLoudness } from './gated-loudness';
 import { NO_TRIMS, type Trims } from './levels';
-import { partLoudness } from './part-loudness';
+import { partPowers } from './part-powers';
 import { rehearse } from './rehearsal';
 import type { Arrangement } from './renderer';
 
@@ -21,6 +22,7 @@ const DENSITY_LIFTS_DB: Record<Density, number> = { sparse: -1.5, normal: 0, bus
 /** Few notes must each be louder to reach the same loudness, so slow tempos aim lower and keep their headroom. */
 const SLOW = { fromTempo: 200, dbPerSquaredOctave: -0.65 };
 const MAX_TRIM_DB = 14;
+const GATE_DOUBT = 0.2;
 
 const trimsByChart = new WeakMap<Chart, Map<string, Trims>>();
 
@@ -31,16 +33,30 @@ function targetLufs(part: Part, { plan, style, setup }: Arrangement): number {
   return PART_LUFS[part] + drumLiftDb + densityLiftDb + SLOW.dbPerSquaredOctave * slowOctaves ** 2;
 }
 
+/** In decibels. It takes two turns, since which tails count as silence depends on the level. */
+function trimToLoudness(hopPowers: number[], wantedLufs: number): number {
+  const roughDb = wantedLufs - gatedLoudness(hopPowers, GATE_DOUBT);
+  if (roughDb === Infinity) return 0;
+  const scale = 10 ** (roughDb / 10);
+  return roughDb + wantedLufs - gatedLoudness(hopPowers.map((power) => power * scale), GATE_DOUBT);
+}
+
 function measureTrims(bank: Bank, arrangement: Arrangement): Trims {
   const heard = rehearse(arrangement);
   const trims = { ...NO_TRIMS };
   for (const part of PARTS) {
     const { soundId } = arrangement.setup.parts[part];
-    const lufs = soundId === null ? -Infinity : partLoudness(bank, part, soundId, heard[part]);
-    if (lufs === -Infinity) continue;
-    trims[part] = 10 ** (Math.max(-MAX_TRIM_DB, Math.min(MAX_TRIM_DB, targetLufs(part, arrangement) - lufs)) / 20);
+    if (soundId === null) continue;
+    const trimDb = trimToLoudness(partPowers(bank, part, soundId, heard[part]), targetLufs(part, arrangement));
+    trims[part] = 10 ** (Math.max(-MAX_TRIM_DB, Math.min(MAX_TRIM_DB, trimDb)) / 20);
   }
   return trims;
+}
+
+/** The same for all bands that play the same notes on the same sounds. */
+export function bandName({ style, setup }: Pick<Arrangement, 'style' | 'setup'>): string {
+  const seats = PARTS.map((part) => setup.parts[part]).map(({ soundId, density, register }) => [soundId, density, register]);
+  return [style.id, seats].join();
 }
 
 /**
@@ -49,8 +65,7 @@ function measureTrims(bank: Bank, arrangement: Arrangement): Trims {
  */
 export function trimsFor(bank: Bank, { plan, style, setup }: Arrangement, { tempo, transposition }: PlayedBar): Trims {
   const { chart, repeats, loop } = plan;
-  const seats = PARTS.map((part) => setup.parts[part]).map(({ soundId, density, register }) => [soundId, density, register]);
-  const name = [style.id, tempo, transposition, repeats, loop?.start, loop?.end, seats].join();
+  const name = [bandName({ style, setup }), tempo, transposition, repeats, loop?.start, loop?.end].join();
   const known = trimsByChart.get(chart) ?? new Map<string, Trims>();
   const trims = known.get(name) ??
     measureTrims(bank, { plan: plainPlan(chart, { tempo, transposition, repeats, loop }), style, setup });

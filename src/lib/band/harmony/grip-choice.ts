@@ -5,13 +5,14 @@ import { mod12 } from '@/lib/music/pitch';
 import type { Harmony } from '@/lib/music/played-bar';
 import { definingTones, shapesOf } from './shapes';
 import type { Colours } from './shapes';
+import { LOW_STRINGS, smallGrips, TOP_STRINGS } from './small-grips';
 import { lowestClearKey, meanKey, movement } from './spacing';
-import { topStringGrips } from './top-strings';
 import type { Seat } from './voicing';
 
 const PULL_TO_CENTRE = 0.12;
 const FLAW_OF_MUD = 100;
 const LIKING_FOR_COLOUR = 0.8;
+const FEWEST_LOW_STRINGS = 3;
 const WITH_NINTH: Record<string, string> = { '7': '9', '-7': '-9', '6': '69', '^7': '^9', '7sus': '9sus' };
 const WITH_THIRTEENTH: Record<string, string> = { 7: '13' };
 
@@ -21,7 +22,7 @@ function muddyString(keys: readonly number[]): number {
 }
 
 /** Damps strings, as a player would, until the grip is clear and no fuller than the seat asks. */
-function damped(grip: readonly number[], harmony: Harmony, { voices, isLayer, isLush }: Seat): number[] {
+function damped(grip: readonly number[], harmony: Harmony, { voices, isLayer, isLush, isOnLowStrings }: Seat): number[] {
   const keys = [...grip];
   const needed = definingTones(harmony.quality, voices).map((tone) => mod12(harmony.root + tone));
   const isDoubled = (string: number): boolean => keys.some((key, other) => other !== string && mod12(key - keys[string]) === 0);
@@ -36,6 +37,7 @@ function damped(grip: readonly number[], harmony: Harmony, { voices, isLayer, is
     const [lowest, ...upper] = keys.keys();
     if (!dampOneOf(isLayer ? [lowest, ...upper] : [...(isLush ? upper : upper.reverse()), lowest])) break;
   }
+  if (isOnLowStrings && keys.length > FEWEST_LOW_STRINGS) dampOneOf([keys.length - 1]);
   return keys;
 }
 
@@ -61,18 +63,27 @@ function wholeGrips(seat: Seat, fretboard: Fretboard, harmony: Harmony, colours:
   )));
 }
 
+/** The root under the chord's defining tones, as a big band's guitarist plays it. */
+function shells({ root, quality }: Harmony): Omit<Choice, 'mean'>[] {
+  const shapes = shapesOf(quality, FEWEST_LOW_STRINGS, { hasNinth: false, hasThirteenth: false });
+  return smallGrips(root, shapes.filter(({ offsets }) => offsets[0] === 0), LOW_STRINGS);
+}
+
 function choicesFor(seat: Seat, fretboard: Fretboard, harmony: Harmony, colours: Colours): Choice[] {
-  const { voices, isLayer, isLush, isOnTopStrings } = seat;
+  const { voices, isLayer, isLush, isOnTopStrings, isOnLowStrings } = seat;
   // Only a guitar's low strings reach far enough for a slash bass to matter.
   const bass = fretboard === 'guitar' && !isLayer && !isOnTopStrings ? harmony.bass : null;
   const { root, quality } = harmony;
   const { hasNinth, hasThirteenth } = colours;
-  const id = [fretboard, root, quality, bass, voices, isLayer, isLush, isOnTopStrings, hasNinth, hasThirteenth].join();
+  const id = [
+    fretboard, root, quality, bass, voices, isLayer, isLush, isOnTopStrings, isOnLowStrings, hasNinth, hasThirteenth,
+  ].join();
   let choices = known.get(id);
   if (!choices) {
-    const small = isOnTopStrings ? topStringGrips(root, shapesOf(quality, voices, colours)) : [];
+    const small = isOnTopStrings ? smallGrips(root, shapesOf(quality, voices, colours), TOP_STRINGS) : [];
     const grips = small.length > 0 ? small : wholeGrips(seat, fretboard, { root, quality, bass }, colours);
-    choices = grips.map(({ keys, flaw }) => (
+    const hasShells = fretboard === 'guitar' && isOnLowStrings && voices >= FEWEST_LOW_STRINGS && bass === null;
+    choices = grips.concat(hasShells ? shells(harmony) : []).map(({ keys, flaw }) => (
       { keys, mean: meanKey(keys), flaw: flaw + (muddyString(keys) < 0 ? 0 : FLAW_OF_MUD) }
     ));
     if (known.size >= MOST_CHORDS_KNOWN) known.clear();

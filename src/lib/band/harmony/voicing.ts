@@ -18,6 +18,8 @@ export interface Seat {
   isLayer: boolean;
   /** A guitar keeps to small grips on its top four strings. */
   isOnTopStrings: boolean;
+  /** There is no neck below the open position, so a fretted instrument gets lower by leaving its top string out. */
+  isOnLowStrings: boolean;
 }
 
 /** Below this the bass plays. */

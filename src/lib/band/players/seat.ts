@@ -49,6 +49,7 @@ export function seatOf(scene: Scene, part: ChordPart, sound: Sound, { parts }: B
     isLush,
     isLayer,
     isOnTopStrings,
+    isOnLowStrings: register === 'low' && !isOnTopStrings,
   };
 }
 

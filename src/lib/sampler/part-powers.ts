@@ -2,7 +2,7 @@ import { type Part, soundOf } from '@/lib/band/sounds';
 
 import type { Bank } from './bank';
 import { ENERGY_SECONDS, zoneIndex } from './bank-file';
-import { gatedLoudness, LOUDNESS_HOP_SECONDS } from './gated-loudness';
+import { LOUDNESS_HOP_SECONDS } from './gated-loudness';
 import { MASKING_VOICES } from './lane';
 import { velocityGain } from './levels';
 import type { HeardNote } from './rehearsal';
@@ -17,7 +17,6 @@ const SPENT_SHARE = 0.001;
 const FADE_POWERS = [19 / 27, 7 / 27, 1 / 27];
 /** A silenced note dies away quickly, giving off as much as it would in this time. */
 const CUT_SECONDS = 0.008;
-const GATE_DOUBT = 0.25;
 
 /** Past the last age it goes on at the same rate, as an organ's tied note does. */
 function energyAt(energies: number[], age: number): number {
@@ -60,8 +59,8 @@ function resonances(part: Part, soundId: string): number[] {
   return Array<number>(lowest).fill(1).concat(tenthsDb.map((gain) => 10 ** (gain / 100) / (1 + ROOM_SHARES[part])));
 }
 
-/** One part's loudness in LUFS, from the sum of its notes' energies, so that nothing has to be decoded or mixed. */
-export function partLoudness(bank: Bank, part: Part, soundId: string, notes: HeardNote[]): number {
+/** One part's loudness-weighted power in each hop, from its notes' energies, so that nothing is decoded or mixed. */
+export function partPowers(bank: Bank, part: Part, soundId: string, notes: HeardNote[]): number[] {
   const { zones, releaseSeconds } = bank.sound(soundId);
   const resonanceByKey = resonances(part, soundId);
   const powers: number[] = [];
@@ -79,12 +78,9 @@ export function partLoudness(bank: Bank, part: Part, soundId: string, notes: Hea
   // The room fills short rests, which decides whether the loudness gate counts them.
   const share = ROOM_SHARES[part] * (1 - ROOM_DECAY);
   let room = 0;
-  return gatedLoudness(
-    powers.map((power) => {
-      const heard = power + room;
-      room = room * ROOM_DECAY + power * share;
-      return heard;
-    }),
-    GATE_DOUBT,
-  );
+  return powers.map((power) => {
+    const before = room;
+    room = room * ROOM_DECAY + power * share;
+    return power + (before + room) / 2;
+  });
 }
