@@ -81,7 +81,8 @@ function grouped<Key>(sorted: Entry[], keyOf: (entry: Entry) => Key): Entry[] {
     if (group) group.push(entry);
     else groups.set(key, [entry]);
   }
-  return [...groups.keys()].sort(compare).flatMap((key) => groups.get(key) ?? []);
+  // Several times quicker than `flatMap`.
+  return ([] as Entry[]).concat(...[...groups.keys()].sort(compare).map((key) => groups.get(key) ?? []));
 }
 
 function sortedEntries(songs: readonly SongSummary[], order: SongOrder): Entry[] {
