@@ -69,6 +69,14 @@ test('the picker and a part’s sounds open at the current choice, on a phone on
   await expect(control(page, /^Grand piano/, 'radio')).toBeInViewport({ ratio: 1 });
 });
 
+test('Undo is offered in the lowest third of a phone on its side', async ({ page }) => {
+  await page.setViewportSize({ width: 844, height: 390 });
+  await page.goto(`/sounds?styleId=${SWING.styleId}`);
+  await press(page, /^Apply to all/);
+  const undo = await control(page, 'Undo').boundingBox();
+  expect(undo?.y).toBeGreaterThan(260);
+});
+
 test('check 11: Buy while offline says so, and the pack stays locked', async ({ page, context }) => {
   const [address] = await seedSongs(page, [BOSSA]);
   await page.goto(address.replace('/song/', '/styles?songId='));
