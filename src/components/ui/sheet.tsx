@@ -28,7 +28,7 @@ interface SheetProps {
   children: ReactNode;
 }
 
-export function SheetHandle(): ReactElement {
+function SheetHandle(): ReactElement {
   return <View style={[styles.handle, { backgroundColor: useColors().track }]} />;
 }
 

@@ -202,10 +202,6 @@ export function usePlayerStatus(songId?: string): PlayerStatus {
   return useStore(transport, (now) => (now && (songId === undefined || now.songId === songId) ? now.status : 'stopped'));
 }
 
-export function useIsMeasurePlaying(songId: string, index: number): boolean {
-  return useStore(playhead, (now) => now?.songId === songId && now.bar.measureIndex === index);
-}
-
 /** The song's own transposition, or the one that the band has stepped to. */
 export function useSoundingTransposition(songId: string): number {
   const { transposition } = usePractice(songId);

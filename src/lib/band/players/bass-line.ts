@@ -29,7 +29,7 @@ const STRIDE_PULSES = 1.2;
 /** Held any longer, a note from outside the scale sounds wrong and no longer like a way through. */
 const LONGEST_CHROMATIC_SECONDS = 0.75;
 
-export function bassNoteOf({ root, bass }: Harmony): number {
+function bassNoteOf({ root, bass }: Harmony): number {
   return bass ?? root;
 }
 
