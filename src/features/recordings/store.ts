@@ -30,10 +30,10 @@ export function takeFileName(id: string): string {
   return `${id}.wav`;
 }
 
+/** Files go before their records, since nothing could reach a file that outlived its record. */
 export async function removeRecordings(isUnwanted: (take: Recording) => boolean): Promise<void> {
-  const removed = recordingRecords.get().filter(isUnwanted);
+  for (const { id } of recordingRecords.get().filter(isUnwanted)) await files.remove('takes', takeFileName(id));
   await recordingRecords.save((all) => all.filter((take) => !isUnwanted(take)));
-  for (const { id } of removed) await files.remove('takes', takeFileName(id));
 }
 
 export function removeRecordingsOf(songIds: readonly string[]): Promise<void> {

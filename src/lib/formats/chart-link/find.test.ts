@@ -27,6 +27,9 @@ const ANY_LINK = {
   'with its scheme in capitals': (link) => link.replace(/^\w+/, (scheme) => scheme.toUpperCase()),
   "under the app's own scheme": (link) => link.replace(/^\w+/, 'chordchart'),
   'encoded again by a redirect': (link) => encodeURIComponent(link),
+  "among a redirect's parameters": (link) => `https://mail.example/url?q=${encodeURIComponent(link)}&source=mail&at=17`,
+  'in a saved mail in base64': (link) =>
+    `Content-Transfer-Encoding: base64\r\nContent-Type: text/plain\r\n\r\n${wrapped(Buffer.from(`Voilà:\r\n${link}\r\n`).toString('base64'), 76, '\r\n')}\r\n\r\n--end--\r\n`,
   'in a UTF-16 file': (link) => Buffer.from(`\ufeff${link}\r\n`, 'utf16le').toString(),
   'in a saved mail': (link) =>
     `Content-Transfer-Encoding: quoted-printable\r\n\r\n${wrapped(link, 60).replaceAll('=', '=3D').replaceAll('\n', '=\r\n')}\r\n`,

@@ -1,5 +1,6 @@
 import { decodeHTMLStrict } from 'entities/decode';
 
+import { asTyped } from './saved-text';
 import { unwrapLink } from './unwrap';
 
 const SCHEME = /(?:irealb(?:ook)?|chordchart)(?::|%3A|&#58;|&#x3A;|&colon;)(?:\\?\/|%2F|&#47;|&#x2F;|&sol;){2}/gi;
@@ -20,6 +21,8 @@ const CLOSERS: [opener: RegExp, closer: RegExp][] = [
   [/href=$/i, /[\s>]/],
 ];
 const ANY_CLOSER = /\\?"|<\/[a-z]{1,10}\d?>|<(?:p|div)>|\[\/(?:url|code)\]/i;
+/** Ends a link that a redirect carries, encoded, in its own address. */
+const NEXT_PARAMETER = /&(?:amp;)?\w+=/;
 
 const TRAIL = '%[89AB][0-9A-F]';
 const UTF8_CHARACTER = [
@@ -58,17 +61,10 @@ function decodeEscapes(raw: string): string {
 function bodyOf(text: string, before: string, scheme: string): string {
   if (!/[^\w%=-]/.test(text.trimEnd())) return decodeEscapes(text.trimEnd());
   const closer = CLOSERS.find(([opener]) => opener.test(before.slice(-8)))?.[1];
-  const enclosed = upTo(text, ANY_CLOSER);
+  const enclosed = upTo(scheme.includes('%') ? upTo(text, NEXT_PARAMETER) : text, ANY_CLOSER);
   const lead = before.slice(Math.max(before.lastIndexOf('\n'), before.lastIndexOf('\r')) + 1) + scheme;
   const link = unwrapLink((closer ? upTo(enclosed, closer) : enclosed).replace(/<wbr ?\/?>|\u00ad|\u200b/gi, ''), lead);
   return decodeEscapes(decodeJsonAndHtml(link).replace(/[.,;]$|<[a-z]{1,6}$/i, ''));
-}
-
-/** Undoes what saving does to a whole text: the zero bytes of UTF-16, and a saved mail's quoted-printable. */
-function asTyped(text: string): string {
-  const plain = text.replaceAll('\0', '');
-  if (!/^Content-Transfer-Encoding: *quoted-printable/im.test(plain)) return plain;
-  return plain.replace(/=\r?\n/g, '').replace(/=([\dA-F]{2})/g, (_, hex: string) => (hex < '80' ? unescape(`%${hex}`) : `%${hex}`));
 }
 
 /** An encoded scheme in the middle of a link is part of a title. */
