@@ -16,6 +16,7 @@ import { useStore } from '@/lib/state/store';
 import { beatAt, BeatMarks } from './beat-marks';
 import { LONG_PRESS_MS } from './grid-types';
 import type { GridCursor, GridHandlers, PlayingMeasure } from './grid-types';
+import { hasSameFields } from './use-steady';
 
 export interface MeasureMarks {
   isSelected: boolean;
@@ -85,7 +86,14 @@ function CellContent(props: MeasureCellProps): ReactElement {
   );
 }
 
-export const MeasureCell = memo(CellContent);
+/** An edit lays its whole row out afresh, but mostly leaves the other measures where they were. */
+function isSameCell({ placed: a, layout: aRow, ...before }: MeasureCellProps, { placed: b, layout: bRow, ...after }: MeasureCellProps): boolean {
+  const isSamePlace = a.x === b.x && a.width === b.width && aRow.staffTop === bRow.staffTop && aRow.staffHeight === bRow.staffHeight;
+  const isSameMusic = hasSameFields(a.cell, b.cell) && hasSameFields(a.room, b.room) && a.chords.every(({ width }, at) => width === b.chords[at].width);
+  return isSamePlace && isSameMusic && hasSameFields(before, after);
+}
+
+export const MeasureCell = memo(CellContent, isSameCell);
 
 const styles = StyleSheet.create({
   cell: { position: 'absolute' },

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { TOUCH_SIZE } from '@/constants/metrics';
 import { useIsPastFirstFrame } from '@/hooks/use-first-frame';
@@ -21,8 +21,6 @@ import { SignsPage } from './signs-page';
 
 const ROW_COUNT = 6;
 const TALLEST_ROW = 56;
-/** For screen readers, and for a browser's Tab key. */
-const OUT_OF_REACH = { 'aria-hidden': true, inert: true };
 
 const TABS: { label: string; pages: KeypadPage[] }[] = [
   { label: 'Chords', pages: ['chords', 'qualities'] },
@@ -52,7 +50,7 @@ function TopRow({ page, setPage, send }: PageProps & { page: KeypadPage }): Reac
 function PageContent({ isShown, children }: { isShown: boolean; children: ReactNode }): ReactElement {
   const isBuilt = useIsPastFirstFrame();
   return (
-    <View {...(!isShown && OUT_OF_REACH)} style={[StyleSheet.absoluteFill, !isShown && styles.unseen]}>
+    <View aria-hidden={!isShown} style={[StyleSheet.absoluteFill, !isShown && styles.unseen]}>
       {(isShown || isBuilt) && children}
     </View>
   );
@@ -92,7 +90,10 @@ export function Keypad({ desk, horn, page, setPage, send }: KeypadProps): ReactE
   );
 }
 
+/** A browser keeps the layout of such a page, and takes it from the pointer and the Tab key without restyling it. */
+const UNSEEN_IN_BROWSER = { contentVisibility: 'hidden', zIndex: -1 };
+
 const styles = StyleSheet.create({
   pages: { flex: ROW_COUNT - 1 },
-  unseen: { opacity: 0, pointerEvents: 'none' },
+  unseen: Platform.OS === 'web' ? UNSEEN_IN_BROWSER : { opacity: 0, pointerEvents: 'none' },
 });
