@@ -30,10 +30,16 @@ export function takeFileName(id: string): string {
   return `${id}.wav`;
 }
 
-/** Files go before their records, since nothing could reach a file that outlived its record. */
+/** A take whose file will not go gets its record back, since nothing could reach the file without it. */
 export async function removeRecordings(isUnwanted: (take: Recording) => boolean): Promise<void> {
-  for (const { id } of recordingRecords.get().filter(isUnwanted)) await files.remove('takes', takeFileName(id));
+  const removed = recordingRecords.get().filter(isUnwanted);
   await recordingRecords.save((all) => all.filter((take) => !isUnwanted(take)));
+  for (const [index, { id }] of removed.entries()) {
+    await files.remove('takes', takeFileName(id)).catch(async (error: unknown) => {
+      await recordingRecords.save((all) => [...all, ...removed.slice(index)]);
+      throw error;
+    });
+  }
 }
 
 export function removeRecordingsOf(songIds: readonly string[]): Promise<void> {
