@@ -177,12 +177,18 @@ test('after hammering the transport and navigation, one band plays and no highli
   await press(page, 'Close player');
   await press(page, 'Back');
   const random = seededRandom(4);
-  const names = /^(Play|Pause|Stop|Back|Tune|Show the chart of Tune|Open player|Close player)$/;
-  const buttons = page.getByRole('button', { name: names, disabled: false }).filter({ visible: true });
-  for (let step = 0; step < 40; step++) {
-    await buttons.evaluateAll((all: HTMLElement[], chance) => all[Math.floor(chance * all.length)]?.click(), random());
+  const names = ['Play', 'Pause', 'Stop', 'Back', 'Tune', 'Show the chart of Tune', 'Open player', 'Close player'];
+  const buttons = page.getByRole('button', { name: new RegExp(`^(${names.join('|')})$`), disabled: false }).filter({ visible: true });
+  const pressed = new Set<string | null>();
+  for (let step = 0; step < 60 || pressed.size < names.length; step++) {
+    // The Player follows its chart by a frame. Without it, Back would be the only choice.
+    await control(page, /^(Tune|Open player|Close player)$/).waitFor();
+    pressed.add(await buttons.evaluateAll((all: HTMLElement[], chance) => {
+      const button = all[Math.floor(chance * all.length)];
+      button.click();
+      return button.ariaLabel;
+    }, random()));
   }
-  await waitForAudio(page, 0.01);
   await page.waitForTimeout(500);
   if (await control(page, 'Tune').isVisible()) await press(page, 'Tune');
   await control(page, 'Stop').dispatchEvent('click');
