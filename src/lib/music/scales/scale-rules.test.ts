@@ -1,3 +1,5 @@
+import { chartOf as linkChartOf } from '@test/support/links';
+
 import { QUALITIES } from '../chord-table';
 import { EXERCISES } from '../exercises/exercises';
 import { measuresOf } from '../exercises/shorthand';
@@ -18,7 +20,15 @@ function chartOf(key: string, bars: string) {
 test.each([
   ['C', 'Dm7 | G7 | Cmaj7', 'dorian, mixolydian, ionian'],
   ['C', 'Cmaj7 | Em7 | Fmaj7 | Bø7 | Am7', 'ionian, phrygian, lydian, locrian, aeolian'],
-  ['C', 'Em7 | A7 | Dm7 | A9 | Dm7', 'dorian, phrygian dominant, dorian, mixolydian ♭6, dorian'],
+  ['C', 'Em7 | A7 | Dm7 | A9 | Dm7', 'dorian, mixolydian ♭6, dorian, mixolydian ♭6, dorian'],
+  ['Bb', 'Bb6 G7 | Cm7 F7 | Dø7 G7 | Cm7 D7 | Gm7', 'ionian, mixolydian ♭6, dorian, mixolydian, locrian, phrygian dominant, dorian, phrygian dominant, aeolian'],
+  ['C', 'C | A | Dm | B7 | Em7', 'ionian, mixolydian ♭6, dorian, phrygian dominant, aeolian'],
+  ['Bb', 'Eø7 | A7b9 | Cm7 | Bbm7 Eb7 | Fmaj7', 'locrian, phrygian dominant, dorian, dorian, mixolydian, ionian'],
+  ['Ab', 'G7 | Cmaj7 | Cm7 | Fm7 | Bb7 | Ebmaj7 | Abmaj7 | Am7', 'mixolydian, ionian, aeolian, dorian, mixolydian, ionian, lydian, dorian'],
+  ['C', 'C | Am7 | D7 | Gmaj7 | Dm7 G7', 'ionian, dorian, mixolydian, ionian, dorian, mixolydian'],
+  ['Db', 'Db6 | Dm7 G7 | Em7', 'ionian, dorian, mixolydian, dorian'],
+  ['Cm', 'Cm7 | Fm7 | Cm7 | Ab7 | Dø7 G7 | Cm7', 'dorian, dorian, dorian, lydian dominant, locrian, phrygian dominant, dorian'],
+  ['Am', 'Am7 | Em7 | Am7 | Dm7', 'aeolian, phrygian, aeolian, dorian'],
   ['C', 'Dm7 | Db7 | Cmaj7 | Bb7 | C', 'dorian, lydian dominant, ionian, lydian dominant, ionian'],
   ['C', 'Fm7 | Bb7 | Ebmaj7 | Abmaj7', 'dorian, mixolydian, ionian, lydian'],
   ['C', 'G7alt | G7b9 | C | G7#5 | C | C#o7', 'altered, half-whole diminished, ionian, whole tone, ionian, whole-half diminished'],
@@ -38,6 +48,20 @@ test.each([
   expect(chordSpansOf(chartOf(key, bars)).map(({ scale }) => scale).join(', ')).toBe(scales);
 });
 
+test('a first ending leads back to the top, and not on to the second', () => {
+  const spans = chordSpansOf(linkChartOf('{D-7 |G7 |N1C^7 |A7 }N2C6 Z'));
+  expect(spans.map(({ chord, scale }) => `${chord.root} ${scale}`)).toEqual(['D dorian', 'G mixolydian', 'C ionian', 'A mixolydian ♭6', 'C ionian']);
+});
+
+test('a chart with too many repeats to play still has its scales', () => {
+  expect(chordSpansOf(linkChartOf('{D-7 |G7<2501x> }')).map(({ scale }) => scale)).toEqual(['dorian', 'mixolydian']);
+});
+
+test('an exercise in dorian modes gets dorian throughout', () => {
+  const spans = EXERCISES.filter(({ title }) => title === 'Shifting Dorian Modes').flatMap(chordSpansOf);
+  expect(new Set(spans.map(({ scale }) => scale))).toEqual(new Set(['dorian']));
+});
+
 test('a chord that lasts is listed once, with the measures that it covers', () => {
   const spans = chordSpansOf(chartOf('C', 'C | % | C G7 | G7'));
   expect(spans.map((span) => [span.chord.root, span.measureIndex, span.lastMeasureIndex])).toEqual([['C', 0, 2], ['G', 2, 3]]);
@@ -51,7 +75,7 @@ test('a suggested scale holds its chord, whatever the key and the neighbours', (
     for (const mode of ['major', 'minor'] as const) {
       for (const root of KEY_ROOTS[mode]) {
         for (const next of nexts) {
-          const scale = suggestScale(chord('C', id), { key: { root, mode }, isInModalTune: !next, previous: next && chord('G', '7'), next });
+          const scale = suggestScale(chord('C', id), { key: { root, mode }, tuneMode: next ? 'plain' : 'modal', previous: next && chord('G', '7'), next });
           const pitches = scaleNotes('C', scale).map(pitchClassOf);
           if (!intervals.every((interval) => pitches.includes(mod12(interval)))) misses.push(`C${id} in ${root} ${mode}`);
         }

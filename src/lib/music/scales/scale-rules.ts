@@ -3,13 +3,16 @@ import type { Quality, QualityFamily } from '../chord-table';
 import type { Key, KeyMode } from '../key';
 import { mod12, pitchClassOf } from '../pitch';
 import type { Chord } from '../song';
+import { isInKey, stepOf, stepsOf } from './local-keys';
 import { scaleHolds } from './scales';
 import type { ScaleName } from './scales';
 
+/** `modal` is mixolydian in a major key and dorian in a minor one. */
+export type TuneMode = 'plain' | 'modal' | 'natural minor';
+
 export interface Surroundings {
   key: Key;
-  /** See `isModal`. */
-  isInModalTune: boolean;
+  tuneMode: TuneMode;
   previous: Chord | null;
   next: Chord | null;
 }
@@ -22,10 +25,12 @@ interface Role {
   step: number;
   /** The chord that follows, where its root lies a fifth below. */
   target: Quality | null;
-  fallsASemitone: boolean;
-  followsItsDominant: boolean;
-  /** The chord before or after it is built on a note of the key and holds the key's flat sixth. */
-  isBesideFlatSixth: boolean;
+  /** The chord before, where its root lies a fifth above. */
+  source: Quality | null;
+  /** Semitones up to the next root. */
+  motion: number | null;
+  followsItsBackDoor: boolean;
+  isInNaturalMinor: boolean;
   /** What the key's own scale is when begun on the root, the likeliest first. */
   keyScales: (ScaleName | undefined)[];
 }
@@ -50,16 +55,25 @@ const has = (quality: Quality | null, degree: string): boolean => quality?.degre
 const isDominant = (quality: Quality | null): boolean => has(quality, 'b7') && !has(quality, 'b3');
 const hasAlteredFifth = ({ quality }: Role): boolean => has(quality, '#5') || has(quality, 'b5');
 const isTriad = ({ quality }: Role): boolean => quality.id === '';
+const isMinorTwo = (quality: Quality | null): boolean => quality?.family === 'diminished' && has(quality, 'b7');
 
-/** It resolves to a minor chord, or would by its place in the key: V of a minor key, III of a major one. */
-function aimsAtMinor({ target, mode, step }: Role): boolean {
-  return target ? has(target, 'b3') : step === (mode === 'minor' ? 7 : 4);
+/** It is the V of a minor ii–V, resolves to a minor chord, or would as V of a minor key or III of a major one. */
+function aimsAtMinor({ source, target, mode, step }: Role): boolean {
+  return isMinorTwo(source) || (target ? has(target, 'b3') : step === (mode === 'minor' ? 7 : 4));
+}
+
+/** The key has its natural ninth and not its flat one, and no half-diminished ii has just sounded the flat one. */
+function keepsItsNinth({ source, mode, step }: Role): boolean {
+  const [flat, natural] = [1, 2].map((ninth) => KEY_MODES[mode][mod12(step + ninth)] !== undefined);
+  return natural && !flat && !isMinorTwo(source);
 }
 
 /** It stands for the dominant a tritone away, or comes in by the back door. */
-function isSubstitute({ target, fallsASemitone, mode, step }: Role): boolean {
+function isSubstitute({ source, target, motion, mode, step }: Role): boolean {
+  if (target || step === 0 || step === 7) return false;
   const isOutsideKey = KEY_MODES[mode][step] === undefined;
-  return !target && (isOutsideKey || (fallsASemitone && step !== 0 && step !== 7));
+  const isPlainTwoFive = source?.family === 'minor' && motion !== 2 && step !== 10;
+  return motion === 11 || (mode === 'minor' && step === 8) || (isOutsideKey && !isPlainTwoFive);
 }
 
 /** Read from the top: the first scale that holds every tone of the chord, in a rule that applies. */
@@ -67,20 +81,23 @@ const RULES: Record<QualityFamily, Rule[]> = {
   major: [
     [hasAlteredFifth, ['whole tone', 'lydian augmented']],
     [always, ['key']],
+    [(role) => isTriad(role) && aimsAtMinor(role) && keepsItsNinth(role), ['mixolydian ♭6']],
     [(role) => isTriad(role) && aimsAtMinor(role), ['phrygian dominant']],
     [(role) => isTriad(role) && KEY_MODES[role.mode][role.step] !== undefined && role.step !== 0, ['mixolydian']],
-    [({ followsItsDominant, step }) => followsItsDominant || step === 0, ['ionian']],
+    [({ source, followsItsBackDoor, step }) => isDominant(source) || followsItsBackDoor || step === 0, ['ionian']],
     [always, ['lydian']],
   ],
   minor: [
     [({ target }) => isDominant(target), ['dorian']],
     [({ quality, mode, step }) => has(quality, '6') && (step === 0 || (mode === 'major' && step === 5)), ['melodic minor']],
-    [({ quality, step, isBesideFlatSixth }) => step === 0 && has(quality, 'b7') && !isBesideFlatSixth, ['dorian']],
+    [({ quality, step, isInNaturalMinor }) => step === 0 && has(quality, 'b7') && !isInNaturalMinor, ['dorian']],
+    [({ source, keyScales }) => isDominant(source) && keyScales.includes('phrygian'), ['aeolian']],
     [always, ['key', 'dorian', 'melodic minor', 'aeolian']],
   ],
   dominant: [
     [(role) => hasAlteredFifth(role) && aimsAtMinor(role), ['altered']],
     [hasAlteredFifth, ['whole tone']],
+    [(role) => aimsAtMinor(role) && keepsItsNinth(role), ['mixolydian ♭6']],
     [aimsAtMinor, ['phrygian dominant', 'mixolydian ♭6']],
     [isSubstitute, ['lydian dominant']],
     [always, ['mixolydian', 'lydian dominant']],
@@ -102,20 +119,16 @@ const RULES: Record<QualityFamily, Rule[]> = {
   ],
 };
 
-const stepOf = (chord: Chord, key: Key): number => mod12(pitchClassOf(chord.root) - pitchClassOf(key.root));
-
-function holdsNote(chord: Chord, key: Key, step: number): boolean {
-  return [0, ...qualityOf(chord.quality).intervals].some((interval) => mod12(stepOf(chord, key) + interval) === step);
-}
-
-function holdsFlatSixth(chord: Chord | null, key: Key): boolean {
-  return chord !== null && KEY_MODES[key.mode][stepOf(chord, key)] !== undefined && holdsNote(chord, key, 8);
-}
-
-/** The chords make a major key mixolydian or a minor one dorian: they hold the mode's note, and never the plain one. */
-export function isModal(chords: readonly Chord[], key: Key): boolean {
+/**
+ * A tune is modal where its chords hold the mode's note and never the plain one. It is in natural minor where it keeps
+ * to that scale or has a major chord on the flat sixth.
+ */
+export function tuneModeOf(chords: readonly Chord[], key: Key): TuneMode {
   const { plainNote, modalNote } = MODAL_KEYS[key.mode];
-  return chords.some((chord) => holdsNote(chord, key, modalNote)) && !chords.some((chord) => holdsNote(chord, key, plainNote));
+  const steps = new Set(chords.flatMap((chord) => stepsOf(chord, key)));
+  if (!steps.has(plainNote)) return steps.has(modalNote) ? 'modal' : 'plain';
+  const hasFlatSix = chords.some((chord) => stepOf(chord, key) === 8 && qualityOf(chord.quality).family === 'major');
+  return key.mode === 'minor' && (hasFlatSix || chords.every((chord) => isInKey(chord, key))) ? 'natural minor' : 'plain';
 }
 
 /** A major chord on the flat seventh, which brings mixolydian to its neighbours even in a tune with a V. */
@@ -123,9 +136,9 @@ function isFlatSeven(chord: Chord | null, key: Key): boolean {
   return chord !== null && key.mode === 'major' && stepOf(chord, key) === 10 && qualityOf(chord.quality).family === 'major';
 }
 
-function roleOf(chord: Chord, { key, isInModalTune, previous, next }: Surroundings): Role {
+function roleOf(chord: Chord, { key, tuneMode, previous, next }: Surroundings): Role {
   const step = stepOf(chord, key);
-  const soundsModal = isInModalTune || isFlatSeven(previous, key) || isFlatSeven(next, key);
+  const soundsModal = tuneMode === 'modal' || isFlatSeven(previous, key) || isFlatSeven(next, key);
   const modalScale = soundsModal ? KEY_MODES.major[mod12(step + MODAL_KEYS[key.mode].stepInMajor)] : undefined;
   const root = pitchClassOf(chord.root);
   const above = (other: Chord | null): number | null => other && mod12(pitchClassOf(other.root) - root);
@@ -134,9 +147,10 @@ function roleOf(chord: Chord, { key, isInModalTune, previous, next }: Surroundin
     mode: key.mode,
     step,
     target: next && above(next) === 5 ? qualityOf(next.quality) : null,
-    fallsASemitone: above(next) === 11,
-    followsItsDominant: previous !== null && above(previous) === 7 && isDominant(qualityOf(previous.quality)),
-    isBesideFlatSixth: holdsFlatSixth(previous, key) || holdsFlatSixth(next, key),
+    source: previous && above(previous) === 7 ? qualityOf(previous.quality) : null,
+    motion: above(next),
+    followsItsBackDoor: previous !== null && above(previous) === 10 && isDominant(qualityOf(previous.quality)),
+    isInNaturalMinor: tuneMode === 'natural minor',
     keyScales: [modalScale, KEY_MODES[key.mode][step]],
   };
 }
