@@ -1,5 +1,5 @@
 import axios, { AxiosError } from 'axios';
-import { act, screen } from 'expo-router/testing-library';
+import { act, fireEvent, screen } from 'expo-router/testing-library';
 import { Platform, Share } from 'react-native';
 
 import { createPlaylist, playlistRecords } from '@/features/playlists/store';
@@ -37,6 +37,28 @@ test('a link with three songs, imported whole, adds three songs to the Library',
   await renderApp();
   for (const name of ['One', 'Two', 'Three']) expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   expect([titles(), playlistRecords.get()]).toEqual([['One', 'Three', 'Two'], []]);
+});
+
+test('a quoted mail gives the songs of all its links, wrapped or in capitals', async () => {
+  const second = writeChartLink([chartOf('[F |C7 Z', { title: 'Four' })]).replace('irealb', 'IREALB');
+  await paste(`Hi,\n\n${LINK.replace(/.{72}/g, '$&\n')}\n\nOr is it this one: ${second}?`.replace(/^/gm, '> '));
+  await press('Import all');
+  expect(titles()).toEqual(['Four', 'One', 'Three', 'Two']);
+});
+
+test('a long import draws its progress while it reads and while it stores', async () => {
+  const link = writeChartLink(Array.from({ length: 100 }, (_, index) => ({ ...CHARTS[0], title: `Étude ${index}` })));
+  await renderApp('/import');
+  // On a clock this fast, every step of the work is long enough to yield.
+  let now = Date.now();
+  jest.spyOn(Date, 'now').mockImplementation(() => (now += 50));
+  await act(async () => fireEvent.changeText(screen.getByLabelText(FIELD), link));
+  expect(screen.getByRole('progressbar', { name: 'Reading songs' })).toBeOnTheScreen();
+  await settle();
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Import all' })));
+  expect(screen.getByRole('progressbar', { name: 'Importing' })).toBeOnTheScreen();
+  await settle(1000);
+  expect(titles()).toHaveLength(100);
 });
 
 test('random text is not a valid chart', async () => {

@@ -21,6 +21,14 @@ const ANY_LINK = {
   'as the text of its own href': (link) => `<a href="${entities(link)}">${entities(link)}</a>`,
   'beside its shortened label': (link) => `<a href="${entities(link)}">${link.slice(0, 44)}...${link.slice(-8)}</a>`,
   'in forum code': (link) => `[url=${link}]Songs[/url]`,
+  'in quoted forum code': (link) => `[URL='${link}']Songs[/URL]`,
+  'in a quoted post': (link) => `[QUOTE]${link}[/QUOTE]`,
+  'in guillemets': (link) => `Voici « ${link} » pour vendredi`,
+  'in bold': (link) => `**${link}**`,
+  'at the end of a question': (link) => `Is it this one: ${link}?!`,
+  'between direction marks': (link) => `\u200e${link}\u200e`,
+  'in an indented href that runs over lines': (link) => `  <a href="${link.replace(/(=Nobody )|(=Pop|%20)/, '$&\n')}">Songs</a>`,
+  'on a line of a JSON string': (link) => JSON.stringify(`Hi\n${link}\n\nAnn`).replaceAll('=', '\\u003d'),
   'in Markdown': (link) => `See [songs](${link}).`,
   'in angle brackets': (link) => `See <${link}>.`,
   'in JSON': (link) => JSON.stringify({ html: `<a href="${link}">` }).replaceAll('/', '\\/'),
@@ -44,6 +52,13 @@ describe.each([['an encoded link', LINK], ['a loosely encoded link', LOOSE], ['a
 
 test('an encoded link ends before the rest of its sentence', () => {
   expect(readChartLinks(`Here is ${LINK}, have fun = practise`)).toEqual(readChartLinks(LINK));
+  expect(readChartLinks(`<p>Here&nbsp;${LINK}&nbsp;enjoy</p>`)).toEqual(readChartLinks(LINK));
+});
+
+test("a playlist's name keeps its own exclamation mark", () => {
+  const link = writeChartLink(CHARTS, 'Go!');
+  const loose = link.replace('%21', '!');
+  for (const text of [loose, `<a href="${loose}">Set</a>`, `Here: ${link}!`]) expect(readChartLinks(text).playlistName).toBe('Go!');
 });
 
 test.each([
@@ -52,6 +67,8 @@ test.each([
   ['indented', (text) => quoted(text, '    ')],
   ['with Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
   ['in a page', (text) => text.replaceAll('\n', '<br>')],
+  ['in a forum post', (text) => `<div class="post">${text.replaceAll('\n', '<br />\r\n')}</div>`],
+  ['quoted in a page', (text) => `<div>${quoted(text, '&gt; ').replaceAll('\n', '<br>')}</div>`],
 ])('a link wrapped at any width reads the same %s', (_, dress) => {
   for (let width = 30; width <= 120; width++) {
     for (const lead of ['', 'Play this: ']) {

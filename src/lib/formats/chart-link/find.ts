@@ -10,9 +10,10 @@ const LONGEST_LABEL = 200;
 
 /** What ends a link, by what opens it. An apostrophe or a bracket inside a link is data. */
 const CLOSERS: [opener: RegExp, closer: RegExp][] = [
-  [/'$/, /'(?= ?\/?>|\s[\w-]{1,20}=["']|[.,;)]{0,3}(?:$|\s[^=|%\n]{0,200}$))/m],
+  [/'$/, /'(?= ?\/?>|\]|\s[\w-]{1,20}=["']|[.,;)]{0,3}(?:$|\s[^=|%\n]{0,200}$))/m],
   [/&quot;$/, /&quot;/],
   [/[“„]$/, /[”“]/],
+  [/«\s?$/, /\s?»/],
   [/`$/, /`/],
   [/\($/, /\)(?=[.,;:!?]{0,3}(?:\s|$))(?![^\n]{0,80}[=|])/],
   [/<$/, />(?=[.,;:!?]{0,3}(?:\s|$))(?![^\n]{0,80}[=|])/],
@@ -20,7 +21,10 @@ const CLOSERS: [opener: RegExp, closer: RegExp][] = [
   [/\[(?:url=)?$/i, /\](?![^\n]{0,80}[=|])/],
   [/href=$/i, /[\s>]/],
 ];
-const ANY_CLOSER = /\\?"|<\/[a-z]{1,10}\d?>|<(?:p|div)>|\[\/(?:url|code)\]/i;
+const ANY_CLOSER = /\\?"|<\/[a-z]{1,10}\d?>|<(?:p|div)>|\[\/(?:url|code|quote|[biu])\]/i;
+const INVISIBLE = /<wbr ?\/?>|[\u00ad\u200b\u200e\u200f]/gi;
+/** A playlist's name may end in these too, so they are dropped only from a link in running text. */
+const SENTENCE_END = /[.,;:!?…*’]{1,4}$/;
 /** Ends a link that a redirect carries, encoded, in its own address. */
 const NEXT_PARAMETER = /&(?:amp;)?\w+=/;
 
@@ -62,9 +66,10 @@ function bodyOf(text: string, before: string, scheme: string): string {
   if (!/[^\w%=-]/.test(text.trimEnd())) return decodeEscapes(text.trimEnd());
   const closer = CLOSERS.find(([opener]) => opener.test(before.slice(-8)))?.[1];
   const enclosed = upTo(scheme.includes('%') ? upTo(text, NEXT_PARAMETER) : text, ANY_CLOSER);
-  const lead = before.slice(Math.max(before.lastIndexOf('\n'), before.lastIndexOf('\r')) + 1) + scheme;
-  const link = unwrapLink((closer ? upTo(enclosed, closer) : enclosed).replace(/<wbr ?\/?>|\u00ad|\u200b/gi, ''), lead);
-  return decodeEscapes(decodeJsonAndHtml(link).replace(/[.,;]$|<[a-z]{1,6}$/i, ''));
+  const visible = (closer ? upTo(enclosed, closer) : enclosed).replace(INVISIBLE, '').replaceAll('&nbsp;', ' ');
+  const link = decodeJsonAndHtml(unwrapLink(visible, before + scheme));
+  const isInSentence = /(?:[^\s>] +|[*‘])$/.test(before.slice(-8));
+  return decodeEscapes(link.replace(isInSentence ? SENTENCE_END : /[.,;:?]$/, '').replace(/<[a-z]{1,6}$/i, ''));
 }
 
 /** An encoded scheme in the middle of a link is part of a title. */
@@ -91,7 +96,7 @@ export function* findLinks(source: string): Generator<string> {
     const next = schemes.next().value;
     const rest = text.slice(match.index + match[0].length, next?.index);
     const before = text.slice(Math.max(0, match.index - LONGEST_LEAD), match.index);
-    const body = /=|%(?:25)?3D|&#|\n./i.test(rest) ? bodyOf(rest, before, match[0]) : '';
+    const body = /=|%(?:25)?3D|&#|\\u003D|\n./i.test(rest) ? bodyOf(rest, before, match[0]) : '';
     if (body.includes('=') && !isLabelOf(previous, body, before)) yield (previous = body);
     match = next;
   }

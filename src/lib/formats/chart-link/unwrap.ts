@@ -3,6 +3,9 @@ const CHART_CONTENT = /\||%7C|=1r34LbKcu7|===/i;
 const LINK_WORD = /^[\w%=.,*()'!~/+&;#:?-]+$/;
 /** Mail programs wrap well before this. */
 const WIDEST_WRAP = 1000;
+/** In a text, a page or a JSON string. A page's source often breaks its line after the tag too. */
+const LINE_BREAK = /<br ?\/?>(?:\r?\n)?|\r\n|[\r\n]|(?:\\r)?\\n/i;
+const QUOTE_MARKS = /^(?:[>\s]|&gt;)*/;
 
 function firstWord(line: string): string {
   const end = line.search(/\s/);
@@ -52,13 +55,16 @@ function joinHandWritten(lines: string[], firstIndent: number): string {
 
 /**
  * The link at the start of `text`, put together again where a mail program has wrapped and quoted it.
- * `lead` is what stands before it on its first line.
+ * `before` is what stands before it.
  */
-export function unwrapLink(text: string, lead: string): string {
-  const quoteMarks = /^[>\s]*/.exec(lead)?.[0] ?? '';
-  const lines = text.split(/\r\n|[\r\n]|<br ?\/?>/i).map((line, index) => {
-    if (index === 0 || quoteMarks === '') return line;
-    return line.startsWith(quoteMarks) ? line.slice(quoteMarks.length) : '';
+export function unwrapLink(text: string, before: string): string {
+  const lead = (before.split(LINE_BREAK).pop() ?? '').replace(/^.*<(?:div|p|pre)\b[^>]*>/i, '');
+  const quoteMarks = QUOTE_MARKS.exec(lead)?.[0] ?? '';
+  const lines = text.split(LINE_BREAK).map((line, index) => {
+    if (index === 0) return line;
+    if (line.startsWith(quoteMarks)) return line.slice(quoteMarks.length);
+    // Only the first line of an attribute need be indented.
+    return /href=["']/i.test(lead) ? line : '';
   });
   const indent = lead.length - quoteMarks.length;
   return isHandWritten(lines[0]) ? joinHandWritten(lines, indent) : joinEncoded(lines, indent);
