@@ -82,6 +82,8 @@ test('the guitar puts any slash bass under a triad or a seventh', () => {
 test.each<[Fretboard, string]>([
   ['guitar', 'C:x32010 G:320003 D:xx0232 F:133211 Bb:x13331 Am:x02210 Bm:x24432 F#m:244222 B7:x21202 Dm7:xx0211'],
   ['guitar', 'Fmaj7:xx3210 Bø7:x2323x C9:x32333 E7#9:x7678x Dsus4:xx0233 G5:355xxx D/F#:200232 G/B:x20003'],
+  ['guitar', 'C7b9:x3232x G7b9:353434 A7b9:x02323 Bb7b9:686767'],
+  ['ukulele', 'C7b9:0101 D7b9:2323 E7b9:1212 F7b9:2323 G7b9:1212'],
   ['ukulele', 'C:0003 G:0232 F:2010 Am:2000 Bb:3211 Em:0432 G7:0212 D7:2223 Am7:0000 C6:0000'],
 ])('%s shows the familiar shape first: %s', (fretboard, shapes) => {
   const found = shapes.split(' ').map((entry) => {
