@@ -1,4 +1,4 @@
-import { screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { Share } from 'react-native';
 
 import { createPlaylist, playlistRecords } from '@/features/playlists/store';
@@ -46,6 +46,9 @@ test('search narrows the list, and the sort is remembered', async () => {
   await press('Composer', 'radio');
   await renderApp();
   expect(rows()).toEqual(['Midnight Bus', 'Água Fria', 'The Zigzag']);
+  await act(() => addSongs([madeUpTune('Newest')]));
+  await press('Date', 'radio');
+  expect(rows()[0]).toBe('Newest');
 });
 
 test('acceptance 12: deleting a song takes it out of its playlists and deletes its recording', async () => {
@@ -154,6 +157,7 @@ test('settings are kept, purchases are restored, and the credits give the licenc
 
   await renderApp('/settings');
   expect(preferenceRecords.get()).toMatchObject({ globalTransposition: 'Bb', chordFont: 'clean', recordingDelayMs: 10 });
+  expect(screen.getByText(/^The app collects no data about you/)).toBeOnTheScreen();
   await press('Credits and licences');
   await press('Leland');
   expect(screen.getByText(/SIL OPEN FONT LICENSE Version 1.1/)).toBeOnTheScreen();

@@ -30,7 +30,11 @@ export const CREDITS: Record<string, Credit[]> = {
     },
   ],
   Fonts: [
-    font('MuseJazz Text', 'Handwritten chords', 'Copyright © 2016, Torsten Hämmerle, Abraham Lee, with Reserved Font Name "MuseJazz"'),
+    font(
+      'MuseJazz Text',
+      'Handwritten chords',
+      'Copyright © 2016, Torsten Hämmerle, Abraham Lee\nCopyright © 2016, Abraham Lee, with Reserved Font Name "MuseJazz"',
+    ),
     font('Barlow Condensed', 'Clean chords', 'Copyright 2017 The Barlow Project Authors'),
     font('Leland', 'Music signs', 'Copyright © 2022, MuseScore BVBA, with Reserved Font Name "Leland"'),
   ],
