@@ -59,6 +59,8 @@ test('C and A minor, which have no signature, take sharps for the notes that lea
   const moved = (keyRoot, keyMode, ...chords) => measureText(transposeChart({ keyRoot, keyMode, measures: [{ chords }] }, 2).measures[0]);
   expect(moved('Bb', 'major', chord('E', 'h7'), chord('Ab', '7'), chord('Gb', '7'))).toBe('F♯ø7 B♭7 A♭7');
   expect(moved('G', 'minor', chord('D', '7', 'F#'), chord('Ab', '7'))).toBe('E7/G♯ B♭7');
+  expect(moved('Bb', 'major', chord('B', 'o7'), chord('B', '7'), chord('G', '7', 'B'), chord('Db', 'o7'))).toBe('C♯°7 D♭7 A7/C♯ E♭°7');
+  expect(moved('G', 'minor', chord('Gb', '7'), chord('F#', 'o7'), chord('Eb', '-', 'Gb'))).toBe('A♭7 G♯°7 Fm/A♭');
 });
 
 test('transposing there and back keeps every pitch, sign and diatonic number', () => {
