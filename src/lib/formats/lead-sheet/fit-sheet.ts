@@ -21,6 +21,8 @@ const COLUMN_SHARES = { usual: 0.39, sparse: 0.48 };
 const MEASURE_MARGIN = 1.25;
 /** A chart that has to scroll shows at least four rows at once. */
 const SIZES_PER_SCREEN = 8.8;
+/** As a multiple of the smallest size. A tablet spends the rest of its room on more rows. */
+const LARGEST_TO_SCROLL = 1.75;
 const MAX_EXTRA_GAP = 0.45;
 
 /** Larger than usual where all but the fullest tenth of the measures have room for it. */
@@ -46,5 +48,6 @@ export function fitSheet(rows: readonly Row[], { width, height, minSize, maxSize
       size = Math.floor((size * height) / needed);
     }
   }
-  return styleAt(Math.min(usual, Math.max(Math.floor(height / SIZES_PER_SCREEN), minSize)));
+  const toScroll = Math.min(height / SIZES_PER_SCREEN, LARGEST_TO_SCROLL * minSize);
+  return styleAt(Math.min(usual, Math.max(Math.floor(toScroll), minSize)));
 }

@@ -83,6 +83,16 @@ test('32 bars in four sections fit a phone whole, and 999 scroll at the usual si
   expect(fitSheet(rowsOf(bars(999)), PHONE, HAND).size).toBe(31);
 });
 
+test('a tablet shows a chart that scrolls larger than a phone does, and more rows of it', () => {
+  const rows = rowsOf(bars(200));
+  const [phone, tablet] = [{ ...PHONE, height: 660 }, { ...PHONE, width: 788, height: 1000 }].map((page) => {
+    const style = fitSheet(rows, page, HAND);
+    return { size: style.size, rowsInView: page.height / layOutRow(rows[1], style).height };
+  });
+  expect(tablet.size).toBeGreaterThan(phone.size);
+  expect(tablet.rowsInView).toBeGreaterThan(phone.rowsInView);
+});
+
 test('a long remark wraps and loses no word', () => {
   const text = 'Play the head twice, then solos over the whole form, then trade fours with the drums';
   const lines = layOut(bars(4, { 3: { texts: [text] } })).runs.filter(({ ink }) => ink === 'remark');
