@@ -76,9 +76,38 @@ test('a section mark loops its section, a long press any stretch, and playing fr
   await settle(500);
   expect(playhead.get().bar.measureIndex).toBe(5);
   expect(getPractice(id).loopStart).toBeNull();
-  await press('Play from the start');
-  await settle(500);
-  expect(playhead.get().bar.measureIndex).toBe(0);
+});
+
+test('the header’s Play pauses on a second tap, and goes on from the same place on a third', async () => {
+  const song = await open(writtenChart(TWO_SECTIONS, { tempo: 240 }));
+  await press('Play the chart');
+  await settle(2500);
+  await press('Pause the band');
+  const heardSeconds = secondsOf(speaker.played());
+  await settle(2000);
+  expect(secondsOf(speaker.played())).toBe(heardSeconds);
+  expect(playhead.get()).toMatchObject({ songId: song.id, bar: { measureIndex: 2 } });
+  await press('Play the chart');
+  await settle(1000);
+  expect(playhead.get().bar.measureIndex).toBe(3);
+});
+
+test('the band plays on through the form until a loop has both its ends', async () => {
+  const { id } = await open(writtenChart(TWO_SECTIONS, { tempo: 240 }), { repeats: 2 });
+  await press('Play');
+  fireEvent(screen.getByLabelText(/^Measure 2:/), 'longPress');
+  await settle(5500);
+  expect(screen.getAllByTestId('looped-measure')).toHaveLength(1);
+  expect(playhead.get().bar).toMatchObject({ measureIndex: 5, pass: 0 });
+  await press(/^Measure 3:/);
+  expect(getPractice(id)).toMatchObject({ loopStart: 1, loopEnd: 2 });
+
+  fireEvent(screen.getByLabelText(/^Measure 7:/), 'longPress');
+  await press('Done');
+  expect(getPractice(id)).toMatchObject({ loopStart: 6, loopEnd: 6 });
+  fireEvent(screen.getByLabelText(/^Measure 4:/), 'longPress');
+  await press('Pause');
+  expect(getPractice(id)).toMatchObject({ loopStart: 3, loopEnd: 3 });
 });
 
 test('moving the highlight redraws two measures, and a key step shows the new key', async () => {

@@ -15,14 +15,14 @@ export function MeasureBar({ picked, gestures }: { picked: PickedMeasure; gestur
     <XStack alignItems="center" gap={SPACE.sm} paddingLeft={SPACE.lg} paddingRight={SPACE.md}>
       <YStack flexGrow={1} flexShrink={1} role="status">
         <Text variant="button" tone={isLoopAnchor ? 'gold' : 'accent'} numberOfLines={1}>
-          {isLoopAnchor ? `Looping bar ${measure + 1}` : `Bar ${measure + 1}`}
+          {isLoopAnchor ? `Loop from bar ${measure + 1}` : `Bar ${measure + 1}`}
         </Text>
         {isLoopAnchor && <Text variant="detail" tone="muted" numberOfLines={1}>Drag, or tap another bar</Text>}
       </YStack>
       {isLoopAnchor ? (
         <>
           <Chip label="Clear loop" text="Clear" onPress={gestures.clearLoop} />
-          <Chip label="Done" onPress={gestures.dismiss} />
+          <Chip label="Done" onPress={() => gestures.tap(measure)} />
         </>
       ) : (
         <>

@@ -1,8 +1,8 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { rangeBetween } from '@/features/measure-grid/grid-types';
 import type { MeasureRange } from '@/features/measure-grid/grid-types';
-import { playerActions } from '@/features/player/store';
+import { playerActions, transport } from '@/features/player/store';
 import { loopOf, setPractice, usePractice } from '@/features/practice/store';
 import { sectionEnd } from '@/lib/formats/lead-sheet/rows';
 import type { Song } from '@/lib/music/song';
@@ -11,6 +11,8 @@ import type { Song } from '@/lib/music/song';
 export interface PickedMeasure {
   measure: number;
   isLoopAnchor: boolean;
+  /** A playing band hears of the loop only once it is whole, or it would spend its passes on the first bar. */
+  isHeldBack?: boolean;
 }
 
 export interface MeasureGestures {
@@ -27,15 +29,31 @@ export interface MeasureGestures {
   dismiss: () => void;
 }
 
+function storeLoop(songId: string, range: MeasureRange | null): void {
+  setPractice(songId, { loopStart: range?.start ?? null, loopEnd: range?.end ?? null });
+}
+
+function anchorLoop(songId: string, measure: number): PickedMeasure {
+  const now = transport.get();
+  const isHeldBack = now?.songId === songId && now.status === 'playing';
+  if (!isHeldBack) storeLoop(songId, rangeBetween(measure, measure));
+  return { measure, isLoopAnchor: true, isHeldBack };
+}
+
 export function useMeasureGestures({ id, measures }: Song): MeasureGestures {
   const [lastPicked, setPicked] = useState<PickedMeasure | null>(null);
   const [swept, setSwept] = useState<MeasureRange | null>(null);
-  const loop = loopOf(usePractice(id), measures.length);
+  const storedLoop = loopOf(usePractice(id), measures.length);
+  const heldBack = lastPicked?.isHeldBack ? lastPicked.measure : null;
+  const loop = heldBack === null ? storedLoop : rangeBetween(heldBack, heldBack);
   // Editing may have taken the measure away, and the Player may have switched the loop off.
   const picked = lastPicked && lastPicked.measure < measures.length && (loop || !lastPicked.isLoopAnchor) ? lastPicked : null;
 
+  // Once the band is silent, Play has to find the loop that the chart shows.
+  useEffect(() => (heldBack === null ? undefined : transport.subscribe(() => setPicked(anchorLoop(id, heldBack)))), [id, heldBack]);
+
   const setLoop = (range: MeasureRange | null) => {
-    setPractice(id, { loopStart: range?.start ?? null, loopEnd: range?.end ?? null });
+    storeLoop(id, range);
     setPicked(null);
   };
 
@@ -46,10 +64,7 @@ export function useMeasureGestures({ id, measures }: Song): MeasureGestures {
       if (picked?.isLoopAnchor) setLoop(rangeBetween(picked.measure, measure));
       else setPicked(picked?.measure === measure ? null : { measure, isLoopAnchor: false });
     },
-    beginLoop(measure) {
-      setLoop({ start: measure, end: measure });
-      setPicked({ measure, isLoopAnchor: true });
-    },
+    beginLoop: (measure) => setPicked(anchorLoop(id, measure)),
     sweep: setSwept,
     endSweep(range) {
       setSwept(null);
