@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { control, press, shown, test } from './support/app';
 
-test('a song needs a title; with one, a 12-bar song in F shows as 3 rows and joins the Library', async ({ page }) => {
+test('checks 2 and 3: a song needs a title; with one, a 12-bar song in F shows as 3 rows and joins the Library', async ({ page }) => {
   await page.goto('/');
   await press(page, 'Create a song');
   await press(page, 'Save');

@@ -26,7 +26,7 @@ async function pressAll(...names) {
   for (const name of names) await press(name);
 }
 
-test('a song needs a title; with one, a 12-bar song in F shows as 3 rows and joins the Library', async () => {
+test('checks 2 and 3: a song needs a title; with one, a 12-bar song in F shows as 3 rows and joins the Library', async () => {
   await renderApp();
   await pressAll('Create a song', 'Save');
   expect(screen.getByText('Give the song a title.')).toBeTruthy();
