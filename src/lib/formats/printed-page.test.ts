@@ -23,10 +23,17 @@ test('it names the part and the key, and prints numbers when they are on', () =>
 test('each later page of a long chart starts with the title, the part and its number', () => {
   const pageOf = (bars) => writePrintedPage({ ...chart, title: MARKUP, measures: Array(bars).fill(measure) }, { ...options, part: 'F part' });
   expect(pageOf(32)).not.toContain('Page ');
-  expect(pageOf(120).match(/<div class="row">/g)).toHaveLength(30);
-  expect(pageOf(120).match(/<header class="later">.*/g)).toEqual(
+  expect(pageOf(160).match(/<div class="row">/g)).toHaveLength(40);
+  expect(pageOf(160).match(/<header class="later">.*/g)).toEqual(
     [2, 3].map((number) => expect.stringContaining(`<span>${ESCAPED}</span><span>F part · Page ${number} of 3</span>`)),
   );
+});
+
+test('a long chart is printed smaller where that saves a sheet, and no smaller than that needs', () => {
+  const pageOf = (bars) => writePrintedPage({ ...chart, measures: Array(bars).fill(measure) }, options);
+  const rowHeight = (bars) => Number(/viewBox="0 0 720 ([\d.]+)"/.exec(pageOf(bars))[1]);
+  expect(pageOf(96)).toContain('Page 2 of 2');
+  expect(rowHeight(72)).toBeGreaterThan(rowHeight(96));
 });
 
 test('the user’s words stay text', () => {

@@ -47,6 +47,21 @@ function splitIntoPages(layouts: RowLayout[], pageHeight: number): RowLayout[][]
   return pages;
 }
 
+function layOutPages(chart: Chart, { font, numberKey }: Notation, page: Page): RowLayout[][] {
+  const rows = planRows(chart);
+  const style = fitSheet(rows, page, { font, numberKey });
+  return splitIntoPages(rows.map((row) => layOutRow(row, style)), page.height ?? Infinity);
+}
+
+/** Paper with the largest print that costs no extra sheet: a player has no hand free to turn one. */
+function paperFor(chart: Chart, notation: Notation): Page {
+  const sheetsAt = (maxSize: number): number => layOutPages(chart, notation, { ...PAGE, maxSize }).length;
+  const fewest = sheetsAt(PAGE.minSize);
+  let { maxSize } = PAGE;
+  while (sheetsAt(maxSize) > fewest) maxSize--;
+  return { ...PAGE, maxSize };
+}
+
 function styleSheet({ font, fontFiles }: PrintOptions): string {
   const fontFaces = Object.entries(fontFiles).map(
     ([face, file]) => `@font-face { font-family: ${FONT_FAMILIES[face as Face]}; src: url(data:font/otf;base64,${file}); }`,
@@ -67,12 +82,10 @@ svg { display: block; width: 100%; overflow: visible; }`;
 const LONG_TITLE_LENGTH = 40;
 
 /** A page that needs nothing from outside itself, for the system to print or to turn into a PDF. */
-export function writePrintedPage(chart: Chart, options: PrintOptions, page = PAGE): string {
-  const rows = planRows(chart);
-  const style = fitSheet(rows, page, { font: options.font, numberKey: options.numberKey });
+export function writePrintedPage(chart: Chart, options: PrintOptions, page = paperFor(chart, options)): string {
   const title = escapeMarkup(chart.title);
   const details = [options.part, `Key of ${keyLabel(keyOf(chart))}`, options.feel].filter(Boolean).join(' · ');
-  const pages = splitIntoPages(rows.map((row) => layOutRow(row, style)), page.height ?? Infinity);
+  const pages = layOutPages(chart, options, page);
   const laterHeading = (pageNumber: number): string => {
     const place = [options.part, `Page ${pageNumber} of ${pages.length}`].filter(Boolean).join(' · ');
     return `<header class="later"><p><span>${title}</span><span>${escapeMarkup(place)}</span></p></header>`;
