@@ -1,6 +1,8 @@
 // An in-memory disk behind the part of expo-file-system's API that the app uses, with its errors.
 import { readFileSync } from 'node:fs';
 
+import { Platform } from 'react-native';
+
 const ROOTS = ['file:///documents', 'file:///cache'];
 const PLENTY = 8 * 2 ** 30;
 
@@ -28,9 +30,15 @@ const parentOf = (uri: string) => uri.slice(0, uri.lastIndexOf('/'));
 const nameOf = (uri: string) => decodeURIComponent(uri.slice(uri.lastIndexOf('/') + 1));
 const isBundled = (uri: string) => uri.startsWith('bundle://');
 
-function checkWrite(uri: string, byteCount = 0) {
+function fullDiskError(call: string) {
+  return new Error(Platform.OS === 'ios'
+    ? `Calling the '${call}' function has failed\n→ Caused by: The file couldn’t be saved because there isn’t enough space.`
+    : `Call to function '${call}' has been rejected.\n→ Caused by: write failed: ENOSPC (No space left on device)`);
+}
+
+function checkWrite(call: string, uri: string, byteCount = 0) {
   if (!disk.folders.has(parentOf(uri))) throw new Error(`The folder of ${uri} does not exist`);
-  if (disk.failsWrite(++disk.writeCount, uri) || byteCount > disk.freeBytes) throw new Error('No space left on device');
+  if (disk.failsWrite(++disk.writeCount, uri) || byteCount > disk.freeBytes) throw fullDiskError(call);
 }
 
 function contentOf(uri: string) {
@@ -63,7 +71,7 @@ class FileHandle {
   }
   writeBytes(bytes: Uint8Array) {
     if (!this.isOpen || this.mode === FileMode.ReadOnly) throw new Error('Unable to write to a file handle');
-    checkWrite(this.uri, bytes.length);
+    checkWrite('writeBytes', this.uri, bytes.length);
     const old = contentOf(this.uri);
     const size = Math.max(old.length, this.offset + bytes.length);
     // Spare room behind the file keeps appending linear.
@@ -96,10 +104,15 @@ export class File {
   }
   create({ overwrite = false } = {}) {
     if (this.exists && !overwrite) throw new Error(`${this.uri} already exists`);
-    this.write('');
+    try {
+      this.write('');
+    } catch (error) {
+      // The library ignores what iOS answers.
+      if (Platform.OS !== 'ios') throw error;
+    }
   }
   write(content: string | Uint8Array) {
-    checkWrite(this.uri, content.length);
+    checkWrite('write', this.uri, content.length);
     disk.files.set(this.uri, Buffer.from(content));
   }
   bytesSync() {
@@ -125,7 +138,7 @@ export class File {
   async move(destination: File | Directory, { overwrite = false } = {}) {
     const uri = destination instanceof Directory ? join([destination, this.name]) : destination.uri;
     if (disk.files.has(uri) && !overwrite) throw new Error(`${uri} already exists`);
-    checkWrite(uri);
+    checkWrite('move', uri);
     disk.files.set(uri, contentOf(this.uri));
     disk.files.delete(this.uri);
     this.uri = uri;

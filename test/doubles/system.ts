@@ -1,4 +1,6 @@
 // What the phone's own sheets and network were asked for, and what they answer.
+import { Platform } from 'react-native';
+
 import { disk } from './expo-file-system';
 
 export const system = {
@@ -19,10 +21,17 @@ export const sharing = {
 };
 
 export const documentPicker = {
-  async getDocumentAsync() {
+  async getDocumentAsync({ copyToCacheDirectory = true } = {}) {
     if (system.fileToPick === null) return { canceled: true, assets: null };
-    const uri = 'file:///cache/DocumentPicker/picked';
-    disk.files.set(uri, Buffer.from(system.fileToPick));
+    const bytes = Buffer.from(system.fileToPick);
+    // iOS makes a copy whatever is asked for. Android gives an address that only its provider can read.
+    let uri = Platform.OS === 'ios' ? 'file:///tmp/Inbox/picked' : 'content://documents/picked';
+    if (Platform.OS === 'ios') disk.files.set(uri, bytes);
+    if (copyToCacheDirectory) {
+      uri = 'file:///cache/DocumentPicker/picked';
+      disk.files.set(uri, bytes.subarray(0, disk.freeBytes));
+      if (bytes.length > disk.freeBytes) throw new Error('sendfile failed: ENOSPC (No space left on device)');
+    }
     return { canceled: false, assets: [{ uri, name: 'picked' }] };
   },
 };

@@ -104,6 +104,6 @@ test('a full disk is named, before or during the export, and leaves no file', as
 
   disk.failsWrite = () => true;
   await press('AAC');
-  expect(screen.getByRole('alert')).toHaveTextContent(/Nothing was exported.*space/i);
+  expect(screen.getByRole('alert')).toHaveTextContent(/Nothing was exportedThis device’s storage is full. Free some space, then try again.$/);
   expect([system.sharedFiles, disk.namesIn('outbox')]).toEqual([[], []]);
 });

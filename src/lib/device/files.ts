@@ -1,7 +1,18 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import type { FileReader, Files, Folder } from './file-types';
+import { isStorageFull } from './storage-full';
+
+/** The library's own message is a chain of native calls. */
+async function namingFullDisk<Result>(write: () => Result | Promise<Result>): Promise<Result> {
+  try {
+    return await write();
+  } catch (error) {
+    throw isStorageFull(error) ? new Error('This device’s storage is full. Free some space, then try again.') : error;
+  }
+}
 
 function directoryOf(folder: Folder): Directory {
   const directory = new Directory(folder === 'takes' ? Paths.document : Paths.cache, folder);
@@ -30,24 +41,31 @@ function readerOf(file: File, onClose?: () => void): FileReader {
 }
 
 export const files: Files = {
-  async create(folder, name) {
+  create: (folder, name) => namingFullDisk(() => {
     const file = fileOf(folder, name);
-    file.create({ overwrite: true });
+    // On iOS `create` does not report a failure.
+    file.write('');
     const handle = file.open(FileMode.WriteOnly);
-    return { write: async (bytes) => handle.writeBytes(bytes), close: async () => handle.close() };
-  },
+    return { write: (bytes) => namingFullDisk(() => handle.writeBytes(bytes)), close: async () => handle.close() };
+  }),
   open: async (folder, name) => readerOf(fileOf(folder, name)),
   async remove(folder, name) {
     const file = fileOf(folder, name);
     if (file.exists) file.delete();
   },
-  move: async (from, to, name) => fileOf(from, name).move(fileOf(to, name), { overwrite: true }),
+  move: (from, to, name) => namingFullDisk(() => fileOf(from, name).move(fileOf(to, name), { overwrite: true })),
   list: async (folder) => directoryOf(folder).list().map((entry) => entry.name),
   uriOf: async (folder, name) => fileOf(folder, name).uri,
   freeBytes: async () => Paths.availableDiskSpace,
   areUnshared: async () => true,
   async pick() {
-    const { assets } = await getDocumentAsync({ copyToCacheDirectory: true });
+    // iOS always hands over a copy, and would keep it if a second one were asked for.
+    const options = { copyToCacheDirectory: Platform.OS === 'android' };
+    const { assets } = await namingFullDisk(() => getDocumentAsync(options)).catch((error: unknown) => {
+      // Android leaves behind as much of its copy as fitted.
+      directoryOf('DocumentPicker').delete();
+      throw error;
+    });
     if (!assets) return null;
     const copy = new File(assets[0].uri);
     return readerOf(copy, () => copy.delete());

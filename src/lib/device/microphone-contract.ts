@@ -25,5 +25,7 @@ export interface MicrophoneEvents {
   onFailure: (error: unknown) => void;
 }
 
+export const MICROPHONE_BUSY = 'The microphone is in use by a call or another app.';
+
 /** Resolves with null where permission is denied, before any file is made. */
 export type OpenMicrophone = (events: MicrophoneEvents) => Promise<Microphone | null>;

@@ -8,6 +8,7 @@ import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 import { setRecordingAllowed } from './audio-session';
 import { emptyFolder } from './file-streams';
 import { files } from './files';
+import { MICROPHONE_BUSY } from './microphone-contract';
 import type { Microphone, MicrophoneEvents } from './microphone-contract';
 
 /** Core Audio pads a WAV header to 4 KB. */
@@ -33,7 +34,7 @@ async function startRecorder({ onLost, onFailure }: MicrophoneEvents): Promise<M
   const subscriptions = [
     // It also finishes when the system's audio restarts. The error is then about its next file, not about this one.
     recorder.addListener('recordingStatusUpdate', ({ hasError, error, mediaServicesDidReset }) =>
-      hasError && !mediaServicesDidReset ? onFailure(error) : onLost(),
+      hasError && !mediaServicesDidReset ? onFailure(`The microphone’s sound could not be stored: ${error}`) : onLost(),
     ),
     // The library starts every paused recorder when the app comes back.
     AppState.addEventListener('change', () => isPaused && recorder.pause()),
@@ -51,10 +52,12 @@ async function startRecorder({ onLost, onFailure }: MicrophoneEvents): Promise<M
   }
 
   try {
-    await recorder.prepareToRecordAsync();
+    await recorder.prepareToRecordAsync().catch((cause: unknown) => {
+      throw new Error('The microphone could not be started. End any call, check the free storage and try again.', { cause });
+    });
     recorder.record();
     // A refusal by the system is not reported in any other way.
-    if (!recorder.isRecording) throw new Error('The microphone is in use by a call or another app.');
+    if (!recorder.isRecording) throw new Error(MICROPHONE_BUSY);
   } catch (error) {
     await discard();
     throw error;

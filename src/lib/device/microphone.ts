@@ -3,6 +3,7 @@ import { AppState, Platform } from 'react-native';
 
 import { SAMPLE_RATE } from '@/lib/sampler/audio-format';
 
+import { MICROPHONE_BUSY } from './microphone-contract';
 import type { OpenMicrophone } from './microphone-contract';
 import { openRecorder } from './microphone-recorder';
 import { streamedMicrophone } from './microphone-stream';
@@ -17,7 +18,9 @@ async function listenToStream(onBuffer: (pcm: Int16Array) => void): Promise<() =
     stream.release();
   };
   try {
-    await stream.start();
+    await stream.start().catch((cause: unknown) => {
+      throw new Error(MICROPHONE_BUSY, { cause });
+    });
     if (stream.sampleRate !== SAMPLE_RATE) throw new Error('This phone’s microphone cannot record at 44.1 kHz.');
   } catch (error) {
     stop();

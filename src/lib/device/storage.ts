@@ -1,14 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Platform } from 'react-native';
 
+import { isStorageFull } from './storage-full';
+
 /** Android writes a value of over 2 MB but never reads it back. A character takes up to 3 bytes. */
 const PIECE_CHARACTERS = 600_000;
 /** Stands at the key of a value that lies in pieces. No JSON text looks like it. */
 const PIECE_COUNT = /^pieces:(\d{1,3})$/;
-/** As SQLite, iOS and browsers word it. */
-const NO_ROOM = /is full|space|quota/i;
+/** After this error iOS answers that the key holds nothing, although its file is still there. */
+const UNREADABLE_FILE = /storage file/;
 
 const pieceCounts = new Map<string, number>();
+const unreadableFiles = new Map<string, unknown>();
 
 function pieceKeys(key: string, count: number): string[] {
   return Array.from({ length: count }, (_, index) => `${key}#${index}`);
@@ -25,8 +28,17 @@ function cutIntoPieces(value: string): string[] {
   return pieces;
 }
 
+async function getItem(key: string): Promise<string | null> {
+  const value = await AsyncStorage.getItem(key).catch((error: unknown) => {
+    if (UNREADABLE_FILE.test(String(error))) unreadableFiles.set(key, error);
+    throw error;
+  });
+  if (value === null && unreadableFiles.has(key)) throw unreadableFiles.get(key);
+  return value;
+}
+
 export async function readValue(key: string): Promise<string | null> {
-  const value = await AsyncStorage.getItem(key);
+  const value = await getItem(key);
   const count = Number(value?.match(PIECE_COUNT)?.[1] ?? 0);
   pieceCounts.set(key, count);
   if (count === 0) return value;
@@ -49,8 +61,10 @@ export async function writeValue(key: string, value: string): Promise<void> {
       [key, pieces.length > 0 ? `pieces:${pieces.length}` : value],
       ...keys.map((pieceKey, index): [string, string] => [pieceKey, pieces[index] ?? '']),
     ]);
-  } catch (error) {
-    throw NO_ROOM.test(String(error)) ? noRoomError() : error;
+  } catch (errors) {
+    // The library rejects with a list.
+    const [error] = [errors].flat();
+    throw isStorageFull(error) ? noRoomError() : error;
   }
   pieceCounts.set(key, pieces.length);
 }

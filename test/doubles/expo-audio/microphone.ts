@@ -1,6 +1,7 @@
 // iOS's recorder and Android's stream, after AudioRecorder.swift and AudioStream.kt. Both hear one room on the (fake) clock.
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { disk } from '../expo-file-system';
 import { session } from './audio-mode';
 
 const FRAMES_PER_MS = 44.1;
@@ -19,8 +20,9 @@ export const room = {
   /** iOS pauses its recorders for a call or in the background, and afterwards starts all that are paused. */
   interrupt: () => recorders().forEach((recorder) => recorder.pause()),
   endInterruption: () => recorders().forEach((recorder) => recorder.record()),
-  /** The system's audio service dies and does not come back. */
+  /** The system's audio service dies. Unless the microphone is taken, iOS then prepares the recorder on a new file. */
   crash: () => room.microphones.forEach((microphone) => microphone.crash()),
+  failRecorders: () => recorders().forEach((recorder) => recorder.failToWrite()),
   reset: () => Object.assign(room, { isAllowed: true, isTaken: false, clapsAtMs: [] }),
 };
 
@@ -79,7 +81,11 @@ class AudioRecorder extends Emitter {
     return (frames / FRAMES_PER_MS + Date.now() - this.startedAtMs) / 1000;
   }
   async prepareToRecordAsync() {
-    this.file.write(coreAudioHeader());
+    try {
+      this.file.write(coreAudioHeader());
+    } catch {
+      throw new Error("Calling the 'prepareToRecordAsync' function has failed\n→ Caused by: Audio recording error: Failed to prepare recorder");
+    }
     this.state = 'prepared';
   }
   record() {
@@ -97,12 +103,25 @@ class AudioRecorder extends Emitter {
     this.pause();
     if (this.state !== 'paused') return;
     this.state = 'stopped';
-    this.file.write(Buffer.concat([coreAudioHeader(), ...this.pieces]));
+    this.flush();
     this.listener?.({ isFinished: true, hasError: false, error: null });
+  }
+  /** The system writes as it records, and reports a failure only as an event. */
+  flush() {
+    disk.files.set(this.uri, Buffer.concat([coreAudioHeader(), ...this.pieces]));
+  }
+  failToWrite() {
+    this.state = 'error';
+    this.listener?.({ isFinished: true, hasError: true, error: 'The operation couldn’t be completed.' });
   }
   crash() {
     this.pause();
-    this.file.write(Buffer.concat([coreAudioHeader(), ...this.pieces]));
+    this.flush();
+    if (!room.isTaken) {
+      Object.assign(this, { file: new File(Paths.cache, 'ExpoAudio', 'next.wav'), pieces: [], state: 'prepared' });
+      this.file.write(coreAudioHeader());
+      return this.listener?.({ isFinished: true, hasError: false, error: null, mediaServicesDidReset: true });
+    }
     this.state = 'error';
     this.listener?.({ isFinished: true, hasError: true, error: 'Media services were reset by the system', mediaServicesDidReset: true });
   }
@@ -120,7 +139,9 @@ class AudioStream extends Emitter {
     room.microphones.add(this);
   }
   async start() {
-    if (room.isTaken) throw new Error('Failed to start the audio stream. The microphone is likely held by another app');
+    if (room.isTaken) throw new Error(
+      "Call to function 'AudioStream.start' has been rejected.\n→ Caused by: Failed to start the audio stream. The microphone is likely held by another app",
+    );
     this.sampleRate = 44_100;
     let count = 0;
     this.timer = setInterval(() => {
