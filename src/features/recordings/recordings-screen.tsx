@@ -5,6 +5,7 @@ import { XStack, YStack } from 'tamagui';
 
 import { ActionSheet } from '@/components/ui/action-sheet';
 import type { SheetAction } from '@/components/ui/action-sheet';
+import { GroupTitle } from '@/components/ui/card';
 import { confirmDestructive } from '@/components/ui/dialog';
 import { ListRow, Thumbnail } from '@/components/ui/list-row';
 import { NameSheet } from '@/components/ui/name-sheet';
@@ -38,8 +39,14 @@ function leave(): void {
   cancelExport();
 }
 
+function groupBySong(takes: Recording[]): [songId: string, takes: Recording[]][] {
+  const groups = new Map<string, Recording[]>();
+  for (const take of takes) groups.set(take.songId, [...(groups.get(take.songId) ?? []), take]);
+  return [...groups];
+}
+
 /** The key is given as the user's horn reads it. */
-function TakeRow({ take, showsSong, onMore }: { take: Recording; showsSong: boolean; onMore: () => void }): ReactElement {
+function TakeRow({ take, onMore }: { take: Recording; onMore: () => void }): ReactElement {
   const isPlaying = useStore(playingTakeId, (id) => id === take.id);
   const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
   return (
@@ -47,7 +54,6 @@ function TakeRow({ take, showsSong, onMore }: { take: Recording; showsSong: bool
       title={take.name}
       details={[
         durationText(Math.round(take.durationMs / 1000)),
-        showsSong && getSongSummary(take.songId)?.title,
         keyLabel(transposeKey(keyOf(take), hornSemitones)),
         `${take.tempo} BPM`,
         new Date(take.createdAt).toLocaleDateString(undefined, { day: 'numeric', month: 'short' }),
@@ -60,7 +66,7 @@ function TakeRow({ take, showsSong, onMore }: { take: Recording; showsSong: bool
   );
 }
 
-/** One song's takes, or all of them. Leaving it stops the take that plays and cancels an export. */
+/** One song's takes, or every song's under its title. Leaving it stops the take that plays and cancels an export. */
 export function RecordingsScreen({ songId }: { songId?: string }): ReactElement {
   const takes = useStore(recordingRecords)
     .filter((take) => songId === undefined || take.songId === songId)
@@ -90,11 +96,14 @@ export function RecordingsScreen({ songId }: { songId?: string }): ReactElement 
         {readFailure === null && takes.length === 0 && (
           <EmptyState icon="mic-outline" title="No recordings yet" detail={HOW_TO_RECORD} />
         )}
-        <YStack>
-          {takes.map((take) => (
-            <TakeRow key={take.id} take={take} showsSong={songId === undefined} onMore={() => setChosen(take)} />
-          ))}
-        </YStack>
+        {groupBySong(takes).map(([id, songTakes]) => (
+          <YStack key={id}>
+            {songId === undefined && (
+              <YStack padding={SPACE.xs}><GroupTitle>{getSongSummary(id)?.title ?? 'Unknown song'}</GroupTitle></YStack>
+            )}
+            {songTakes.map((take) => <TakeRow key={take.id} take={take} onMore={() => setChosen(take)} />)}
+          </YStack>
+        ))}
       </ScrollBody>
       {chosen && <ActionSheet isOpen title={chosen.name} actions={actionsFor(chosen)} onClose={() => setChosen(null)} />}
       {renamed && (

@@ -87,7 +87,7 @@ test('acceptance 10: with the microphone denied, Record explains and makes no fi
 
   Object.assign(room, { isAllowed: true, isTaken: true });
   await press('Record');
-  expect(screen.getByText(/microphone is .* another app/)).toBeOnTheScreen();
+  expect(screen.getByText('The microphone is in use by a call or another app.')).toBeOnTheScreen();
   expectNothingLeftOver();
 });
 
@@ -143,16 +143,16 @@ test('a call or leaving the app pauses the take, which can go on or be saved', a
   expectNothingLeftOver();
 });
 
-test.each(['as it plays', 'during a pause'])('a take whose microphone goes %s stops, is saved and says why', async (when) => {
+test.each(['as it plays', 'during a pause', 'for a moment'])('a take whose microphone goes %s stops, is saved and says why', async (when) => {
   await openChart();
   await press('Record');
   await settle(700);
   const played = clap();
   await settle(500);
   if (when === 'during a pause') await press('Pause');
-  room.isTaken = true;
+  room.isTaken = when !== 'for a moment';
   // A paused recorder that has lost the microphone says nothing until it is started again.
-  if (when === 'as it plays' || Platform.OS === 'android') act(room.crash);
+  if (when !== 'during a pause' || Platform.OS === 'android') act(room.crash);
   if (when === 'during a pause') await press('Play');
   await settle(3000);
   expect(screen.getByText('The microphone stopped working. Take 1 saved')).toBeOnTheScreen();
@@ -219,20 +219,22 @@ test('whichever write fails, the take is saved whole or its loss is shown, and e
     const isAsked = screen.queryByText('The take could not be saved') !== null;
     if (isAsked) await press('Try again');
     const isSaved = takeNames().length > before;
-    expect(screen.getByText(isSaved ? /^Take \d+ saved$/ : /No space left/)).toBeOnTheScreen();
+    const loss = /^(The take was not saved. )?This device’s storage is full|^The microphone could not be started.*storage/;
+    expect(screen.getByText(isSaved ? /^Take \d+ saved$/ : loss)).toBeOnTheScreen();
     outcomes.add(`${isAsked ? 'asked, ' : ''}${isSaved ? 'saved' : 'aborted'}`);
     expectNothingLeftOver();
+
+    const kept = recordingRecords.get();
+    disk.failsWrite = () => false;
+    storage.restart();
+    await act(loadStores);
+    expect(recordingRecords.get()).toEqual(kept);
+    expect(fileOf(earlier)).toEqual(earlierBytes);
+    for (const take of kept) expect(fileOf(take).readUInt32LE(40)).toBe(fileOf(take).length - 44);
   }
   expect([...outcomes]).toEqual(['aborted', 'asked, saved', 'saved']);
 
   const saved = recordingRecords.get();
-  disk.failsWrite = () => false;
-  storage.restart();
-  await renderApp('/playlists');
-  expect(recordingRecords.get()).toEqual(saved);
-  expect(fileOf(earlier)).toEqual(earlierBytes);
-  for (const take of saved) expect(fileOf(take).readUInt32LE(40)).toBe(fileOf(take).length - 44);
-
   storage.failsWrite = () => true;
   act(() => record(songId));
   await settle(300);
@@ -241,6 +243,19 @@ test('whichever write fails, the take is saved whole or its loss is shown, and e
   expect(recordingRecords.get()).toEqual(saved);
   expectNothingLeftOver();
 });
+
+if (Platform.OS === 'ios') {
+  test('a recorder that cannot write its file aborts the take and says so', async () => {
+    await openChart();
+    await press('Record');
+    await settle(300);
+    act(room.failRecorders);
+    await settle();
+    expect(screen.getByText(/^The take was not saved. The microphone’s sound could not be stored/)).toBeOnTheScreen();
+    expect([takeNames(), transport.get()]).toEqual([[], null]);
+    expectNothingLeftOver();
+  });
+}
 
 test('a take that cannot be saved waits while the user makes room', async () => {
   await addTake(songId);
@@ -331,6 +346,15 @@ test('Cancel stops the export of a long take and leaves no file', async () => {
   await press('Cancel');
   expect(system.sharedFiles).toEqual([]);
   expectNothingLeftOver();
+});
+
+test('the list of all takes has them under their songs, the latest first', async () => {
+  const other = await saveSong(madeUpTune('Day Ferry'));
+  for (const id of [songId, other.id, songId]) await addTake(id);
+  await recordingRecords.save((all) => all.map((take, index) => ({ ...take, name: `Take ${index}`, createdAt: index })));
+  await renderApp('/recordings');
+  const lines = screen.getAllByText(/^(Night Bus|Day Ferry|Take \d)$/).map(({ props }) => props.children);
+  expect(lines).toEqual(['Night Bus', 'Take 2', 'Take 0', 'Day Ferry', 'Take 1']);
 });
 
 test('a take is listed for the user’s horn, and is played, renamed, exported and deleted', async () => {
