@@ -90,7 +90,30 @@ describe('Cuba', () => {
   });
 });
 
+describe('Afro 12/8', () => {
+  test('in 3/4 the bell runs over two bars of even eighths, and in 6/4 over one', () => {
+    expect(barsOf('afro-12-8', chartOf('Fm7 | % | % | %', '3/4')).slice(0, 2).map((bar) => beatsOn(bar, 'rideBell')))
+      .toEqual([[1, 2, 3, 3.5], [1.5, 2.5, 3.5]]);
+    expect(beatsOn(barsOf('afro-12-8', chartOf('Fm7 | %', '6/4'))[0], 'rideBell')).toEqual([1, 2, 3, 3.5, 4.5, 5.5, 6.5]);
+  });
+
+  test('in 9/8 it stays in triplets', () => {
+    expect(beatsOn(barsOf('afro-12-8', chartOf('Fm7 | %', '9/8'))[0], 'rideBell').slice(0, 4)).toEqual([1, 1.67, 2.33, 2.67]);
+  });
+});
+
 describe('basses', () => {
+  test('Samba in three keeps its surdo stroke, on the last beat', () => {
+    for (const bar of barsOf('samba', chartOf('Dm7 | G7 | C6 | %', '3/4'), {}, { drums: { soundId: 'hand-percussion' } }).slice(0, 3)) {
+      expect(rhythm(bar, 'bass')).toEqual(expect.arrayContaining([1, 3]));
+      expect(beatsOn(bar, 'openSurdo')).toEqual([3]);
+    }
+  });
+
+  test('a figure that is on the fifth already turns back to the root by the third', () => {
+    expect(spelled(barsOf('soul', chartOf('C | % | %'))[0], 'bass')).toBe('C2 G2 C3 G2 A2 G2 E2');
+  });
+
   test('Samba damps the root and leans on the low fifth, like a surdo', () => {
     const [root, fifth] = barsOf('samba', chartOf('C | % | %'))[0].notes.filter(({ part }) => part === 'bass');
     expect([root, fifth].map(({ key }) => nameOf(key))).toEqual(['C2', 'G1']);
@@ -189,6 +212,18 @@ describe('keys', () => {
     expect(blurred).toHaveLength(0);
   });
 
+  test.each(['soul', 'rnb', 'smooth'])('%s holds a pushed chord up to its next stroke', (id) => {
+    const [, before, bar] = barsOf(id, chartOf('Cmaj7 | Am7 | Dm7 | G7 | C6'));
+    const [push] = strokesIn(before, 'chords').at(-1);
+    const [[next]] = strokesIn(bar, 'chords');
+    expect(next.start - push.end).toBeLessThan(0.1);
+  });
+
+  test('a reggae organ bubbles on the old chord until the change', () => {
+    const [bar] = barsOf('reggae', chartOf('C G | F'));
+    expect(strokesIn(bar, 'layer').map((stroke) => keysOf(stroke).some((key) => NAMES[key % 12] === 'C'))).toEqual([true, true, false, false]);
+  });
+
   test('stride puts root and fifth under the chords', () => {
     const [one, two, three] = spelled(barsOf('new-orleans-swing', chartOf('C6 | F7'))[0], 'chords').split(' ');
     expect([one, two.split('+').length, three]).toEqual(['C3', 4, 'G2']);
@@ -220,6 +255,13 @@ describe('drums', () => {
     const bars = barsOf('medium-swing', BLUES, { repeats: 3 });
     const comps = (pass) => bars.filter(({ bar }) => bar.pass === pass).flatMap((bar) => beatsOn(bar, 'snare')).length;
     expect(comps(2)).toBeGreaterThan(comps(0) * 2);
+  });
+
+  test('Medium Up Swing feathers the bass drum in four and pushes with the snare more than Medium Swing', () => {
+    const barsWith = (id, drum, beat) => share(barsOf(id, BLUES, { tempo: 60, repeats: 8 }).slice(0, 48).map((bar) => beatsOn(bar, drum).includes(beat)));
+    expect(barsWith('medium-up-swing', 'kick', 4)).toBeGreaterThan(0.5);
+    expect(barsWith('medium-swing', 'kick', 4)).toBeLessThan(0.2);
+    expect(barsWith('medium-up-swing', 'snare', 4.67)).toBeGreaterThan(barsWith('medium-swing', 'snare', 4.67) * 1.5);
   });
 
   test('a swinging ride leans on two and four', () => {

@@ -22,6 +22,8 @@ export interface Groove {
   isImprovised?: boolean;
   /** Voicings may add the ninths and thirteenths that fit, and the bass may pass chromatically. */
   isLush?: boolean;
+  /** A stroke just before a change keeps to the old chord, unless its pattern marks it as an anticipation. */
+  waitsForChanges?: boolean;
   /** A guitar plays small grips high on its top strings. */
   hasSmallGrips?: boolean;
   /** Sustaining sounds that play the rhythm here instead of holding, as a tango's accordion does. */
@@ -52,6 +54,8 @@ export interface Style {
   /** The included style that plays while the pack is not owned. */
   standInId?: string;
   tempo: number;
+  /** For 3/4 and 6/4, where those count the same music faster. */
+  tempoInThree?: number;
   /** The patterns are in cut time: a chart in 2/4 writes the same music at half the tempo, in sixteenths. */
   isCutTime?: boolean;
   defaultSounds: Record<Part, string | null>;

@@ -57,6 +57,7 @@ test.each([
   ['', 'Waltz Ballad', '3/4', 'jazz-waltz', 90],
   ['', 'Country Waltz', '3/4', 'country', 124],
   ['', 'Rock Pop', '12/8', 'rock-12-8', 66],
+  ['', 'Afro', '6/4', 'afro-12-8', 165],
   ['', 'Choro', '2/4', 'samba', 88],
   ['', '', '3/4', 'jazz-waltz', 150],
   ['', 'Something else', '4/4', 'medium-swing', 130],

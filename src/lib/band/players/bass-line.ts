@@ -66,6 +66,12 @@ function leadInto(walk: Walk, from: number, target: number, notes: number): numb
   return below[0] < walk.lowest || from > target + 2 ? stepsTo(walk, target, notes, 1) : below;
 }
 
+/** On a chord that goes on, the way back to the root is its fifth, or its third where the line is on the fifth already. */
+function turnBack(hit: Placed, walk: Walk, from: number, home: number): number {
+  const fifth = home + riffInterval('5', hit, walk);
+  return fifth === from ? home + riffInterval('3', hit, walk) : fifth;
+}
+
 /**
  * A figure that meets a new chord on its way down from the octave takes the nearer root. From the low one, it goes on
  * to the third and not the sixth.
@@ -146,7 +152,7 @@ export function bassLine(
         keys.push(...(hit.end - hit.at > STRIDE_PULSES ? strideTo : walkTo)(walk, from, aim, notes, turn));
         direction = Math.sign(aim - from) || direction;
       } else if (isChanging || notes > 1) keys.push(...leadInto(walk, from, riffRoot(goal, sound), notes));
-      else keys.push(home + riffInterval('5', hit, walk));
+      else keys.push(turnBack(hit, walk, from, home));
     } else if (stroke === 'g') keys.push(from);
     else if (isWalking && (stroke === 'R' || stroke === 'x')) {
       const isAimRight = aim !== null && aim >= lowest && aim <= highest

@@ -38,7 +38,8 @@ function spanFor(scene: Scene, hit: Hit, nextAt: number, duty: Duty): Span {
   const own = spanAt(scene, hit.at) as Span;
   const target = Math.min(scene.pulses, Math.floor(hit.at) + 1);
   const isMarked = hit.overhang !== undefined;
-  const isLeading = duty === 'within-the-chord' && target - hit.at <= 0.5 && nextAt > target + SLACK && target < scene.pulses;
+  const isLeading = duty === 'within-the-chord' && !scene.groove.waitsForChanges
+    && target - hit.at <= 0.5 && nextAt > target + SLACK && target < scene.pulses;
   const isOnChange = own.isChange && hit.at < own.start + SLACK;
   if (!(isMarked || isLeading) || !own.harmony || isOnChange || Math.abs(own.end - target) > SLACK) return own;
   const ahead = spanAt(scene, target);

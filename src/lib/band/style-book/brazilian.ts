@@ -56,6 +56,11 @@ export const BRAZILIAN: StyleEntry[] = [
       hands: {
         shaker: 'xs sx xs sx', highBongo: 'x. x. x. sx | .x .x .s x.', mutedSurdo: 'x. .. .. .o', openSurdo: '.. .. X. ..',
       },
+      inThree: {
+        bass: ['R. .g V-', 'R. .g Va'],
+        drums: { closedHat: 'xs sx xs', sideStick: 'x. x. sx | .x .x s.', kick: 's. .o x.', lowTom: '.. .. s.' },
+        hands: { shaker: 'xs sx xs', highBongo: 'x. x. sx | .x .x s.', mutedSurdo: 'x. .. ..', openSurdo: '.. .. X.' },
+      },
     },
     lift: {
       drums: {

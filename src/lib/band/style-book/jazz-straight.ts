@@ -1,5 +1,5 @@
 import type { Groove, StyleEntry } from '../style';
-import { BEMBE, CASCARA, CONGA_TUMBAO, MAMBO_BELL, SON_CLAVE, TUMBAO } from './latin-figures';
+import { BEMBE, BEMBE_IN_THREE, CASCARA, CONGA_TUMBAO, MAMBO_BELL, SON_CLAVE, TUMBAO } from './latin-figures';
 import { BRUSHES_TRIO, PIANO_TRIO, SWING, SWING_KIT, TWO_AND_FOUR, WALK, WALTZ } from './swing-figures';
 
 const MAMBO: Groove = {
@@ -93,9 +93,9 @@ export const JAZZ_STRAIGHT: StyleEntry[] = [
     },
   },
   {
-    name: 'Afro 12/8', tempo: 110, sounds: PIANO_TRIO,
+    name: 'Afro 12/8', tempo: 110, tempoInThree: 165, sounds: PIANO_TRIO,
     description: 'The bembé bell over rolling triplets',
-    groove: { ...BEMBE, swing: 2, isLush: true, fills: 'triplets' },
+    groove: { ...BEMBE, swing: 2, isLush: true, fills: 'triplets', inThree: BEMBE_IN_THREE, inCompound: BEMBE },
   },
   {
     name: 'Latin Jazz', tempo: 180, sounds: PIANO_TRIO,

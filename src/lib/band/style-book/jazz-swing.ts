@@ -28,13 +28,19 @@ export const JAZZ_SWING: StyleEntry[] = [
   },
   {
     name: 'Medium Up Swing', tempo: 176, sounds: PIANO_TRIO,
-    description: 'Bright and on top of the beat',
+    description: 'Bright, with pushes from piano and snare',
     groove: {
       ...SWING,
       chords: [
         '.. .x .. .x!', '.. .x .. .X!', 'x. .x .. ..', '.x .. .x ..', '.x .. x. ..', 'x- -. .. .x>', '.. x. .. .x!', '.. .x -- -.',
         'x. .. .x ..', '.x -. .. .x>', '.. .X .. o.', 'x- .o .. .x!',
       ],
+      drums: {
+        ride: ['x. xs x. xs', 'x. xs x. xs', 'x. x. x. xs', 'x. xs x. x.', 'x. x. xs x.'],
+        pedalHat: TWO_AND_FOUR,
+        snare: ['.. .o .. .?', '.. .? .. .o', '.o .. .? ..', '.. .. .. .s', '.? .o .. ..', '.. .. ?. .o'],
+        kick: ['o. o. o. o.', 'o. o. o. o.', 'o. o. o. .s', 'o. .s .. o.'],
+      },
     },
     lift: { drums: { ...SWING_PEAK.drums, sideStick: '.. .. .. x.' } },
   },

@@ -36,6 +36,27 @@ export const BEMBE: Pick<Groove, 'bass' | 'chords' | 'drums' | 'hands'> = {
   },
 };
 
+const BEMBE_BELL_IN_THREE = 's. s. ss | .s .s .s';
+
+/** In three-four, the bell's twelve pulses are the even eighths of two bars, with the feet in dotted quarters. */
+export const BEMBE_IN_THREE: Partial<Groove> = {
+  swing: 1, fills: 'latin',
+  bass: ['R- -5 -- | R- 5- 8a', 'R- -5 -a'],
+  chords: ['x- -- -x | -- -. o.', 'x- o- -x | -- x- -x>', '.. x- -. | x- o- --'],
+  drums: {
+    rideBell: BEMBE_BELL_IN_THREE,
+    sideStick: '.. .s .. | .. .. ..',
+    highTom: '.. .. .. | .. .s ..',
+    lowTom: '.. .. .. | .. .. os',
+    kick: 's. .. .. | .. .. .o',
+    pedalHat: 's. .s ..',
+  },
+  hands: {
+    cowbell: BEMBE_BELL_IN_THREE, shaker: 'x. sx .s', mutedConga: 'o. .x o. | o. .. ..', highConga: '.. .. .s | .. .x s.',
+    lowConga: '.. .. .. | .s s. ..',
+  },
+};
+
 export const BOSSA_KICK = 's. .o s. .o';
 export const BOSSA_HANDS: Kit = { shaker: 'xs ss xs ss', woodBlock: 's. .s .. s. | .. s. .s ..', lowConga: 'o. .. s. ..' };
 export const BOSSA_IN_THREE: Kit = { closedHat: 'so so so', sideStick: 'x. .x .. | .. x. ..', kick: 's. .. .o' };

@@ -21,7 +21,7 @@ export const SOUL_DANCE: StyleEntry[] = [
     groove: {
       fills: 'sixteenths',
       bass: ['R--- ..5- 8-5- 6-5a', 'R--R ..3- 5--8 -5a-', 'R--- -gR- 5-6- 8-a-'],
-      chords: ['x- -x -- .. | x- -x -- .x>', 'x- -. .x -o'],
+      chords: ['-- -x -- .. | x- -x -- .x>', 'x- -. .x -o'],
       layer: '.... X... .... X...',
       drums: SOUL_BEAT,
       inCompound: { ...BALLAD_IN_SIX, drums: TWELVE_EIGHT },
@@ -34,7 +34,7 @@ export const SOUL_DANCE: StyleEntry[] = [
     groove: {
       sixteenthSwing: 1.45, isLush: true, fills: 'soft',
       bass: ['R--- ...R ..R- -.5a', 'R--R .... 5-8- ..a-'],
-      chords: ['x--- ---o ---- ..o. | x--- --.. o--- -.x>-', 'x--- -..x --.. 234-'],
+      chords: ['---- ---o ---- ..o. | x--- --.. o--- -.x>-', 'x--- -..x --.. 234-'],
       drums: {
         closedHat: ['x.s. x.so x.s. x.so', 'x.so x.s. xoso x.so'], clap: '.. x. .. x.', kick: 'X... ...s ..x. ....',
       },
@@ -48,7 +48,7 @@ export const SOUL_DANCE: StyleEntry[] = [
     groove: {
       isLush: true, fills: 'soft',
       bass: ['R--- ---R 5--- --a-', 'R--- --5- 8--5 --a-'],
-      chords: ['x--- --x- ---- o--- | x--- ---o ---- --x>-', 'x--- 2-3- c--- --o-'],
+      chords: ['---- --x- ---- o--- | x--- ---o ---- --x>-', 'x--- 2-3- c--- --o-'],
       drums: SMOOTH_BEAT,
       inThree: BALLAD_IN_THREE,
       inCompound: BALLAD_IN_SIX,
@@ -97,7 +97,8 @@ export const SOUL_DANCE: StyleEntry[] = [
     groove: {
       // Charts at half this tempo have the skank on the offbeat eighths.
       doublesUpTo: 100,
-      swing: 1.5, hasSmallGrips: true, fills: 'latin', pulsedSounds: ['drawbar-organ', 'percussive-organ', 'rock-organ'],
+      swing: 1.5, waitsForChanges: true, hasSmallGrips: true, fills: 'latin',
+      pulsedSounds: ['drawbar-organ', 'percussive-organ', 'rock-organ'],
       bass: ['R- -R 5- 3. | R- .. vv R.', 'RR .. 35 -a'],
       chords: ['.... X... .... X...', '.. Xu .. X.'],
       layer: '.o .o .o .o',
