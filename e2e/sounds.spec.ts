@@ -69,6 +69,22 @@ test('the picker and a part’s sounds open at the current choice, on a phone on
   await expect(control(page, /^Grand piano/, 'radio')).toBeInViewport({ ratio: 1 });
 });
 
+test('a card shows the longest name whole on a small phone', async ({ page }) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await page.goto(`/sounds?styleId=${SWING.styleId}`);
+  await press(page, /^Chords:/);
+  await press(page, /^Twelve-string/, 'radio');
+  await press(page, 'Done');
+  const card = control(page, /^Chords:/);
+  await expect(card).toContainText('Yours');
+  const spareWidth = await card.getByText('Twelve-string guitar').evaluate((name) => {
+    const letters = document.createRange();
+    letters.selectNodeContents(name);
+    return name.getBoundingClientRect().width - letters.getBoundingClientRect().width;
+  });
+  expect(spareWidth).toBeGreaterThanOrEqual(0);
+});
+
 test('Undo is offered in the lowest third of a phone on its side', async ({ page }) => {
   await page.setViewportSize({ width: 844, height: 390 });
   await page.goto(`/sounds?styleId=${SWING.styleId}`);

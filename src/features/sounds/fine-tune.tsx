@@ -9,10 +9,10 @@ import { SPACE } from '@/constants/metrics';
 import { PART_NAMES } from '@/features/style-prefs/part-names';
 import { customisedParts, withPart } from '@/features/style-prefs/style-pref';
 import type { PartSetup } from '@/lib/band/band-setup';
-import { DRUM_GROUPS } from '@/lib/band/drum-keys';
 import type { DrumGroup } from '@/lib/band/drum-keys';
 import type { Part } from '@/lib/band/sounds';
 
+import { kitGroupsOf } from './kit-levels';
 import type { BandEditor } from './use-band-editor';
 
 const DENSITY_OPTIONS = [
@@ -80,7 +80,7 @@ export function FineTune({ part, editor }: { part: Part; editor: BandEditor }): 
       {part === 'drums' && (
         <YStack paddingTop={SPACE.xs}>
           <GroupTitle>Levels in the kit</GroupTitle>
-          {DRUM_GROUPS.map((group) => (
+          {kitGroupsOf(setup).map((group) => (
             <SliderRow
               key={group}
               label={`${DRUM_NAMES[group]} level`}

@@ -18,6 +18,7 @@ import type { Part } from '@/lib/band/sounds';
 
 import { FineTune } from './fine-tune';
 import { InstrumentIcon } from './instrument-icon';
+import { isKitLevelledOff } from './kit-levels';
 import type { BandEditor } from './use-band-editor';
 
 interface PartCardProps {
@@ -37,23 +38,32 @@ export function PartCard({ part, editor, isPending, isMuted, onOpenSounds }: Par
   const name = PART_NAMES[part];
   const colors = useColors();
   const [isTuning, setIsTuning] = useState(false);
+  const isYours = customisedParts(style, setup).includes(part);
+  const isLevelledOff = isKitLevelledOff(part, setup);
+  const status = isPending ? 'changing…' : isMuted ? 'muted in this song' : isLevelledOff && 'level 0 in Fine-tune';
 
   return (
     <Card paddingBottom={sound ? 0 : SPACE.md}>
-      <Touchable label={`${name}: ${sound?.name ?? 'Off'}`} accessibilityHint="Choose a sound" onPress={onOpenSounds} style={styles.row}>
+      <Touchable
+        label={`${name}: ${sound?.name ?? 'Off'}`}
+        accessibilityHint={[isYours && 'Yours', status, 'Choose a sound'].filter(Boolean).join(', ')}
+        onPress={onOpenSounds}
+        style={styles.row}>
         <IconDisc isOn={sound !== null} icon={(tone) => <InstrumentIcon sound={sound} tone={tone} />} />
         <YStack flex={1}>
-          <Text variant="detail" tone="muted" numberOfLines={1}>
-            {[name, !sound && 'a second chord instrument', isPending ? 'changing…' : isMuted && 'muted in this song'].filter(Boolean).join(' · ')}
-          </Text>
-          <Text variant="title" numberOfLines={1}>{sound?.name ?? 'Off'}</Text>
+          <XStack alignItems="center" gap={SPACE.sm}>
+            <Text variant="detail" tone="muted" numberOfLines={1} flexShrink={1}>
+              {[name, status || (!sound && !isYours && 'a second chord instrument')].filter(Boolean).join(' · ')}
+            </Text>
+            {isYours && <Badge text="Yours" />}
+          </XStack>
+          <Text variant="title">{sound?.name ?? 'Off'}</Text>
         </YStack>
-        {customisedParts(style, setup).includes(part) && <Badge text="Yours" />}
         {isPending ? <ActivityIndicator aria-hidden color={colors.accent} /> : <Icon name="chevron-forward" tone="muted" />}
       </Touchable>
       {sound && (
         <XStack alignItems="center">
-          <Icon name={volume === 0 || isMuted ? 'volume-mute' : 'volume-medium'} tone="muted" size="small" />
+          <Icon name={volume === 0 || isMuted || isLevelledOff ? 'volume-mute' : 'volume-medium'} tone="muted" size="small" />
           <Slider
             label={`${name} volume`}
             value={volume}

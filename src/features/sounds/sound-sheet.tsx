@@ -15,6 +15,7 @@ import type { Part, Sound } from '@/lib/band/sounds';
 
 import { ChoiceMark } from './choice-mark';
 import { InstrumentIcon } from './instrument-icon';
+import { isKitLevelledOff } from './kit-levels';
 import { OptionList } from './option-list';
 import type { ListItem } from './option-list';
 import type { BandEditor } from './use-band-editor';
@@ -41,7 +42,8 @@ export function SoundSheet({ part, editor, isUnheard, onClose }: SoundSheetProps
   const { isPhoneLandscape } = useWindowShape();
   const hint = isUnheard ? 'Muted in this song: pause the band to hear it'
     : volume === 0 ? 'Its volume is 0: turn it up to hear it'
-      : `Tap one to hear it in ${style.name}`;
+      : isKitLevelledOff(part, setup) ? 'Its level is 0: turn it up under Fine-tune'
+        : `Tap one to hear it in ${style.name}`;
 
   function option(sound: Sound | null): ListItem {
     const id = sound?.id ?? null;

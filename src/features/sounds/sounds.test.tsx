@@ -6,6 +6,7 @@ import { arrangementOf } from '@/features/player/arrangement';
 import { auditionOf } from '@/features/player/audition';
 import { playerActions } from '@/features/player/store';
 import { setPractice } from '@/features/practice/store';
+import { recordingRecords, takeFileName } from '@/features/recordings/store';
 import { saveSong } from '@/features/songs/store';
 import { getBandSetup, stylePrefRecords } from '@/features/style-prefs/store';
 import { defaultSetup } from '@/features/style-prefs/style-pref';
@@ -14,8 +15,9 @@ import { billing } from '@/lib/device/billing';
 import { encodeMidi } from '@/lib/formats/midi';
 import { pcmBytes } from '@/lib/formats/wav';
 import { speaker } from '@test/doubles/expo-audio/speaker';
+import { disk } from '@test/doubles/expo-file-system';
 import { system } from '@test/doubles/system';
-import { renderOffline, secondsAlike } from '@test/support/offline-audio';
+import { renderOffline, secondsAlike, secondsOf } from '@test/support/offline-audio';
 import { loadStores, nudge, press, renderApp, settle } from '@test/support/render-app';
 import { writtenChart } from '@test/support/written-chart';
 
@@ -144,6 +146,24 @@ test('resetting a part leaves the others alone', async () => {
   expect(getBandSetup('medium-swing')).toEqual(before);
 });
 
+test('hand percussion offers only the level that it has, and says when that has silenced it', async () => {
+  const levelCount = () => screen.getAllByLabelText(/ level$/).length;
+  await renderApp(SOUNDS);
+  await press('Fine-tune drums');
+  await nudge('Percussion level', -16);
+  expect(levelCount()).toBe(5);
+  expect(screen.queryByText(/level 0/)).toBeNull();
+  await press(/^Drums:/);
+  await press(/^Hand percussion/, 'radio');
+  expect(screen.getByText('Its level is 0: turn it up under Fine-tune')).toBeTruthy();
+  await press('Done');
+  expect(levelCount()).toBe(1);
+  expect(screen.getByText('Drums · level 0 in Fine-tune')).toBeTruthy();
+  expect(button(/^Drums:/).props.accessibilityHint).toBe('Yours, level 0 in Fine-tune, Choose a sound');
+  await nudge('Percussion level', 1);
+  expect(screen.queryByText(/level 0/)).toBeNull();
+});
+
 describe('with a song', () => {
   let id;
   const expectHeard = (arrangement) => expect(secondsAlike(speaker.played(), renderOffline(arrangement))).toBeGreaterThan(0.3);
@@ -170,6 +190,36 @@ describe('with a song', () => {
     const [wav, midi] = system.sharedFiles.slice(-2).map(({ bytes }) => bytes);
     expect(wav.includes(Buffer.from(pcmBytes(renderOffline(arrangement).subarray(0, 100_000))))).toBe(true);
     expect(midi.equals(Buffer.concat([...encodeMidi(arrangement, arrangement.plan.chart.title)].map(({ bytes }) => bytes)))).toBe(true);
+  });
+
+  test('a take holds the saved band', async () => {
+    setPractice(id, { countIn: false });
+    const heardAs = (setup) => renderOffline(arrangementOf(id, { setup, plan: { seed: 0 } }));
+    const random = jest.spyOn(Math, 'random').mockReturnValue(0);
+    await renderApp(`/song/${id}`);
+    await press('Open player');
+    await press('Record');
+    await settle(2500);
+    await press('Stop recording');
+    random.mockRestore();
+    const file = disk.files.get(`file:///documents/takes/${takeFileName(recordingRecords.get()[0].id)}`);
+    const take = new Int16Array(new Uint8Array(file.subarray(44)).buffer);
+    // A take has the band at 0.6 of its level, to leave room for the microphone.
+    const isOf = (band) => take.every((sample, index) => Math.abs(sample - 0.6 * band[index]) <= 1);
+    expect(secondsOf(take)).toBeGreaterThan(2);
+    expect([isOf(heardAs(null)), isOf(heardAs(defaultSetup(styleOf('medium-swing'))))]).toEqual([true, false]);
+  });
+
+  test('a solo in the Player stays out of a band that is changed and copied meanwhile', async () => {
+    await renderApp(`/song/${id}`);
+    await press('Open player');
+    await press('Solo drums');
+    await press('Sounds');
+    expect(screen.getAllByText(/muted in this song/)).toHaveLength(2);
+    await press('Organ combo');
+    await press('Apply to all Jazz styles');
+    expect(arrangementOf(id).setup.parts.chords).toMatchObject({ soundId: 'drawbar-organ', volume: 0 });
+    expect(JSON.stringify(stylePrefRecords.get())).not.toMatch(/volume|solo|mute/);
   });
 
   test('a tapped sound plays two of its bars', async () => {
