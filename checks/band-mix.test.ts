@@ -1,5 +1,6 @@
 import { spawnSync } from 'node:child_process';
 
+import { DENSITIES } from '@/lib/band/band-setup';
 import { DRUM_GROUPS } from '@/lib/band/drum-keys';
 import { type Part, PARTS, SOUNDS } from '@/lib/band/sounds';
 import { STYLES } from '@/lib/band/styles';
@@ -7,7 +8,7 @@ import { pcmBytes } from '@/lib/formats/wav';
 import { measuresOf } from '@/lib/music/exercises/shorthand';
 import { plainPlan } from '@/lib/music/passes';
 import { type Arrangement, createRenderer } from '@/lib/sampler/renderer';
-import { loudnessLufs } from '@test/support/audio-measures';
+import { brightnessHertz, channelOf, levelsDb, loudnessLufs } from '@test/support/audio-measures';
 import { bank, withPart } from '@test/support/play-notes';
 
 import { type LineUp, referenceArrangement } from '../scripts/reference-chart';
@@ -33,14 +34,16 @@ function render(arrangement: Arrangement, seconds = 70): Int16Array {
   return buffer.subarray(0, 2 * createRenderer(bank, arrangement).render(buffer.subarray(0, 2 * 44_100 * seconds)));
 }
 
-/** How far the loudest of a part's sounds is from the softest, heard alone. */
-function spreadLu(arrangement: Arrangement, part: Part, soundIds: string[], controls = {}): number {
+function renderAlone(arrangement: Arrangement, part: Part, controls: object, seconds?: number): Int16Array {
   // The layer fits itself round the chords, so they must still be there.
   const silence = (other: Part) => (other === 'chords' ? { volume: 0 } : { soundId: null });
   const alone = PARTS.reduce((setup, other) => (other === part ? setup : withPart(setup, other, silence(other))), arrangement.setup);
-  const loudness = soundIds.map((soundId) => (
-    loudnessLufs(render({ ...arrangement, setup: withPart(alone, part, { ...controls, soundId }) }))
-  ));
+  return render({ ...arrangement, setup: withPart(alone, part, controls) }, seconds);
+}
+
+/** How far the loudest of a part's sounds is from the softest, heard alone. */
+function spreadLu(arrangement: Arrangement, part: Part, soundIds: string[], controls = {}): number {
+  const loudness = soundIds.map((soundId) => loudnessLufs(renderAlone(arrangement, part, { ...controls, soundId })));
   return Math.max(...loudness) - Math.min(...loudness);
 }
 
@@ -70,6 +73,27 @@ test.each([
 ])('unlike chord sounds stay within 1.5 LU %s', (_, controls, plan) => {
   const soundIds = ['tine-piano', 'drawbar-organ', 'marimba', 'steel-guitar'];
   expect(spreadLu(blues('medium-swing', {}, BLUES, plan), 'chords', soundIds, controls)).toBeLessThanOrEqual(1.5);
+});
+
+test.each(SOUNDS)('the tone control makes $id darker and brighter', ({ id, parts: [part] }) => {
+  const [dark, natural, bright] = [-100, 0, 100].map((tone) => (
+    brightnessHertz(channelOf(renderAlone(blues('pop'), part, { soundId: id, tone }, 2.9), 0))
+  ));
+  expect(dark).toBeLessThan(0.99 * natural);
+  expect(bright).toBeGreaterThan(1.1 * natural);
+});
+
+test.each(PARTS)('a busier %s part is heard to strike more often', (part) => {
+  // Over held chords the layer has the rhythm. One that only answers a piano thins its voicing instead.
+  const chords = part === 'layer' ? 'drawbar-organ' : 'grand-piano';
+  const arrangement = blues('medium-swing', { chords, layer: 'marimba', bass: 'slap-bass' });
+  const [sparse, normal, busy] = DENSITIES.map((density) => {
+    const levels = levelsDb(channelOf(renderAlone(arrangement, part, { density, room: 0 }), 0), 0.04);
+    const isRising = levels.map((level, index) => level > -60 && level - levels[index - 2] > 3);
+    return isRising.filter((rises, index) => rises && !isRising[index - 1]).length;
+  });
+  expect(sparse).toBeLessThan(normal);
+  expect(busy).toBeGreaterThan(normal);
 });
 
 describe.each(STYLES.map((style, index) => ({ ...style, index })))('$id', ({ id, index }) => {

@@ -2,6 +2,7 @@ import { gripsFor } from '@/lib/music/fingering/grips';
 import { share, voiceMovements } from '@test/support/musicianship';
 import { mean, perform, POP_SONG, setupOf, STANDARD, strokesOf } from '@test/support/performance';
 
+import { DENSITIES, REGISTERS } from './band-setup';
 import { SOUNDS } from './sounds';
 import { styleOf } from './styles';
 
@@ -33,4 +34,23 @@ test.each(soundsOf('keys', 'guitar', 'mallets', 'sustain'))('$id as the layer le
   expect(mean(keysOf(layer)) - mean(keysOf(chords))).toBeGreaterThan(4);
   if (technique === 'sustain') expect(mean(layer.map(({ pulses }) => pulses))).toBeGreaterThan(2);
   else expect(share(layer.map(({ start }) => chords.some((note) => Math.abs(note.start - start) < 0.1)))).toBeLessThan(0.25);
+});
+
+describe.each(SOUNDS.flatMap((sound) => sound.parts.map((part) => ({ ...sound, part }))))('$id as the $part', ({ id, part, parts, fretboard }) => {
+  const notesWith = (control) => play('medium-swing', { [part]: { soundId: id, ...control } }).notes[part];
+
+  test('strikes fewer notes when sparse and more when busy', () => {
+    const [sparse, normal, busy] = DENSITIES.map((density) => notesWith({ density }).filter(({ isTied }) => !isTied).length);
+    expect(sparse).toBeLessThan(normal);
+    expect(busy).toBeGreaterThan(normal);
+  });
+
+  if (parts.includes('chords')) {
+    test('follows its register', () => {
+      const [low, middle, high] = REGISTERS.map((register) => mean(keysOf(notesWith({ register }))));
+      expect(high - middle).toBeGreaterThan(0.5);
+      // A ukulele's or banjo's usual grips are already about its lowest.
+      expect(middle - low).toBeGreaterThan(fretboard === 'ukulele' || fretboard === 'banjo' ? 0 : 0.5);
+    });
+  }
 });
