@@ -124,6 +124,14 @@ test('a band goes to its whole family and no further, and Undo gives each style 
   expect(allBands()).toEqual(before);
 });
 
+test('undoing a copy to the family keeps what was changed in this style since', async () => {
+  await renderApp(SOUNDS);
+  await press('Apply to all Jazz styles');
+  await press('Guitar trio');
+  await press('Undo');
+  expect(button('Chords: Jazz guitar')).toBeTruthy();
+});
+
 test('a line-up sets every part, keeps the levels, and gives back a band of the musician’s own', async () => {
   await storeChords({ soundId: 'clavinet', volume: 60 });
   await renderApp(SOUNDS);

@@ -109,10 +109,10 @@ export function useBandEditor(style: Style, songId: string | null): BandEditor {
       choose(usual);
     },
     applyToFamily() {
-      const family = STYLES.filter((other) => other.family === style.family);
-      offerUndo(`All ${style.family} styles now use this band`, family);
+      const others = STYLES.filter(({ id, family }) => family === style.family && id !== style.id);
+      offerUndo(`All ${style.family} styles now use this band`, others);
       compare(false);
-      saveBandSetups(Object.fromEntries(family.map(({ id }) => [id, setup])));
+      saveBandSetups(Object.fromEntries(others.map(({ id }) => [id, setup])));
     },
   };
 }
