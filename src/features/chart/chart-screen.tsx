@@ -67,11 +67,11 @@ function SongChart({ song }: { song: Song }): ReactElement {
   const hasRoomForAids = useHasRoomForAids();
   const gestures = useMeasureGestures(song);
   const { picked } = gestures;
-  useFocusEffect(useCallback(() => playerActions.prepare(id), [id]));
+  // The music shows first. The controls round it follow while the screen slides in, and the band gets ready last.
+  const hasControls = useIsPastFirstFrame();
+  useFocusEffect(useCallback(() => (hasControls ? playerActions.prepare(id) : undefined), [id, hasControls]));
 
   const details = [song.composer, feelOf(song)].filter(Boolean);
-  // The music shows first; the controls round it follow while the screen slides in.
-  const hasControls = useIsPastFirstFrame();
   const tools = hasControls && (picked ? <MeasureBar picked={picked} gestures={gestures} /> : <ChartToolbar song={song} gestures={gestures} />);
   return (
     <Screen isWide>

@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
 import { BackupReminder } from '@/features/backup/backup-reminder';
+import { GridWarmUp } from '@/features/measure-grid/grid-warm-up';
 import { setPreferences, usePreference } from '@/features/preferences/store';
 import { countOf } from '@/features/songs/describe';
 import { useListFromTop } from '@/features/songs/row-list';
@@ -73,6 +74,7 @@ function SongList({ songs, onMore }: { songs: readonly SongSummary[]; onMore: (s
           <EmptyState icon="search-outline" title="No songs found" detail="Try part of a title, a composer or a style." />
         }
       />
+      <GridWarmUp />
     </>
   );
 }
