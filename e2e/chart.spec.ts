@@ -122,6 +122,15 @@ test('a 999-bar chart draws only what is near, and follows the band', async ({ p
   expect(await page.getByTestId('measure-row').count()).toBeLessThan(30);
 });
 
+test('a following chart holds still while the end of a loop is being chosen', async ({ page }) => {
+  await open(page, writtenChart(Array(200).fill('C7').join(' | '), { tempo: 300, timeSig: '2/4' }));
+  await measure(page, 9).click();
+  await press(page, 'Play from here');
+  await measure(page, 2).click({ delay: 700 });
+  await expect(measure(page, 29).getByTestId('playing-measure')).toBeAttached();
+  await expect(measure(page, 2)).toBeInViewport({ ratio: 1 });
+});
+
 const drawnRows = (page: Page) => page.locator('[data-testid="measure-row"] > svg, .row > svg').evaluateAll((rows) =>
   rows.map(({ innerHTML }) => innerHTML.replace(/ (fill|stroke)="[^"]*"/g, '')).sort());
 

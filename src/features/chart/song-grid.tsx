@@ -41,6 +41,7 @@ export function SongGrid({ song, gestures, fitHeight, footer }: SongGridProps): 
       loop={loop}
       selection={picked && !isChoosingLoopEnd ? { start: picked.measure, end: picked.measure } : null}
       playing={playingMeasureOf(song.id)}
+      isHeldStill={isChoosingLoopEnd}
       onPressMeasure={gestures.tap}
       onLongPressMeasure={gestures.beginLoop}
       onSweep={gestures.sweep}

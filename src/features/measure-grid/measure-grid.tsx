@@ -45,6 +45,8 @@ interface MeasureGridProps extends GridHandlers {
   /** By measure. */
   errors?: Readonly<Record<number, string | undefined>>;
   playing?: PlayingMeasure;
+  /** Stops following the band, so that no row moves from under a finger. */
+  isHeldStill?: boolean;
   measureInView?: number | null;
   footer?: ReactElement;
 }
@@ -66,7 +68,7 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
   const [isLoaded, setIsLoaded] = useState(false);
   const list = useRef<List>(null);
   const handlers = useSteadyHandlers(props);
-  const onScroll = useFollow(list, playing, viewHeight);
+  const onScroll = useFollow(list, props.isHeldStill ? NOTHING_PLAYING : playing, viewHeight);
 
   const plannedRows = planRows(chart, hasSpareMeasure);
   const room =
