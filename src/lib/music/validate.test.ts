@@ -48,6 +48,16 @@ test('a title, a playable tempo and a bar are required', () => {
   expect(problems.map(({ place }) => place)).toEqual(['title', 'tempo', 'measures']);
 });
 
+test('a pass may have 5,000 bars and no more', () => {
+  const repeated = (length) => Array.from({ length }, (_, index) => (
+    { chords: [], repeatStart: index === 0, ...(index === 624 && { repeatEnd: true, repeatCount: 8 }) }
+  ));
+  expect(validateChart({ ...CHART, measures: repeated(625) })).toEqual([]);
+  expect(validateChart({ ...CHART, measures: repeated(626) })).toEqual([
+    { place: 'measures', message: 'The repeats make one pass longer than 5,000 bars.' },
+  ]);
+});
+
 test('every blank form can be saved', () => {
   expect(BLANK_FORMS.flatMap(({ id }) => validateChart({ ...CHART, measures: blankMeasures(id) }))).toEqual([]);
 });

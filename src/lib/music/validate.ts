@@ -1,3 +1,4 @@
+import { playOrder } from './play-order';
 import { MAX_TEMPO, MAX_TITLE_LENGTH, MIN_TEMPO } from './song';
 import type { Chart, Measure } from './song';
 
@@ -15,6 +16,16 @@ function fieldProblems({ title, tempo, measures }: Chart): Problem[] {
     [measures.length === 0, 'measures', 'A song needs at least one bar.'],
   ];
   return rules.filter(([isBroken]) => isBroken).map(([, place, message]) => ({ place, message }));
+}
+
+/** The band could not play such a chart, nor a link carry it. */
+function lengthProblems(measures: readonly Measure[]): Problem[] {
+  try {
+    playOrder(measures, { isFirstPass: true, isLastPass: true });
+    return [];
+  } catch (error) {
+    return [{ place: 'measures', message: `${(error as Error).message}.` }];
+  }
 }
 
 const NO_REPEAT_START = 'This repeat end needs a repeat start before it.';
@@ -69,5 +80,5 @@ export function validateChart(chart: Chart, opened?: Chart): Problem[] {
   const inherited = new Set(measureProblems(opened?.measures ?? []).map(({ message }) => message));
   const counts = ({ message }: Problem): boolean =>
     message === NO_REPEAT_START || message === NO_FIRST_ENDING || !inherited.has(message);
-  return [...fieldProblems(chart), ...measureProblems(chart.measures).filter(counts)];
+  return [...fieldProblems(chart), ...lengthProblems(chart.measures), ...measureProblems(chart.measures).filter(counts)];
 }
