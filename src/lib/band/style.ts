@@ -26,6 +26,8 @@ export interface Groove {
   waitsForChanges?: boolean;
   /** A guitar plays small grips high on its top strings. */
   hasSmallGrips?: boolean;
+  /** The chords play a montuno, which keys and mallets take high up. */
+  isMontuno?: boolean;
   /** Sustaining sounds that play the rhythm here instead of holding, as a tango's accordion does. */
   pulsedSounds?: readonly string[];
   bass: Figures;

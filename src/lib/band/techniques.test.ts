@@ -72,6 +72,16 @@ test.each(['medium-swing', 'bossa-nova', 'soul', 'tango'])('in %s the layer keep
   expect(share(layer.map(({ start }) => chords.some((note) => Math.abs(note.start - start) < 0.1)))).toBeLessThan(0.25);
 });
 
+test.each(['son-montuno-2-3', 'son-montuno-3-2'])('in %s the layer lies under a piano’s montuno', (id) => {
+  const { chords, layer } = play(styleOf(id), { chords: { soundId: 'grand-piano' }, layer: { soundId: 'tine-piano' } }).notes;
+  expect(meanKey(chords) - meanKey(layer)).toBeGreaterThan(7);
+});
+
+test('a layer with no figure of its own joins the first downbeat', () => {
+  const isLate = (style) => Math.min(...play(style, { layer: { soundId: 'vibraphone' } }).notes.layer.map(({ start }) => start)) > 0.1;
+  expect(STYLES.filter((style) => !style.groove.layer && isLate(style)).map(({ id }) => id)).toEqual([]);
+});
+
 test.each(['medium-swing', 'pop'])('in %s a guitar’s low register lies a tone or more under its middle', (id) => {
   const [low, middle] = ['low', 'middle'].map((register) => (
     meanKey(play(styleOf(id), { chords: { soundId: 'jazz-guitar', register } }).notes.chords)

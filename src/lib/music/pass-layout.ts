@@ -60,7 +60,8 @@ function sectionPlaces(measures: readonly Measure[], order: number[]): SectionPl
   ));
   return starts.flatMap((start, sectionInPass) => {
     const length = (starts[sectionInPass + 1] ?? order.length) - start;
-    const isBridge = openingMeasure(measures, order[start]).sectionMark === 'B';
+    const { sectionMark } = openingMeasure(measures, order[start]);
+    const isBridge = sectionMark === 'B' || sectionMark === 'C';
     return Array.from({ length }, (_, barInSection) => (
       { barInSection, barsLeftInSection: length - barInSection - 1, sectionInPass, isBridge }
     ));

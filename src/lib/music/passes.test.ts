@@ -62,6 +62,8 @@ describe('passes', () => {
       { sectionInPass: 1, barInSection: 0, barsLeftInSection: 3, isBridge: true },
     ]);
     expect(firstBar(plainPlan(EIGHT, { loop: { start: 5, end: 6 } })).isBridge).toBe(true);
+    const abac = barsOf(writtenChart('[A] C | [B] F | [A] C | [C] G7'));
+    expect(abac.slice(0, 4).map(({ isBridge }) => isBridge)).toEqual([false, true, false, true]);
     const withBreak = writtenChart('C | C | C | F', {}, { 2: { texts: ['Break'] }, 3: NO_CHORD });
     expect(barsOf(withBreak).map(({ isBreak }) => isBreak)).toEqual([false, true, true, false, false]);
   });

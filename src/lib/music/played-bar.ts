@@ -37,7 +37,7 @@ export interface PlayedBar {
   barsLeftInSection: number;
   /** Sections before this one in the pass. */
   sectionInPass: number;
-  /** The section is marked B: Latin/Swing and its like change feel there. */
+  /** The section is marked B, or C as in an ABAC tune: Latin/Swing and its like change feel there. */
   isBridge: boolean;
   /** The chart says "Break": no drums. */
   isBreak: boolean;

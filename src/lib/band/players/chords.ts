@@ -65,7 +65,9 @@ function comp(scene: Scene, seat: Seat, setup: BandSetup, state: ChordsState, no
   const part = seat.isLayer ? 'layer' : 'chords';
   const random = randomFor(scene, part);
   // However freely they comp afterwards, players give the soloist the first chord on the downbeat.
-  const duty = scene.bar.serial === 0 && scene.groove.isImprovised && !seat.isLayer ? 'on-the-change' : 'within-the-chord';
+  // So does a layer with no figure of its own, whose audition would otherwise wait for a gap.
+  const isFree = seat.isLayer ? !scene.groove.layer : scene.groove.isImprovised;
+  const duty = scene.bar.serial === 0 && isFree ? 'on-the-change' : 'within-the-chord';
   const { placed, carried } = placeHits(scene, compingRhythm(scene, part, setup, random), duty, state.carried);
   let { voicing } = state;
   for (const span of new Set(placed.map((hit) => hit.span))) {

@@ -30,7 +30,8 @@ function layerCentre(scene: Scene, sound: Sound, chordSoundId: string | null): n
   const chordSound = soundOf(chordSoundId);
   const isSmall = hasSmallGrips(scene, chordSound);
   if (isSmall && (isHolding(scene, sound) || centreOf(sound) > HIGH_CENTRE)) return LAYER_SOARING_CENTRE;
-  return (isSmall || centreOf(chordSound) > HIGH_CENTRE) && centreOf(sound) <= HIGH_CENTRE ? LAYER_BELOW_CENTRE : above;
+  const isHighMontuno = scene.groove.isMontuno && !chordSound.fretboard && !isHolding(scene, chordSound);
+  return (isSmall || isHighMontuno || centreOf(chordSound) > HIGH_CENTRE) && centreOf(sound) <= HIGH_CENTRE ? LAYER_BELOW_CENTRE : above;
 }
 
 export function seatOf(scene: Scene, part: ChordPart, sound: Sound, { parts }: BandSetup): Seat {

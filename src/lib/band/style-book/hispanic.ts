@@ -36,7 +36,7 @@ export const HISPANIC: StyleEntry[] = [
     name: 'Son Montuno 2-3', tempo: 176, isCutTime: true, sounds: ['bright-piano', 'upright-bass', 'hand-percussion'],
     description: 'Piano montuno and tumbao in 2-3 clave',
     groove: {
-      fills: 'latin',
+      isMontuno: true, fills: 'latin',
       bass: TUMBAO,
       chords: ['8- i8 -i -8> | -i -8 -i -8', '8- i8 -i -8> | -i 8i -8 -i'],
       drums: { claves: SON_CLAVE, closedHat: CASCARA, highTom: '.. .. .. ss', kick: '.. .s .. o.' },
@@ -52,7 +52,7 @@ export const HISPANIC: StyleEntry[] = [
     name: 'Son Montuno 3-2', tempo: 168, isCutTime: true, sounds: ['steel-guitar', 'upright-bass', 'hand-percussion'],
     description: 'A tres guajeo and bongos in 3-2 clave',
     groove: {
-      hasSmallGrips: true, fills: 'latin',
+      isMontuno: true, hasSmallGrips: true, fills: 'latin',
       bass: 'R- -5> -- R>- | -- -5> -- 8-',
       chords: ['-3 -8 -4 -3 | 8- 34 -3 -8>', '-3 48 -i -3 | 8- i8 -i -8>'],
       drums: { claves: reversed(SON_CLAVE), closedHat: reversed(CASCARA), midTom: '.. .. .. s.', kick: '.. .s .. o.' },
