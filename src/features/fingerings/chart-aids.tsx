@@ -5,11 +5,12 @@ import { FlatList, StyleSheet } from 'react-native';
 import { SPACE } from '@/constants/metrics';
 import { usePreference } from '@/features/preferences/store';
 import { useWindowShape } from '@/hooks/use-window-shape';
-import { transposeKey, transposeNote } from '@/lib/music/key';
+import { transposeKey } from '@/lib/music/key';
 import { chordSpansOf } from '@/lib/music/scales/chart-scales';
 import type { ChordSpan } from '@/lib/music/scales/chart-scales';
 import { keyOf } from '@/lib/music/song';
-import type { Chart, Chord } from '@/lib/music/song';
+import type { Chart } from '@/lib/music/song';
+import { transposeChord } from '@/lib/music/transpose';
 
 import { AID_CARD_GAP, AidCard, aidCardWidth } from './aid-card';
 import type { Aids } from './aid-card';
@@ -45,9 +46,6 @@ function AidStrip({ chart, hornSemitones, measureIndex, aids }: ChartAidsProps &
   }, [current, step]);
 
   const shownKey = transposeKey(keyOf(chart), hornSemitones);
-  const forHorn = ({ root, quality, bass }: Chord): Chord => (
-    { root: transposeNote(root, hornSemitones, shownKey), quality, bass: bass && transposeNote(bass, hornSemitones, shownKey) }
-  );
   return (
     <FlatList
       ref={list}
@@ -63,7 +61,7 @@ function AidStrip({ chart, hornSemitones, measureIndex, aids }: ChartAidsProps &
       renderItem={({ item }) => (
         <AidCard
           {...aids}
-          shown={forHorn(item.chord)}
+          shown={transposeChord(item.chord, hornSemitones, shownKey)}
           sounding={item.chord}
           scale={item.scale}
           isCurrent={soundsIn(item, measureIndex)}
