@@ -20,7 +20,7 @@ import { HornOptions } from './horn-options';
 const PRIVACY =
   'The app collects no data about you and shares none. It has no account, advertising or analytics. Nothing leaves ' +
   'this device except what you share, export or back up, the address of a forum page that you import from, and the ' +
-  'name of a style pack that you buy.';
+  'name of a style pack that you buy. An iPhone’s own backup, if you use it, holds your recordings but not your songs.';
 
 function RecordingCard(): ReactElement {
   const delayMs = usePreference('recordingDelayMs');
