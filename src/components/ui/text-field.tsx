@@ -30,7 +30,11 @@ function Input({ label, style, ...props }: InputProps): ReactElement {
 
 export function TextField({ error, style, ...input }: InputProps & { error?: string }): ReactElement {
   const colors = useColors();
-  const frame = { backgroundColor: colors.card, borderColor: error ? colors.danger : colors.track };
+  const frame = {
+    backgroundColor: colors.card,
+    borderColor: error ? colors.danger : colors.track,
+    outlineColor: error ? colors.danger : colors.accent,
+  };
   return (
     <YStack gap={SPACE.xs}>
       <Text variant="detail" fontWeight="700" tone="muted" aria-hidden>{input.label}</Text>

@@ -24,8 +24,8 @@ export function StyleOption({ style, songId, isOn, onChoose }: StyleOptionProps)
   const setup = useBandSetup(style.id);
   const lead = findSound(setup.parts.chords.soundId ?? '') ?? null;
   return (
-    <XStack alignItems="center" gap={SPACE.xs}>
-      <YStack flex={1}>
+    <XStack flexGrow={1} alignItems="center" gap={SPACE.xs}>
+      <YStack flex={1} alignSelf="stretch">
         <OptionCard
           title={style.name}
           description={style.description}
