@@ -20,6 +20,12 @@ const ANY_LINK = {
   'in a single-quoted href': (link) => `<a href='${link}' class='x'>Songs</a>`,
   'as the text of its own href': (link) => `<a href="${entities(link)}">${entities(link)}</a>`,
   'beside its shortened label': (link) => `<a href="${entities(link)}">${link.slice(0, 44)}...${link.slice(-8)}</a>`,
+  'beside a label that trails off': (link) => `<a href="${entities(link)}">${link.slice(0, 60)}...</a>`,
+  'in a div before another part of the page': (link) => `<div>${entities(link)}</div><div class="likes">likes=3</div>`,
+  'in a div before the next line of a mail': (link) => `<div dir="ltr">${entities(link)}<div>Thanks</div><div>Ann</div></div>`,
+  'with an emoji stuck to it': (link) => `${link}🎷👍🏽`,
+  'with an emoji at the end of its sentence': (link) => `Try ${link}!❤️`,
+  'trailing off on its own line': (link) => `Hi,\n${link}...\nAnn`,
   'in forum code': (link) => `[url=${link}]Songs[/url]`,
   'in quoted forum code': (link) => `[URL='${link}']Songs[/URL]`,
   'in a quoted post': (link) => `[QUOTE]${link}[/QUOTE]`,
@@ -55,6 +61,15 @@ test('an encoded link ends before the rest of its sentence', () => {
   expect(readChartLinks(`<p>Here&nbsp;${LINK}&nbsp;enjoy</p>`)).toEqual(readChartLinks(LINK));
 });
 
+test("a chat's label is no part of an encoded link, and a last bar is no label", () => {
+  expect(readChartLinks(`Ann: <${LOOSE}|the set> for Friday`)).toEqual(readChartLinks(LINK));
+  expect(readChartLinks('<irealbook://Two%20Bars=A=Pop=C=n=[C|G7Z>').songs[0].chart.measures).toHaveLength(2);
+});
+
+test.each(['Gig 🎷', 'In B♭'])("the playlist's name %s keeps its last sign", (name) => {
+  for (const text of [writeChartLink(CHARTS, name), BY_HAND.replace('Friday Set', name)]) expect(readChartLinks(text).playlistName).toBe(name);
+});
+
 test("a playlist's name keeps its own exclamation mark", () => {
   const link = writeChartLink(CHARTS, 'Go!');
   const loose = link.replace('%21', '!');
@@ -64,6 +79,8 @@ test("a playlist's name keeps its own exclamation mark", () => {
 test.each([
   ['plainly', (text) => text],
   ['quoted twice', (text) => quoted(text, '> > ')],
+  ['quoted with bars', (text) => quoted(text, '| ')],
+  ['with a div for each line', (text) => text.replace(/^.*$/gm, (line) => `<div dir="auto">${line || '<br>'}</div>`)],
   ['indented', (text) => quoted(text, '    ')],
   ['with Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
   ['in a page', (text) => text.replaceAll('\n', '<br>')],

@@ -21,10 +21,17 @@ const CLOSERS: [opener: RegExp, closer: RegExp][] = [
   [/\[(?:url=)?$/i, /\](?![^\n]{0,80}[=|])/],
   [/href=$/i, /[\s>]/],
 ];
-const ANY_CLOSER = /\\?"|<\/[a-z]{1,10}\d?>|<(?:p|div)>|\[\/(?:url|code|quote|[biu])\]/i;
+const ANY_CLOSER = /\\?"|<\/[a-z]{1,10}\d?>|<p>|\[\/(?:url|code|quote|[biu])\]/i;
+/** Mail programs put each line in a `<div>`. One with a class or a style is another part of a page. */
+const NEXT_DIV = /(?:<\/div>\s{0,20})?<div(?: dir="\w{3,4}"| class="")?>/gi;
+/** A chat's `<link|label>`. A link that has barlines of its own is not encoded as far as the first one. */
+const CHAT_LINK = /^([\w%=.,*()'!~/+&;#:?-]+)\|[^|=<>\n]{1,200}>/;
 const INVISIBLE = /<wbr ?\/?>|[\u00ad\u200b\u200e\u200f]/gi;
 /** A playlist's name may end in these too, so they are dropped only from a link in running text. */
 const SENTENCE_END = /[.,;:!?…*’]{1,4}$/;
+const LINE_END = /(?:\.{2,4}|[.,;:?…])$/;
+/** Emoji typed straight after a link. One that follows a raw space is part of a name, as are ♭, ♮ and ♯. */
+const STUCK_EMOJI = /( )?(?:[\u2600-\u266c\u2670-\u27bf\u2b50\u200d\ufe0f]|[\ud83c-\ud83e][\udc00-\udfff]){1,16}$/;
 /** Ends a link that a redirect carries, encoded, in its own address. */
 const NEXT_PARAMETER = /&(?:amp;)?\w+=/;
 
@@ -61,15 +68,34 @@ function decodeEscapes(raw: string): string {
   return !body.includes('=') || /(?:%[\dA-F]{2}[^%]{0,8}){4}/.test(body.slice(0, 400)) ? percentDecode(body) : body;
 }
 
+/** The text up to whatever closes the link that starts it. */
+function enclosedPart(text: string, lead: string, scheme: string): string {
+  const chatLink = lead.endsWith('<') ? CHAT_LINK.exec(text)?.[1] : undefined;
+  if (chatLink?.includes('%')) return chatLink;
+  const closer = CLOSERS.find(([opener]) => opener.test(lead))?.[1];
+  const lines = (scheme.includes('%') ? upTo(text, NEXT_PARAMETER) : text).replace(NEXT_DIV, '\n');
+  const enclosed = upTo(lines, ANY_CLOSER);
+  return closer ? upTo(enclosed, closer) : enclosed;
+}
+
+/** Drops what the writer typed straight after a link. After a tag, dots stay: they mark a shortened label. */
+function withoutEnding(link: string, lead: string): string {
+  if (/(?:[^\s>|] +|[*‘])$/.test(lead)) return withoutEmoji(link).replace(SENTENCE_END, '');
+  if (/(?:^|\s)$/.test(lead)) return withoutEmoji(link).replace(LINE_END, '');
+  return link.replace(/[.,;:?]$/, '');
+}
+
+function withoutEmoji(link: string): string {
+  return link.replace(STUCK_EMOJI, (emoji, space) => (space ? emoji : ''));
+}
+
 /** The body of the link that starts `text`. `before` is what comes before its scheme. */
 function bodyOf(text: string, before: string, scheme: string): string {
   if (!/[^\w%=-]/.test(text.trimEnd())) return decodeEscapes(text.trimEnd());
-  const closer = CLOSERS.find(([opener]) => opener.test(before.slice(-8)))?.[1];
-  const enclosed = upTo(scheme.includes('%') ? upTo(text, NEXT_PARAMETER) : text, ANY_CLOSER);
-  const visible = (closer ? upTo(enclosed, closer) : enclosed).replace(INVISIBLE, '').replaceAll('&nbsp;', ' ');
+  const lead = before.slice(-8);
+  const visible = enclosedPart(text, lead, scheme).replace(INVISIBLE, '').replaceAll('&nbsp;', ' ');
   const link = decodeJsonAndHtml(unwrapLink(visible, before + scheme));
-  const isInSentence = /(?:[^\s>] +|[*‘])$/.test(before.slice(-8));
-  return decodeEscapes(link.replace(isInSentence ? SENTENCE_END : /[.,;:?]$/, '').replace(/<[a-z]{1,6}$/i, ''));
+  return decodeEscapes(withoutEnding(link, lead).replace(/<[a-z]{1,6}$/i, ''));
 }
 
 /** An encoded scheme in the middle of a link is part of a title. */

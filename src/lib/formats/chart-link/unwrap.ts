@@ -5,7 +5,7 @@ const LINK_WORD = /^[\w%=.,*()'!~/+&;#:?-]+$/;
 const WIDEST_WRAP = 1000;
 /** In a text, a page or a JSON string. A page's source often breaks its line after the tag too. */
 const LINE_BREAK = /<br ?\/?>(?:\r?\n)?|\r\n|[\r\n]|(?:\\r)?\\n/i;
-const QUOTE_MARKS = /^(?:[>\s]|&gt;)*/;
+const QUOTE_MARKS = /^(?:[>|\s]|&gt;)*/;
 
 function firstWord(line: string): string {
   const end = line.search(/\s/);
