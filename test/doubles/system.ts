@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { disk } from './expo-file-system';
 
 export const system = {
-  isConnected: true as boolean | null,
+  isConnected: true,
   /** Each file as it was when it reached the share sheet. */
   sharedFiles: [] as { name: string; mimeType: string; bytes: Buffer }[],
   /** What the user picks in the document picker; null backs out. */

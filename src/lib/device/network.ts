@@ -6,8 +6,8 @@ export const OFFLINE_MESSAGE = 'You are offline';
 // By default NetInfo polls an outside address, and nothing may leave the device.
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
-/** An unknown state counts as online: the request itself will tell. Android reports one as not connected. */
+/** An unknown state counts as online: the request itself will tell. Phones report one as not connected. */
 export async function isOnline(): Promise<boolean> {
   const { isConnected, type } = await NetInfo.refresh();
-  return isConnected !== false || (Platform.OS === 'android' && type === 'unknown');
+  return isConnected !== false || (Platform.OS !== 'web' && type === 'unknown');
 }
