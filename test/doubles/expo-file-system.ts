@@ -14,11 +14,12 @@ export const disk = {
   writeCount: 0,
   /** Writes for which this is true fail as on a full disk. It is given the write's number, from 1. */
   failsWrite: (_count: number, _uri: string) => false,
+  failsDelete: (_uri: string) => false,
   /** The names of the files in a folder: `disk.namesIn('takes')`. */
   namesIn: (folder: string) => [...disk.files.keys()].filter((uri) => parentOf(uri).endsWith(`/${folder}`)).map(nameOf),
   reset() {
     Object.assign(disk, { files: new Map(), folders: new Set(ROOTS), freeBytes: PLENTY, openHandles: 0, writeCount: 0 });
-    disk.failsWrite = () => false;
+    disk.failsWrite = disk.failsDelete = () => false;
   },
 };
 
@@ -133,6 +134,7 @@ export class File {
   }
   delete() {
     contentOf(this.uri);
+    if (disk.failsDelete(this.uri)) throw new Error(`Unable to delete file or directory: ${this.uri}`);
     disk.files.delete(this.uri);
   }
   async move(destination: File | Directory, { overwrite = false } = {}) {
