@@ -1,5 +1,6 @@
 import { chartOf } from '@test/support/links';
 
+import { findLinks } from './find';
 import { readChartLinks } from './read';
 import { writeChartLink } from './write';
 
@@ -109,4 +110,12 @@ test('a page may hold several links, and words that only look like one', () => {
 
 test('a stray percent sign and Latin-1 escapes stay letters', () => {
   expect(readChartLinks('irealbook://100%%20Caf%E9=A=Pop=C=n=%5BCZ').songs[0].chart.title).toBe('100% Café');
+});
+
+test('a long link with a stray percent sign keeps every letter, wherever it falls', () => {
+  const letters = 'é♭🎷 '.repeat(400);
+  for (let shift = 0; shift < 30; shift++) {
+    const head = `100%${'x'.repeat(shift)}=`;
+    expect([...findLinks(`irealb://${head}${encodeURIComponent(letters)}`)]).toEqual([head + letters]);
+  }
 });

@@ -43,6 +43,8 @@ const UTF8_CHARACTER = [
   `%(?!F0%8|F4%[9AB])F[0-4]${TRAIL}${TRAIL}${TRAIL}`,
 ].join('|');
 const UTF8_OR_LATIN1 = new RegExp(`(${UTF8_CHARACTER})|%[C-F][0-9A-F]`, 'gi');
+/** Ends between characters. Mending a long link in one go takes many times its size in memory. */
+const STRETCH = /[^]{1,4096}[^%]*(?:%[89AB][^%]*){0,3}/gi;
 
 function upTo(text: string, closer: RegExp): string {
   const end = text.search(closer);
@@ -50,11 +52,15 @@ function upTo(text: string, closer: RegExp): string {
 }
 
 /** Bytes that are no UTF-8 are taken as Latin-1, and a `%` that starts no escape is a percent sign. */
+function decodeLeniently(text: string): string {
+  return text.replace(UTF8_OR_LATIN1, (escapes, utf8) => (utf8 ? decodeURIComponent(escapes) : unescape(escapes)));
+}
+
 function percentDecode(text: string): string {
   try {
     return decodeURIComponent(text);
   } catch {
-    return text.replace(UTF8_OR_LATIN1, (escapes, utf8) => (utf8 ? decodeURIComponent(escapes) : unescape(escapes)));
+    return text.replace(STRETCH, decodeLeniently);
   }
 }
 

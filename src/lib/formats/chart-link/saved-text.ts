@@ -18,9 +18,14 @@ function fromBase64(lines: string): string {
   return bytes.includes('\x01') ? '' : bytes.replace(/[\x80-\xff]/g, escape);
 }
 
+/** A stretch at a time: replacing millions of zeros at once takes many times the text's size in memory. */
+function withoutZeros(text: string): string {
+  return text.replace(/\0[^]{0,4096}/g, (stretch) => stretch.split('\0').join(''));
+}
+
 /** Undoes what saving does to a whole text: the zero bytes of UTF-16, and a saved mail's encodings. */
 export function asTyped(text: string): string {
-  const plain = text.replaceAll('\0', '');
+  const plain = text.includes('\0') ? withoutZeros(text) : text;
   const parts: string[] = [];
   const rest = plain.replace(BASE64_PART, (_, lines: string) => {
     parts.push(fromBase64(lines));
