@@ -7,7 +7,7 @@ import { JAZZ_SWING } from './style-book/jazz-swing';
 import { POP_ROCK } from './style-book/pop-rock';
 import { SOUL_DANCE } from './style-book/soul-dance';
 
-export type { Style, StyleFamily };
+export type { Style };
 
 export const STYLE_FAMILIES: readonly StyleFamily[] = ['Jazz', 'Latin', 'Pop', 'Blues'];
 

@@ -3,12 +3,12 @@ import { writtenChart } from '@test/support/written-chart';
 
 import { plainSetup } from '@/lib/band/band-setup';
 import { styleOf } from '@/lib/band/styles';
-import { plainPlan } from '@/lib/music/passes';
+import { barSeconds, plainPlan, playedBars } from '@/lib/music/passes';
 import { seededRandom } from '@/lib/music/random';
 
 import { nodeBank } from '../../../scripts/node-bank';
 import { SAMPLE_RATE } from './audio-format';
-import { createRenderer, performanceSeconds } from './renderer';
+import { createRenderer } from './renderer';
 
 const bank = nodeBank();
 const style = styleOf('medium-swing');
@@ -36,7 +36,7 @@ test('gives the same stream however it is cut, and stops once the ending has run
   do pieces.push(bytesOf(take(renderer, 1 + Math.floor(random() * 9000))));
   while (pieces.at(-1).length > 0);
   expect(Buffer.concat(pieces).equals(bytesOf(whole))).toBe(true);
-  expect(performanceSeconds(arrangement({ countIn: true }).plan)).toBe(10);
+  expect([...playedBars(arrangement({ countIn: true }).plan)].reduce((seconds, bar) => seconds + barSeconds(bar), 0)).toBe(10);
   expect(whole.length / 2).toBeGreaterThan(10 * SAMPLE_RATE);
   expect(Math.max(...whole.subarray(-200).map(Math.abs))).toBeLessThan(30);
 });

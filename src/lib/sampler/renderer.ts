@@ -4,7 +4,7 @@ import type { BandSetup } from '@/lib/band/band-setup';
 import type { Note } from '@/lib/band/note';
 import type { Style } from '@/lib/band/styles';
 import { pulsesInBar } from '@/lib/music/meter';
-import { barSeconds, carryOver, firstBar, nextBar, playedBars } from '@/lib/music/passes';
+import { carryOver, firstBar, nextBar } from '@/lib/music/passes';
 import type { PerformancePlan } from '@/lib/music/passes';
 import type { PlayedBar } from '@/lib/music/played-bar';
 
@@ -74,13 +74,6 @@ const PITCHED_PARTS = ['chords', 'layer', 'bass'] as const;
 const framesPerPulse = ({ progress }: BarInPlay): number => (SAMPLE_RATE * 60) / progress.tempo;
 const frameAt = (current: BarInPlay, pulse: number): number => current.startFrame + pulse * framesPerPulse(current);
 const endOf = (current: BarInPlay | null): number => (current ? frameAt(current, pulsesInBar(current.bar.meter)) : 0);
-
-/** From the count-in to the end of the last bar; the last chord rings a little longer. */
-export function performanceSeconds(plan: PerformancePlan): number {
-  let seconds = 0;
-  for (const bar of playedBars(plan)) seconds += barSeconds(bar);
-  return seconds;
-}
 
 export function createRenderer(bank: Bank, arrangement: Arrangement, onBar?: (mark: BarMark) => void): Renderer {
   const mixer = createMixer(bank, arrangement.setup);

@@ -28,13 +28,6 @@ export interface Grip {
   keys: number[];
 }
 
-export interface Barre {
-  fret: number;
-  finger: number;
-  firstString: number;
-  lastString: number;
-}
-
 export function gripOn({ tuning }: Neck, frets: Frets, fingers: number[]): Grip {
   const keys: number[] = [];
   frets.forEach((fret, string) => {
@@ -51,12 +44,4 @@ export function positionOf(frets: Frets): number {
     if (fret && (lowest === 0 || fret < lowest)) lowest = fret;
   }
   return lowest;
-}
-
-export function barresOf({ frets, fingers }: Grip): Barre[] {
-  return [1, 2, 3, 4].flatMap((finger) => {
-    const firstString = fingers.indexOf(finger);
-    const lastString = fingers.lastIndexOf(finger);
-    return lastString > firstString ? [{ fret: frets[firstString] ?? 0, finger, firstString, lastString }] : [];
-  });
 }

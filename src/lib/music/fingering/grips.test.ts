@@ -5,7 +5,7 @@ import { QUALITIES, qualityFromText, qualityOf } from '../chord-table';
 import { mod12, pitchClassOf } from '../pitch';
 import type { NoteName } from '../pitch';
 import type { Harmony } from '../played-bar';
-import { barresOf, NECKS, positionOf } from './fretboards';
+import { NECKS, positionOf } from './fretboards';
 import type { Fretboard, Grip } from './fretboards';
 import { gripsFor } from './grips';
 
@@ -42,8 +42,9 @@ function handFaults(fretboard: Fretboard, grip: Grip): string[] {
       if (fret && other && other > fret && fingers[otherString] <= fingers[string]) faults.push('fingers out of order');
     });
   });
-  for (const { fret, firstString, lastString } of barresOf(grip)) {
-    if (frets.slice(firstString, lastString + 1).some((under) => (under ?? -1) < fret)) faults.push('barre over a free string');
+  for (const finger of [1, 2, 3, 4]) {
+    const barre = frets.slice(fingers.indexOf(finger), fingers.lastIndexOf(finger) + 1);
+    if (barre.some((under) => (under ?? -1) < barre[0])) faults.push('barre over a free string');
   }
   return faults;
 }

@@ -7,8 +7,6 @@ import { fingeringOf } from './hand';
 import { pitchMask, searchNeck } from './neck-search';
 import type { Shape, Wanted } from './neck-search';
 
-export type { Grip };
-
 const MOST_GRIPS = 8;
 const FRETS_IN_REGION = 3;
 const GRIPS_IN_REGION = 2;
