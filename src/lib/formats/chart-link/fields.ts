@@ -1,3 +1,4 @@
+import { MAX_LINK_SONGS, TOO_MANY_SONGS } from './limits';
 import { CHART_PREFIX } from './scramble';
 
 /** One song's fields, as stored. */
@@ -33,6 +34,8 @@ const NUMBER = /^[\s\d.]*$/;
 const NO_TAIL = { accompaniment: '', tempo: '', repeats: '' };
 const CHART_FIELD = 6;
 const OLD_FIELD_COUNT = 6;
+/** A song is twelve pieces. Splitting stops far beyond that, before the pieces can fill a phone's memory. */
+const MAX_PIECES = 50 * MAX_LINK_SONGS;
 
 function isKey(piece: string | undefined): boolean {
   return piece !== undefined && KEY.test(piece);
@@ -130,7 +133,8 @@ function splitOldSongs(pieces: string[]): LinkFields {
 
 /** Splits a decoded link. Its content tells the format, since people mix up the two schemes. */
 export function splitLink(body: string): LinkFields {
-  const pieces = body.split('=');
+  const pieces = body.split('=', MAX_PIECES + 1);
+  if (pieces.length > MAX_PIECES) throw new Error(TOO_MANY_SONGS);
   const isOld = !body.includes(`=${CHART_PREFIX}`) && !(isKey(pieces[4]) && pieces[2] === '' && pieces[3] !== 'n');
   return isOld ? splitOldSongs(pieces) : splitSongs(pieces);
 }

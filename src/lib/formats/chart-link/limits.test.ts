@@ -20,6 +20,7 @@ test('a text may hold 20,000 songs', () => {
   const linkOf = (count) => `irealbook://${'S=A=Pop=C=n=[CZ='.repeat(count)}Set`;
   expect(readChartLinks(linkOf(20_000)).songs).toHaveLength(20_000);
   expect(() => readChartLinks(linkOf(20_001))).toThrow('20,000');
+  expect(() => readChartLinks('irealb://S'.padEnd(MAX_IMPORT_BYTES, '='))).toThrow('20,000');
 });
 
 test('a text may hold 2,000,000 chords', () => {

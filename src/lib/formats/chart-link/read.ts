@@ -6,7 +6,7 @@ import type { Chart, Measure } from '@/lib/music/song';
 import { splitLink } from './fields';
 import type { BrokenSong, SongFields } from './fields';
 import { findLinks } from './find';
-import { MAX_IMPORT_BYTES, MAX_LINK_CHORDS, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT } from './limits';
+import { MAX_IMPORT_BYTES, MAX_LINK_CHORDS, MAX_LINK_REPEATS, MAX_LINK_SONGS, TOO_LARGE_TO_IMPORT, TOO_MANY_SONGS } from './limits';
 import { keyNumber } from './link-song';
 import type { LinkSong } from './link-song';
 import { createKnownBars } from './plain-bars';
@@ -117,7 +117,7 @@ export function* readChartLinksInSteps(text: string): Generator<number, ChartLin
   const allFields: (SongFields | BrokenSong)[] = [];
   for (const body of findLinks(text)) {
     const { songs, playlistName } = splitLink(body);
-    if (allFields.length + songs.length > MAX_LINK_SONGS) throw new Error('This holds too many songs: the limit is 20,000');
+    if (allFields.length + songs.length > MAX_LINK_SONGS) throw new Error(TOO_MANY_SONGS);
     for (const fields of songs) allFields.push(fields);
     found.playlistName ||= shortened(readPlain(playlistName).trim());
   }
