@@ -5,6 +5,8 @@ import { Portal } from 'tamagui';
 
 import { useColors } from '@/hooks/use-colors';
 
+import { dismissNews } from './toast';
+
 const LAYERS = { sheet: 100, dialog: 200 } as const;
 
 /** Android's back button, or Escape in a browser. */
@@ -35,6 +37,7 @@ interface OverlayProps {
 export function Overlay({ kind, label, onDismiss, children }: OverlayProps): ReactElement {
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => listenForDismissal(() => dismiss()), []);
+  useEffect(dismissNews, []);
   return (
     <Portal zIndex={LAYERS[kind]}>
       <View role="dialog" aria-label={label} aria-modal onAccessibilityEscape={onDismiss} style={styles.cover}>

@@ -29,6 +29,7 @@ import { SongAids } from './song-aids';
 import { SongGrid } from './song-grid';
 import { StartButton } from './start-button';
 import { useMeasureGestures } from './use-measure-gestures';
+import { useToastRoom } from './use-toast-room';
 
 /** A narrower header has room for the composer alone. The Player names the style. */
 const ROOMY_WIDTH = 600;
@@ -70,6 +71,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
   // The music shows first. The controls round it follow while the screen slides in, and the band gets ready last.
   const hasControls = useIsPastFirstFrame();
   useFocusEffect(useCallback(() => (hasControls ? playerActions.prepare(id) : undefined), [id, hasControls]));
+  useToastRoom();
 
   const details = [song.composer, feelOf(song)].filter(Boolean);
   const tools = hasControls && (picked ? <MeasureBar picked={picked} gestures={gestures} /> : <ChartToolbar song={song} gestures={gestures} />);
