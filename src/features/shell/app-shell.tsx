@@ -1,4 +1,3 @@
-import { Stack } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import type { ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { ToastLayer, showError } from '@/components/ui/toast';
 import { flushRecords, writeFailure } from '@/lib/state/record-store';
 
 import { Providers } from './providers';
+import { ScreenStack } from './screen-stack';
 import { startUp } from './start-up';
 
 void preventAutoHideAsync();
@@ -40,7 +40,7 @@ export function AppShell(): ReactElement | null {
   return (
     <Providers>
       {problems.length === 0 ? (
-        <Stack screenOptions={{ headerShown: false, animation: 'slide_from_right', animationDuration: 300 }} />
+        <ScreenStack />
       ) : (
         <Screen>
           <ScrollBody>
