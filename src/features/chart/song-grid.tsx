@@ -2,11 +2,13 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { MeasureGrid } from '@/features/measure-grid/measure-grid';
+import { sheetStop } from '@/features/player/sheet-layout';
 import { useSoundingTransposition } from '@/features/player/store';
 import { usePreference } from '@/features/preferences/store';
 import { keyOf } from '@/lib/music/song';
 import type { Song } from '@/lib/music/song';
 import { HORN_SEMITONES, transposeChart } from '@/lib/music/transpose';
+import { useStore } from '@/lib/state/store';
 
 import { playingMeasureOf } from './playing-measure';
 import type { MeasureGestures } from './use-measure-gestures';
@@ -26,6 +28,7 @@ export function SongGrid({ song, gestures, fitHeight, footer }: SongGridProps): 
   const numberKey = usePreference('numberNotation') ? keyOf(song) : undefined;
   const instrument = usePreference('diagramMode');
   const isChoosingLoopEnd = picked?.isLoopAnchor;
+  const isPlayerOpen = useStore(sheetStop, (stop) => stop !== 'docked');
 
   const lookUp = (measure: number, place: number) => {
     const { root, quality, bass } = transposeChart(song, transposition).measures[measure].chords[place];
@@ -41,6 +44,7 @@ export function SongGrid({ song, gestures, fitHeight, footer }: SongGridProps): 
       loop={loop}
       selection={picked && !isChoosingLoopEnd ? { start: picked.measure, end: picked.measure } : null}
       playing={playingMeasureOf(song.id)}
+      inView={isPlayerOpen && !picked ? loop : null}
       isHeldStill={isChoosingLoopEnd}
       onPressMeasure={gestures.tap}
       onLongPressMeasure={gestures.beginLoop}

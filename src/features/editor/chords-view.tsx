@@ -37,6 +37,7 @@ export function ChordsView({ top, desk, refusal, problems, send }: ChordsViewPro
   const [page, setPage] = useState<KeypadPage>('chords');
   const { chart, cursor, selection, line } = desk;
   const isBeside = width > height;
+  const workedOn = selection?.head ?? cursor.measure;
 
   function startSelection(measure: number): void {
     send({ type: 'select', measure });
@@ -54,7 +55,7 @@ export function ChordsView({ top, desk, refusal, problems, send }: ChordsViewPro
             cursor={selection ? null : { ...cursor, isAlternate: line === 'alternates' }}
             selection={selection && rangeOf(desk)}
             errors={Object.fromEntries(problems.map(({ place, message }) => [place, message]))}
-            measureInView={selection?.head ?? cursor.measure}
+            inView={{ start: workedOn, end: workedOn }}
             onPressBeat={(measure, beat) => send({ type: 'touch', cursor: { measure, beat } })}
             onLongPressMeasure={startSelection}
           />

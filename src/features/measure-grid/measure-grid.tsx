@@ -47,7 +47,8 @@ interface MeasureGridProps extends GridHandlers {
   playing?: PlayingMeasure;
   /** Stops following the band, so that no row moves from under a finger. */
   isHeldStill?: boolean;
-  measureInView?: number | null;
+  /** Scrolled into view, unless the grid is following the band. */
+  inView?: MeasureRange | null;
   footer?: ReactElement;
 }
 
@@ -57,7 +58,7 @@ function holds(range: MeasureRange | null | undefined, index: number): boolean {
 
 /** The chart on its sheet of paper, for reading and for editing. It fills its parent and scrolls. */
 export function MeasureGrid(props: MeasureGridProps): ReactElement {
-  const { chart, numberKey, fitHeight, hasSpareMeasure, cursor, selection, loop, errors, measureInView } = props;
+  const { chart, numberKey, fitHeight, hasSpareMeasure, cursor, selection, loop, errors, inView } = props;
   const { playing = NOTHING_PLAYING } = props;
   const chordFont = usePreference('chordFont');
   const { card } = useColors();
@@ -78,12 +79,13 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
   const fitted = fitSheet(plannedRows, { ...room, width: width - 2 * ROW_MARGIN }, { font: chordFont, numberKey });
   const { rows, sheet, rowStarts } = useSteadyPlan({ rows: plannedRows, sheet: fitted });
 
+  const { start, end } = inView ?? {};
   useEffect(() => {
-    if (!isLoaded || typeof measureInView !== 'number') return;
+    if (!isLoaded || start === undefined || end === undefined || playing.get() !== null) return;
     // By the next frame the list has measured a row that the edit made taller.
-    const frame = requestAnimationFrame(() => list.current && reveal(list.current, measureInView, viewHeight));
+    const frame = requestAnimationFrame(() => list.current && reveal(list.current, { start, end }, viewHeight));
     return () => cancelAnimationFrame(frame);
-  }, [isLoaded, measureInView, viewHeight, chart, cursor?.isAlternate]);
+  }, [isLoaded, start, end, playing, viewHeight, chart, cursor?.isAlternate]);
 
   const marksOf = ({ index }: Cell): MeasureMarks => ({
     isSelected: holds(selection, index),
@@ -105,8 +107,6 @@ export function MeasureGrid(props: MeasureGridProps): ReactElement {
       testID="measure-grid"
       style={[styles.paper, { backgroundColor: card }]}
       onLayout={({ nativeEvent: { layout } }) => {
-        // A screen that is covered by another measures as nothing in a browser.
-        if (layout.width === 0) return;
         setWidth(Math.floor(layout.width));
         setViewHeight(Math.floor(layout.height));
       }}>

@@ -5,7 +5,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { SPACE } from '@/constants/metrics';
 
-import type { PlayingMeasure } from './grid-types';
+import type { MeasureRange, PlayingMeasure } from './grid-types';
 
 /** The playing row's place down the view, which leaves more of what comes than of what has been. */
 const READING_LINE = 0.42;
@@ -25,16 +25,17 @@ export function rowTop(list: List, index: number): number {
   return (list.getLayout(index)?.y ?? 0) + list.getFirstItemOffset() - list.getAbsoluteLastScrollOffset();
 }
 
-/** Scrolls no further than it takes to show the measure's row whole. */
-export function reveal(list: List, measure: number, viewHeight: number): void {
-  const index = rowOf(list, measure);
-  const layout = list.getLayout(index);
-  if (!layout) return;
-  const top = rowTop(list, index);
-  const scroll = (viewPosition: number, viewOffset: number) =>
+/** Scrolls no further than it takes to show the measures' rows whole, or as many as fit from the first. */
+export function reveal(list: List, { start, end }: MeasureRange, viewHeight: number): void {
+  const [first, last] = [rowOf(list, start), rowOf(list, end)];
+  const lastLayout = list.getLayout(last);
+  if (!lastLayout) return;
+  const top = rowTop(list, first);
+  const bottom = rowTop(list, last) + lastLayout.height;
+  const scroll = (index: number, viewPosition: number, viewOffset: number) =>
     void list.scrollToIndex({ index, viewPosition, viewOffset, animated: false });
-  if (top < 0) scroll(0, -SPACE.md);
-  else if (top + layout.height > viewHeight) scroll(1, SPACE.sm);
+  if (top < 0 || (first < last && bottom - top > viewHeight)) scroll(first, 0, -SPACE.md);
+  else if (bottom > viewHeight) scroll(last, 1, SPACE.sm);
 }
 
 /** Keeps the playing row on the reading line, except just after the user has scrolled. Returns the scroll listener. */
