@@ -35,7 +35,7 @@ export function Touchable({ label, role = 'button', isOn, isDisabled, style, ...
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  target: { minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE, justifyContent: 'center', userSelect: 'none' },
   pressed: { opacity: 0.65, transform: [{ scale: 0.98 }] },
   disabled: { opacity: 0.4 },
 });
