@@ -34,7 +34,7 @@ export function StyleRow({ song }: { song: Song }): ReactElement {
         </Card>
         <Button
           label="Sounds"
-          icon="musical-notes"
+          icon="options-outline"
           onPress={() => router.push({ pathname: '/sounds', params: { styleId: style.id, songId: song.id } })}
         />
       </XStack>
