@@ -121,7 +121,7 @@ export interface StyleMatch {
   tempo: number;
 }
 
-/** A chart in 2/4 counts a cut-time style at half its tempo. */
+/** A chart in 2/4 counts a cut-time style at half its tempo, and one in three takes the style's own tempo for that. */
 export function usualTempo(style: Style, meter: Meter, tempo = style.tempo): number {
   if (style.tempoInThree && (meter === '3/4' || meter === '6/4')) return style.tempoInThree;
   return style.isCutTime && meter === '2/4' ? Math.round(tempo / 2) : tempo;
