@@ -3,13 +3,16 @@
  * `cellCount` cells, the first being 0.
  */
 export function beatsOfCells(cells: readonly number[], cellCount: number, beatCount: number): number[] {
-  const splitsInHalf = beatCount === 3 && cells.length === 2 && cells[1] * 2 === cellCount;
-  if (splitsInHalf || cells.length > beatCount) return cells.map((cell) => 1 + (cell * beatCount) / cellCount);
-  let previous = 0;
-  return cells.map((cell, index) => {
-    const latest = beatCount - (cells.length - 1 - index);
-    return (previous = Math.min(latest, Math.max(previous + 1, 1 + Math.ceil((cell * beatCount) / cellCount))));
-  });
+  const count = cells.length;
+  const splitsInHalf = beatCount === 3 && count === 2 && cells[1] * 2 === cellCount;
+  const beats: number[] = [];
+  for (let index = 0, previous = 0; index < count; index++) {
+    const exact = 1 + (cells[index] * beatCount) / cellCount;
+    const latest = beatCount - (count - 1 - index);
+    previous = splitsInHalf || count > beatCount ? exact : Math.min(latest, Math.max(previous + 1, Math.ceil(exact)));
+    beats.push(previous);
+  }
+  return beats;
 }
 
 export interface BarGrid {

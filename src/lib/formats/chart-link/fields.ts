@@ -38,13 +38,18 @@ const OLD_FIELD_COUNT = 6;
 const MAX_PIECES = 50 * MAX_LINK_SONGS;
 
 function isKey(piece: string | undefined): boolean {
-  return piece !== undefined && KEY.test(piece);
+  return !!piece && KEY.test(piece);
 }
 
 function firstFrom(from: number, to: number, isWanted: (index: number) => boolean): number {
   let index = from;
   while (index < to && !isWanted(index)) index++;
   return index;
+}
+
+/** A field is one piece, unless a stray `=` has split it. */
+function joined(pieces: string[], from: number, to: number, separator: string): string {
+  return to === from + 1 ? pieces[from] ?? '' : pieces.slice(from, to).join(separator);
 }
 
 /** What follows the last whole song is the playlist's name, or else the start of a song that was cut off. */
@@ -61,7 +66,7 @@ function headerOf(pieces: string[]): Pick<SongFields, 'title' | 'composer' | 'la
   const composerAt = Math.max(1, keyAt - 3);
   const field = (index: number): string => (index >= composerAt && pieces[index]) || '';
   return {
-    title: pieces.slice(0, composerAt).join(' '),
+    title: joined(pieces, 0, composerAt, ' '),
     composer: field(composerAt),
     label: field(keyAt - 1),
     key: field(keyAt),
@@ -82,7 +87,7 @@ function splitSongs(pieces: string[]): LinkFields {
   let start = 0;
   let chartAt = firstFrom(0, count, isChart);
   while (chartAt < count) {
-    const separatorAt = pieces.slice(start, Math.max(start, chartAt - CHART_FIELD)).lastIndexOf('');
+    const separatorAt = chartAt - CHART_FIELD > start ? pieces.slice(start, chartAt - CHART_FIELD).lastIndexOf('') : -1;
     if (separatorAt >= 0) {
       const stray = pieces.slice(start, start + separatorAt).find((piece) => piece.trim());
       if (stray) songs.push({ title: stray, reason: DAMAGED });
@@ -93,9 +98,10 @@ function splitSongs(pieces: string[]): LinkFields {
     const tailLimit = nextChartAt < count ? nextChartAt - CHART_FIELD : count;
     const tailAt = firstFrom(chartAt + 1, tailLimit, isTail);
     if (tailAt < tailLimit) {
-      const [accompaniment, tempo, repeats] = pieces.slice(tailAt, tailAt + 3);
-      const chart = pieces.slice(chartAt, tailAt).join('=');
-      songs.push({ title, composer, label, key, targetKey, chart, accompaniment, tempo, repeats, isOpenEnded: false });
+      songs.push({
+        title, composer, label, key, targetKey, chart: joined(pieces, chartAt, tailAt, '='),
+        accompaniment: pieces[tailAt], tempo: pieces[tailAt + 1], repeats: pieces[tailAt + 2], isOpenEnded: false,
+      });
       start = tailAt + 3;
     } else if (pieces[chartAt + 1] === '' && pieces[chartAt + 2] === '') {
       songs.push({ title, composer, label, key, targetKey, chart: pieces[chartAt], ...NO_TAIL, isOpenEnded: false });

@@ -97,7 +97,7 @@ function withoutEmoji(link: string): string {
 
 /** The body of the link that starts `text`. `before` is what comes before its scheme. */
 function bodyOf(text: string, before: string, scheme: string): string {
-  if (!/[^\w%=-]/.test(text.trimEnd())) return decodeEscapes(text.trimEnd());
+  if (/^[\w%=-]*$/.test(text.trimEnd())) return decodeEscapes(text.trimEnd());
   const lead = before.slice(-8);
   const visible = enclosedPart(text, lead, scheme).replace(INVISIBLE, '').replaceAll('&nbsp;', ' ');
   const link = decodeJsonAndHtml(unwrapLink(visible, before + scheme));

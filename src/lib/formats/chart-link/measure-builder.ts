@@ -65,13 +65,8 @@ export function warn(builder: MeasureBuilder, problem: string): void {
   if (!warnings.includes(warning)) warnings.push(warning);
 }
 
-function checkMeasureCount(measures: Measure[]): void {
-  if (measures.length > MAX_MEASURES) throw new Error(`It has more than ${MAX_MEASURES} measures`);
-}
-
-function pushMeasure({ measures }: MeasureBuilder, measure: Measure): void {
-  measures.push(measure);
-  checkMeasureCount(measures);
+export function pushMeasure(measures: Measure[], measure: Measure): void {
+  if (measures.push(measure) > MAX_MEASURES) throw new Error(`It has more than ${MAX_MEASURES} measures`);
 }
 
 function pushLimited<T>(list: T[], item: T): void {
@@ -84,7 +79,7 @@ function addSecondBar(builder: MeasureBuilder): void {
   const { repeatEnd, endBarline, ...first } = measures[measures.length - 1];
   measures[measures.length - 1] = first;
   for (let sign = codaSigns.length - 1; codaSigns[sign] === measures.length; sign--) codaSigns[sign]++;
-  pushMeasure(builder, { chords: [], ...(repeatEnd && { repeatEnd }), ...(endBarline && { endBarline }) });
+  pushMeasure(measures, { chords: [], ...(repeatEnd && { repeatEnd }), ...(endBarline && { endBarline }) });
   builder.owesSecondBar = false;
 }
 
@@ -155,7 +150,7 @@ function finishBar(builder: MeasureBuilder): void {
   const { measure } = builder;
   placeSymbols(builder, measure);
   if (builder.comments.length > 0) applyComments(builder, measure);
-  pushMeasure(builder, measure);
+  pushMeasure(builder.measures, measure);
   builder.measure = { chords: measure.chords };
 }
 
@@ -192,7 +187,6 @@ export function addBarline(builder: MeasureBuilder, barline: string): void {
 /** Takes in the whole bars that were pushed from `first` on, the last of which ends at `barline`. */
 export function finishRun(builder: MeasureBuilder, first: number, barline: string): void {
   const { measure, measures } = builder;
-  checkMeasureCount(measures);
   measure.chords = measures[first].chords;
   measures[first] = measure;
   if (builder.comments.length > 0) applyComments(builder, measure);
