@@ -4,6 +4,8 @@ import { importSongs } from '@/features/import/import-songs';
 import { deleteSong } from '@/features/library/delete-song';
 import { playlistRecords } from '@/features/playlists/store';
 import { practiceRecords, setPractice } from '@/features/practice/store';
+import { recordingRecords } from '@/features/recordings/store';
+import { startUp } from '@/features/shell/start-up';
 import { getSong, songList } from '@/features/songs/store';
 
 import { storage } from './doubles/async-storage';
@@ -83,6 +85,7 @@ describe.each([['once', false], ['because the disk has filled up', true]])('whic
 
   test('a delete leaves the other song whole and nothing pointing at a missing one, and a retry finishes it', async () => {
     const writes = await failEachWrite(({ song }) => deleteSong(song.id), async ({ song, other, before }, hasFailed) => {
+      await startUp();
       expect(getSong(song.id)).toEqual(hasFailed ? song : undefined);
       expectNothingDangling();
       await deleteSong(song.id);
@@ -94,6 +97,19 @@ describe.each([['once', false], ['because the disk has filled up', true]])('whic
       });
       expect(songList.get().map(({ id }) => getSong(id))).toEqual([other]);
     });
-    expect(writes).toBe(staysFull ? 5 : 7);
+    expect(writes).toBe(staysFull ? 7 : 11);
   });
+});
+
+test('a delete that stops after the takes’ records have gone leaves no sound behind at the next start', async () => {
+  const { song, before } = await prepare();
+  disk.failsDelete = () => {
+    storage.failsWrite = () => true;
+    return true;
+  };
+  await expect(deleteSong(song.id)).rejects.toThrow('Unable to delete');
+  await restart();
+  await startUp();
+  expect(recordingRecords.get()).toEqual([before.recordings[2]]);
+  expectNothingDangling();
 });

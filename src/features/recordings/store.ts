@@ -30,25 +30,24 @@ export function takeFileName(id: string): string {
   return `${id}.wav`;
 }
 
-/** A take whose file will not go gets its record back, since nothing could reach the file without it. */
+/** An empty file of the same name in `scratch` marks a take's file for as long as it may lack a record. */
+export function markUnfinished(fileName: string): Promise<void> {
+  return writeFile('scratch', fileName, async () => undefined);
+}
+
+/** The records go first, so that none lacks its sound. If the rest is cut short, the next start finishes it. */
 export async function removeRecordings(isUnwanted: (take: Recording) => boolean): Promise<void> {
-  const removed = recordingRecords.get().filter(isUnwanted);
+  const fileNames = recordingRecords.get().filter(isUnwanted).map(({ id }) => takeFileName(id));
+  for (const name of fileNames) await markUnfinished(name);
   await recordingRecords.save((all) => all.filter((take) => !isUnwanted(take)));
-  for (const [index, { id }] of removed.entries()) {
-    await files.remove('takes', takeFileName(id)).catch(async (error: unknown) => {
-      await recordingRecords.save((all) => [...all, ...removed.slice(index)]);
-      throw error;
-    });
+  for (const name of fileNames) {
+    await files.remove('takes', name);
+    await files.remove('scratch', name);
   }
 }
 
 export function removeRecordingsOf(songIds: readonly string[]): Promise<void> {
   return removeRecordings(({ songId }) => songIds.includes(songId));
-}
-
-/** An empty file of the same name in `scratch` marks a take from before its first byte until it has a record. */
-export function markUnfinished(fileName: string): Promise<void> {
-  return writeFile('scratch', fileName, async () => undefined);
 }
 
 /**
