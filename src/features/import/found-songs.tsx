@@ -9,11 +9,13 @@ import { EmptyState } from '@/components/ui/notices';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
+import { usePreference } from '@/features/preferences/store';
 import { feelOf } from '@/features/songs/describe';
 import { RowList } from '@/features/songs/row-list';
 import { searchSongs } from '@/features/songs/search';
-import { keyLabel } from '@/lib/music/key';
+import { keyLabel, transposeKey } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
+import { HORN_SEMITONES } from '@/lib/music/transpose';
 
 import type { FoundSong } from './preview';
 
@@ -27,8 +29,10 @@ interface FoundSongsProps {
   children: ReactNode;
 }
 
+/** Each key is the one in which the chart will open, as in the Library. */
 export function FoundSongs({ songs, picked, onToggle, children }: FoundSongsProps): ReactElement {
   const [query, setQuery] = useState('');
+  const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
   const matches = new Set(searchSongs(songs.map(({ summary }) => summary), query));
   return (
     <RowList
@@ -52,7 +56,9 @@ export function FoundSongs({ songs, picked, onToggle, children }: FoundSongsProp
           trailing={
             <>
               {song.warnings.length > 0 && <Icon name="warning" tone="gold" size="small" />}
-              <Text variant="button" tone="muted" paddingHorizontal={SPACE.sm}>{keyLabel(keyOf(song.chart))}</Text>
+              <Text variant="button" tone="muted" paddingHorizontal={SPACE.sm}>
+                {keyLabel(transposeKey(keyOf(song.chart), song.transposition + hornSemitones))}
+              </Text>
             </>
           }
         />

@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 
 import { createPlaylist, playlistRecords } from '@/features/playlists/store';
 import { getPractice } from '@/features/practice/store';
+import { setPreferences } from '@/features/preferences/store';
 import { shareCharts } from '@/features/share/share-charts';
 import { addSongs, songList } from '@/features/songs/store';
 import { writeChartLink, writeLinkSongs } from '@/lib/formats/chart-link/write';
@@ -37,6 +38,17 @@ test('a link with three songs, imported whole, adds three songs to the Library',
   await renderApp();
   for (const name of ['One', 'Two', 'Three']) expect(screen.getByRole('button', { name })).toBeOnTheScreen();
   expect([titles(), playlistRecords.get()]).toEqual([['One', 'Three', 'Two'], []]);
+});
+
+test('a song is listed in the key that the Library will show', async () => {
+  const songs = [5, 0].map((transposition, index) => ({ chart: CHARTS[index], storedTitle: CHARTS[index].title, transposition, repeats: null }));
+  await paste(writeLinkSongs(songs, 'Set'));
+  await act(async () => setPreferences({ globalTransposition: 'Bb' }));
+  const keys = () => screen.getAllByText(/^[A-G]$/).map(({ props }) => props.children);
+  expect(keys()).toEqual(['G', 'D']);
+  await press('Import all');
+  await renderApp();
+  expect(keys()).toEqual(['G', 'D']);
 });
 
 test('a quoted mail gives the songs of all its links, wrapped or in capitals', async () => {
