@@ -101,6 +101,23 @@ test('on a small phone, diagrams give way to the open Player and return when ask
   await expect(page.getByLabel('Fingerings and scales')).toBeVisible();
 });
 
+test('on a tablet in landscape, the Player opens beside the chart and hides no bar', async ({ page }) => {
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await open(page, writtenChart(Array(32).fill('C7').join(' | ')));
+  await press(page, 'Open player');
+  await expect(control(page, 'Mute drums')).toBeInViewport({ ratio: 1 });
+  await expect(measure(page, 32)).toBeInViewport({ ratio: 1 });
+  const lastBar = (await measure(page, 32).boundingBox())!;
+  expect(lastBar.x + lastBar.width).toBeLessThan((await control(page, 'Player', 'region').boundingBox())!.x);
+});
+
+test('on a small phone in landscape, the toolbar leaves room for the title', async ({ page }) => {
+  await page.setViewportSize({ width: 640, height: 360 });
+  await open(page, writtenChart('C7 | F7', { title: 'Slow Blues' }));
+  await expect(control(page, 'Transpose: Key C')).toBeInViewport({ ratio: 1 });
+  expect(await control(page, 'Slow Blues', 'heading').evaluate((title) => title.scrollWidth - title.clientWidth)).toBe(0);
+});
+
 test('a live switch to dark reaches every piece of text', async ({ page }) => {
   await page.goto('/lookup');
   const colors = () => page.locator('[dir="auto"], svg text').evaluateAll((texts) =>

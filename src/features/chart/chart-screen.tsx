@@ -33,6 +33,8 @@ import { useToastRoom } from './use-toast-room';
 
 /** A narrower header has room for the composer alone. The Player names the style. */
 const ROOMY_WIDTH = 600;
+/** The header's margins, its four buttons and a short title. A toolbar among them scrolls in what is left. */
+const HEADER_OWN_WIDTH = 2 * SPACE.md + 4 * TOUCH_SIZE + 140;
 
 export function ChartScreen({ songId }: { songId: string }): ReactElement {
   const song = useSong(songId);
@@ -63,6 +65,8 @@ function SongChart({ song }: { song: Song }): ReactElement {
   const { id, isExercise } = song;
   const [isSharing, setIsSharing] = useState(false);
   const { width, isPhoneLandscape } = useWindowShape();
+  const { left, right } = useSafeAreaInsets();
+  const toolbarWidth = width - left - right - HEADER_OWN_WIDTH;
   const restingHeight = useRestingHeight();
   const clearance = usePlayerClearance();
   const hasRoomForAids = useHasRoomForAids();
@@ -78,7 +82,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
   return (
     <Screen isWide>
       <Header title={song.title} subtitle={width < ROOMY_WIDTH || isPhoneLandscape ? details[0] : details.join(' · ')}>
-        {isPhoneLandscape && <View style={styles.toolsInHeader}>{tools}</View>}
+        {isPhoneLandscape && <View style={picked ? styles.measureBarInHeader : { maxWidth: toolbarWidth }}>{tools}</View>}
         {!isExercise && (
           <IconButton icon="create-outline" label="Edit" onPress={() => router.push({ pathname: '/edit', params: { id } })} />
         )}
@@ -105,7 +109,7 @@ function SongChart({ song }: { song: Song }): ReactElement {
 
 const styles = StyleSheet.create({
   tools: { minHeight: TOUCH_SIZE, marginTop: -SPACE.xs, marginBottom: SPACE.xs },
-  toolsInHeader: { maxWidth: '64%' },
+  measureBarInHeader: { maxWidth: '64%' },
   stage: { flex: 1 },
   paper: { flex: 1, paddingHorizontal: SPACE.sm },
 });

@@ -10,14 +10,15 @@ export type SheetHeights = Record<SheetStop, number>;
 
 export const sheetStop = createStore<SheetStop>('docked');
 
-const SIDE_PANEL_WIDTH = 344;
+/** `top` leaves the chart's header and tools free. A phone has the tools in the header. */
+const SIDE_PANEL = { phone: { width: 344, top: 48 }, tablet: { width: 400, top: 104 } };
+/** From here, a window on its side has room for a readable chart and the tablet's panel. */
+const TABLET_LANDSCAPE_WIDTH = 900;
 const HALF_SHARE = 0.48;
 /** About the height of everything in the sheet. */
 const TALLEST = 820;
 /** The chart's header and a row of measures stay in view above the full sheet. */
 const CHART_GLIMPSE = 196;
-/** In landscape the chart's tools are in its header, which the panel leaves free. */
-const LANDSCAPE_HEADER = 48;
 /** Narrower than this, the docked bar needs all its room for tempo and pass. */
 const ROOMY_WIDTH = 380;
 
@@ -35,12 +36,14 @@ export function useSheetLayout(): SheetLayout {
   const insets = useSafeAreaInsets();
   const bottom = insets.bottom + DOCK.gap;
   const room = height - insets.top - bottom;
-  const full = isPhoneLandscape ? room - LANDSCAPE_HEADER : Math.min(TALLEST, room - CHART_GLIMPSE);
+  const isBesideChart = isPhoneLandscape || (width > height && width >= TABLET_LANDSCAPE_WIDTH);
+  const panel = isPhoneLandscape ? SIDE_PANEL.phone : SIDE_PANEL.tablet;
+  const full = Math.min(TALLEST, room - (isBesideChart ? panel.top : CHART_GLIMPSE));
   return {
-    heights: { docked: DOCK.miniPlayerHeight, half: isPhoneLandscape ? full : Math.min(full, room * HALF_SHARE), full },
-    maxWidth: isPhoneLandscape ? SIDE_PANEL_WIDTH : MAX_WIDTH.bar,
+    heights: { docked: DOCK.miniPlayerHeight, half: isBesideChart ? full : Math.min(full, room * HALF_SHARE), full },
+    maxWidth: isBesideChart ? panel.width : MAX_WIDTH.bar,
     bottom,
-    isBesideChart: isPhoneLandscape,
+    isBesideChart,
     isNarrow: isPhoneLandscape || width < ROOMY_WIDTH,
   };
 }
