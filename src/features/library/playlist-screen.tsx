@@ -15,9 +15,11 @@ import type { Playlist } from '@/features/playlists/store';
 import { countOf } from '@/features/songs/describe';
 import { useSongSummaries } from '@/features/songs/store';
 import type { SongSummary } from '@/features/songs/store';
+import { useWindowShape } from '@/hooks/use-window-shape';
 
 import { LibraryList } from './library-list';
 import { PlaylistActionsSheet } from './playlist-actions-sheet';
+import { PlaylistHeading } from './playlist-heading';
 import { ReorderHint, ReorderRow } from './reorder-row';
 import { SongActionsSheet } from './song-actions-sheet';
 import { SongRow } from './song-row';
@@ -28,6 +30,9 @@ function PlaylistPage({ playlist }: { playlist: Playlist }): ReactElement {
   const [sheet, setSheet] = useState<'add' | 'actions' | null>(null);
   const [isReordering, setIsReordering] = useState(false);
   const [actedOn, setActedOn] = useState<SongSummary | null>(null);
+  const { isPhoneLandscape } = useWindowShape();
+  const hasCover = !isReordering && !isPhoneLandscape;
+  const count = countOf(songs.length, 'song');
 
   const renderRow = ({ item, index }: { item: SongSummary; index: number }): ReactElement =>
     isReordering ? (
@@ -44,7 +49,7 @@ function PlaylistPage({ playlist }: { playlist: Playlist }): ReactElement {
 
   return (
     <Screen>
-      <Header title={name} subtitle={countOf(songs.length, 'song')}>
+      <Header title={hasCover ? 'Playlist' : name} subtitle={hasCover ? undefined : count}>
         {isReordering ? (
           <Button label="Done" look="primary" onPress={() => setIsReordering(false)} />
         ) : (
@@ -59,7 +64,12 @@ function PlaylistPage({ playlist }: { playlist: Playlist }): ReactElement {
         data={songs}
         extraData={songIds}
         renderItem={renderRow}
-        ListHeaderComponent={isReordering ? <ReorderHint /> : addButtons}
+        ListHeaderComponent={
+          <>
+            {hasCover && <PlaylistHeading name={name} count={count} />}
+            {isReordering ? <ReorderHint /> : addButtons}
+          </>
+        }
         ListEmptyComponent={
           <EmptyState icon="musical-notes-outline" title="This playlist is empty" detail="Add songs from your library, or import some." />
         }
