@@ -4,10 +4,10 @@ import type { ReactElement } from 'react';
 import { MeasureGrid } from '@/features/measure-grid/measure-grid';
 import { sheetStop } from '@/features/player/sheet-layout';
 import { useSoundingTransposition } from '@/features/player/store';
-import { usePreference } from '@/features/preferences/store';
+import { useHornSemitones, usePreference } from '@/features/preferences/store';
 import { keyOf } from '@/lib/music/song';
 import type { Song } from '@/lib/music/song';
-import { HORN_SEMITONES, transposeChart } from '@/lib/music/transpose';
+import { transposeChart } from '@/lib/music/transpose';
 import { useStore } from '@/lib/state/store';
 
 import { playingMeasureOf } from './playing-measure';
@@ -24,7 +24,7 @@ interface SongGridProps {
 export function SongGrid({ song, gestures, fitHeight, footer }: SongGridProps): ReactElement {
   const { picked, loop } = gestures;
   const transposition = useSoundingTransposition(song.id);
-  const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
+  const hornSemitones = useHornSemitones();
   const numberKey = usePreference('numberNotation') ? keyOf(song) : undefined;
   const instrument = usePreference('diagramMode');
   const isChoosingLoopEnd = picked?.isLoopAnchor;

@@ -9,13 +9,12 @@ import { EmptyState } from '@/components/ui/notices';
 import { Text } from '@/components/ui/text';
 import { SearchField } from '@/components/ui/text-field';
 import { SPACE } from '@/constants/metrics';
-import { usePreference } from '@/features/preferences/store';
+import { useHornSemitones } from '@/features/preferences/store';
 import { feelOf } from '@/features/songs/describe';
 import { RowList } from '@/features/songs/row-list';
 import { searchSongs } from '@/features/songs/search';
 import { keyLabel, transposeKey } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
-import { HORN_SEMITONES } from '@/lib/music/transpose';
 
 import type { FoundSong } from './preview';
 
@@ -32,7 +31,7 @@ interface FoundSongsProps {
 /** Each key is the one in which the chart will open, as in the Library. */
 export function FoundSongs({ songs, picked, onToggle, children }: FoundSongsProps): ReactElement {
   const [query, setQuery] = useState('');
-  const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
+  const hornSemitones = useHornSemitones();
   const matches = new Set(searchSongs(songs.map(({ summary }) => summary), query));
   return (
     <RowList

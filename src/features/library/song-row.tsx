@@ -4,12 +4,11 @@ import { ListRow, Thumbnail } from '@/components/ui/list-row';
 import { showError } from '@/components/ui/toast';
 import { usePlayerStatus } from '@/features/player/store';
 import { usePractice } from '@/features/practice/store';
-import { usePreference } from '@/features/preferences/store';
+import { useHornSemitones } from '@/features/preferences/store';
 import { feelOf } from '@/features/songs/describe';
 import type { SongSummary } from '@/features/songs/store';
 import { keyLabel, transposeKey } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
-import { HORN_SEMITONES } from '@/lib/music/transpose';
 
 import { showSong } from './song-actions';
 
@@ -22,7 +21,7 @@ interface SongRowProps {
 
 /** The key is the one in which the chart will open. */
 export function SongRow({ song, number, onMore }: SongRowProps): ReactElement {
-  const semitones = usePractice(song.id).transposition + HORN_SEMITONES[usePreference('globalTransposition')];
+  const semitones = usePractice(song.id).transposition + useHornSemitones();
   const key = keyLabel(transposeKey(keyOf(song), semitones));
   return (
     <ListRow

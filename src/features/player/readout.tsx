@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { RADIUS, SPACE } from '@/constants/metrics';
-import { usePreference } from '@/features/preferences/store';
+import { useHornSemitones } from '@/features/preferences/store';
 import { getSongSummary } from '@/features/songs/store';
 import { useColors } from '@/hooks/use-colors';
 import { keyLabel, transposeKey } from '@/lib/music/key';
 import type { PlayedBar } from '@/lib/music/played-bar';
 import { keyOf } from '@/lib/music/song';
 import type { Song } from '@/lib/music/song';
-import { HORN_SEMITONES } from '@/lib/music/transpose';
 import { useStore } from '@/lib/state/store';
 
 import { playhead, transport, useSoundingTransposition } from './store';
@@ -35,7 +34,7 @@ interface ReadoutProps {
 export function Readout({ song, showsTitle }: ReadoutProps): ReactElement {
   const colors = useColors();
   const { practice, style, lockedStyle, loop } = useSongSettings(song);
-  const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
+  const hornSemitones = useHornSemitones();
   const key = keyLabel(transposeKey(keyOf(song), useSoundingTransposition(song.id) + hornSemitones));
   const pass = useStore(playhead, (now) => passText(now?.songId === song.id ? now.bar : undefined, practice.repeats));
   const nextKey = useStore(playhead, (now) => (

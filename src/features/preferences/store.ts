@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { HORNS } from '@/lib/music/transpose';
+import { HORN_SEMITONES, HORNS } from '@/lib/music/transpose';
 import { createRecordStore } from '@/lib/state/record-store';
 import { useStore } from '@/lib/state/store';
 
@@ -38,6 +38,11 @@ export const preferenceRecords = createRecordStore<Preferences>({
 
 export function usePreference<Name extends keyof Preferences>(name: Name): Preferences[Name] {
   return useStore(preferenceRecords, (preferences) => preferences[name]);
+}
+
+/** How far above the sounding pitch the user reads. */
+export function useHornSemitones(): number {
+  return HORN_SEMITONES[usePreference('globalTransposition')];
 }
 
 export function setPreferences(patch: Partial<Preferences>): void {

@@ -14,11 +14,10 @@ import { Header, Screen, ScrollBody } from '@/components/ui/screen';
 import { SPACE } from '@/constants/metrics';
 import { cancelExport, useExportJob } from '@/features/export/export-job';
 import { ExportProgress } from '@/features/export/export-progress';
-import { usePreference } from '@/features/preferences/store';
+import { useHornSemitones } from '@/features/preferences/store';
 import { getSongSummary } from '@/features/songs/store';
 import { keyLabel, transposeKey } from '@/lib/music/key';
 import { keyOf } from '@/lib/music/song';
-import { HORN_SEMITONES } from '@/lib/music/transpose';
 import { useStore } from '@/lib/state/store';
 
 import { durationText } from './duration-text';
@@ -48,7 +47,7 @@ function groupBySong(takes: Recording[]): [songId: string, takes: Recording[]][]
 /** The key is given as the user's horn reads it. */
 function TakeRow({ take, onMore }: { take: Recording; onMore: () => void }): ReactElement {
   const isPlaying = useStore(playingTakeId, (id) => id === take.id);
-  const hornSemitones = HORN_SEMITONES[usePreference('globalTransposition')];
+  const hornSemitones = useHornSemitones();
   return (
     <ListRow
       title={take.name}
