@@ -1,9 +1,14 @@
 import { qualityOf } from '../chord-table';
-import type { Key } from '../key';
+import type { Key, KeyMode } from '../key';
 import { mod12, pitchClassOf } from '../pitch';
 import type { Chord } from '../song';
+import type { ScaleName } from './scales';
 
-const KEY_STEPS = { major: [0, 2, 4, 5, 7, 9, 11], minor: [0, 2, 3, 5, 7, 8, 10] };
+/** The mode that begins on each note of a key, by its semitones from the tonic. */
+export const KEY_MODES: Record<KeyMode, Record<number, ScaleName | undefined>> = {
+  major: { 0: 'ionian', 2: 'dorian', 4: 'phrygian', 5: 'lydian', 7: 'mixolydian', 9: 'aeolian', 11: 'locrian' },
+  minor: { 0: 'aeolian', 2: 'locrian', 3: 'ionian', 5: 'dorian', 7: 'phrygian', 8: 'lydian', 10: 'mixolydian' },
+};
 
 /** Semitones from the tonic to the root. */
 export const stepOf = (chord: Chord, key: Key): number => mod12(pitchClassOf(chord.root) - pitchClassOf(key.root));
@@ -14,7 +19,7 @@ export function stepsOf(chord: Chord, key: Key): number[] {
 }
 
 export function isInKey(chord: Chord, key: Key): boolean {
-  return stepsOf(chord, key).every((step) => KEY_STEPS[key.mode].includes(step));
+  return stepsOf(chord, key).every((step) => KEY_MODES[key.mode][step] !== undefined);
 }
 
 function isDominantOf(chord: Chord | undefined, key: Key): boolean {

@@ -3,7 +3,7 @@ import type { Quality, QualityFamily } from '../chord-table';
 import type { Key, KeyMode } from '../key';
 import { mod12, pitchClassOf } from '../pitch';
 import type { Chord } from '../song';
-import { isInKey, stepOf, stepsOf } from './local-keys';
+import { isInKey, KEY_MODES, stepOf, stepsOf } from './local-keys';
 import { scaleHolds } from './scales';
 import type { ScaleName } from './scales';
 
@@ -38,11 +38,6 @@ interface Role {
 /** `key` stands for the key's own scale, begun on the chord's root. */
 type Choice = ScaleName | 'key';
 type Rule = [applies: (role: Role) => boolean, choices: Choice[]];
-
-const KEY_MODES: Record<KeyMode, Record<number, ScaleName | undefined>> = {
-  major: { 0: 'ionian', 2: 'dorian', 4: 'phrygian', 5: 'lydian', 7: 'mixolydian', 9: 'aeolian', 11: 'locrian' },
-  minor: { 0: 'aeolian', 2: 'locrian', 3: 'ionian', 5: 'dorian', 7: 'phrygian', 8: 'lydian', 10: 'mixolydian' },
-};
 
 /** Mixolydian and dorian differ from major and minor by one note. Each begins on a step of some major scale. */
 const MODAL_KEYS: Record<KeyMode, { plainNote: number; modalNote: number; stepInMajor: number }> = {
